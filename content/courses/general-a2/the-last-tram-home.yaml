@@ -1,0 +1,26 @@
+title: The last tram home
+cover: the-last-tram-home
+free: false
+names: [Ines]
+sentences:
+  - After twelve hours at the hospital, Ines got on the last tram.
+  - She closed her eyes for a second and fell asleep.
+  - When she woke up, the tram wasn't moving.
+  - All the other seats were empty.
+  - '"Oh no, did I miss my stop?" she asked.'
+  - '"No, this is your stop," said the driver.'
+  - '"You get off here every night, so I waited."'
+  - Ines looked at her watch.
+  - The tram was seven minutes late.
+  - '"Why didn''t you wake me?"'
+  - '"You took care of my father last winter," he said.'
+  - '"I slept in a chair by his bed, and you never woke me."'
+  - She didn't remember him at all.
+  - But she stood in the street and watched until his lights turned the corner.
+targetPhrases: [get on, fall asleep, wake up, get off, take care of]
+speakingPrompt: Talk about a time when someone you didn't know was kind to you.
+frames:
+  - One day I got on ___, and ___.
+  - I sometimes fall asleep when ___.
+  - Someone took care of me when ___.
+writingPrompt: Write one sentence about a person who took care of you.
