@@ -1,0 +1,27 @@
+title: The wrong suitcase
+cover: the-wrong-suitcase
+free: true
+names: [Novak, Daniel Okoro, Lisbon, Hotel Central]
+sentences:
+  - Hello, this is a message for Ms. Novak.
+  - My name is Daniel Okoro, and we were both on the morning flight to Lisbon.
+  - I'm afraid I took your suitcase by mistake.
+  - It looks exactly like mine, even down to the red ribbon.
+  - We probably both thought that was a clever idea.
+  - I only found out when I opened it and saw a wedding dress.
+  - Please don't worry, I closed it right away, and my hands were clean.
+  - According to the invitation on top, you're getting married at four o'clock today.
+  - That means you have my suitcase, and I should explain.
+  - I teach biology, and the bones are made of plastic.
+  - There is really no need to call the police.
+  - I'm in a taxi now, on my way to the Hotel Central.
+  - I've told the driver the whole story, and she is driving much faster than I would like.
+  - We should be there just in time.
+  - Oh, and congratulations!
+targetPhrases: [by mistake, find out, right away, on my way, just in time]
+speakingPrompt: Talk about a time when you lost something or took the wrong thing. What happened next?
+frames:
+  - I once ___ by mistake.
+  - I only found out when ___.
+  - I was on my way to ___ when ___.
+writingPrompt: Write a short message to someone about something you did by mistake.

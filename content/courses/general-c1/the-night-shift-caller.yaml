@@ -1,0 +1,75 @@
+title: The night shift caller
+cover: the-night-shift-caller
+free: false
+names: [Noor, Emeka]
+speakers: { Noor: female, Emeka: male }
+sentences:
+  - text: It's ten past three, you're listening to Noor, and our next caller is Emeka.
+    speaker: Noor
+  - text: What's keeping you up?
+    speaker: Noor
+  - text: I've been offered a post on a research ship, and they need an answer by nine.
+    speaker: Emeka
+  - text: I've been going back and forth for a month.
+    speaker: Emeka
+  - text: I assume you've weighed the pros and cons.
+    speaker: Noor
+  - text: I've built a spreadsheet with forty criteria.
+    speaker: Emeka
+  - text: On paper, staying wins comfortably, since I have a secure job and a remarkably reasonable landlord.
+    speaker: Emeka
+  - text: Then why are you calling a radio station in the middle of the night?
+    speaker: Noor
+  - text: I suppose I wanted an impartial opinion.
+    speaker: Emeka
+  - text: My friends refuse to discuss it any further.
+    speaker: Emeka
+  - text: Very well, I'll settle it.
+    speaker: Noor
+  - text: 'I have a coin here: heads you sail, tails you stay.'
+    speaker: Noor
+  - text: Do you promise to abide by the result?
+    speaker: Noor
+  - text: That seems a reckless way to plan a life, but I'm at the end of my rope.
+    speaker: Emeka
+  - text: Go ahead.
+    speaker: Emeka
+  - text: It's tails.
+    speaker: Noor
+  - text: Congratulations, you can turn them down and get some sleep.
+    speaker: Noor
+  - text: Right.
+    speaker: Emeka
+  - text: Well, that's a weight off my mind.
+    speaker: Emeka
+  - text: Although, strictly speaking, I didn't see it land.
+    speaker: Emeka
+  - text: Did it bounce off anything?
+    speaker: Emeka
+  - text: It was a flawless toss.
+    speaker: Noor
+  - text: It's just that a single trial is hardly a reliable sample.
+    speaker: Emeka
+  - text: And they're going to be tracking whales, Noor.
+    speaker: Emeka
+  - text: A chance like that doesn't come along twice.
+    speaker: Emeka
+  - text: You sound awfully indignant for a man whose spreadsheet has just been proved right.
+    speaker: Noor
+  - text: Oh.
+    speaker: Emeka
+  - text: Oh, I see what you've done.
+    speaker: Emeka
+  - text: I'd better give my landlord notice, hadn't I?
+    speaker: Emeka
+  - text: Perhaps wait until it's light.
+    speaker: Noor
+  - text: And for the record, I haven't carried cash in years.
+    speaker: Noor
+targetPhrases: [back and forth, pros and cons, on paper, abide by, a weight off my mind, for the record]
+speakingPrompt: Describe a decision you struggled with. How did you discover what you really wanted?
+frames:
+  - I went back and forth about ___.
+  - On paper, ___, but in reality ___.
+  - It was a weight off my mind when ___.
+writingPrompt: Write two or three sentences about a choice that looked right on paper.

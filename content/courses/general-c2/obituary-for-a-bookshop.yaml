@@ -1,0 +1,33 @@
+title: Obituary for a bookshop
+cover: obituary-for-a-bookshop
+free: true
+names: [Lindqvist, Harbor Street]
+sentences:
+  - Lindqvist's, the secondhand bookshop on Harbor Street, died on Saturday after a long indifference to commerce.
+  - It was fifty-three, and had been on its last legs since roughly the week it opened.
+  - It would be customary at this point to blame the internet, but credit should go where it is due.
+  - Mr. Lindqvist regarded customers as an interruption and went to great lengths to discourage them.
+  - The opening hours were a matter of conjecture.
+  - The stock was shelved according to which authors, in his estimation, would have enjoyed one another's company.
+  - Political memoirs were filed under fiction, a joke of which he never tired.
+  - Nor did finding a book entitle you to buy it.
+  - At seventeen, I approached the counter with a forbidding volume of philosophy, chosen chiefly to be seen with on buses.
+  - He saw through me at a glance.
+  - Without a word, he confiscated it, vanished into the gloom and returned with a battered comic novel about a provincial fraud.
+  - I took umbrage, then took it home, and was halfway through before I recognized myself.
+  - No recommendation since has been so insulting or so exact.
+  - The software that now suggests my reading is, by contrast, unfailingly courteous.
+  - It studies what I have liked and deferentially proposes more of the same.
+  - It would never presume to think that I might be improved.
+  - Let us not wax lyrical, however.
+  - The place was damp, the proprietor was frequently wrong, and those of us now wringing our hands had not set foot in it for months.
+  - We liked living in the sort of town that had such a shop, and trusted somebody else to pay for the privilege.
+  - It is survived by its owner and nine thousand books.
+  - A closing sale was held, at which he declined to part with most of them.
+targetPhrases: [on its last legs, go to great lengths, take umbrage, wax lyrical, set foot in, part with]
+speakingPrompt: Describe a place you loved that no longer exists. Be honest about its faults as well as its charms.
+frames:
+  - I could wax lyrical about ___, but ___.
+  - The last time I set foot in ___, ___.
+  - The people there went to great lengths to ___.
+writingPrompt: Write a brief, affectionate obituary for something of yours that is on its last legs.

@@ -1,0 +1,24 @@
+title: A question about your cake
+cover: a-question-about-your-cake
+free: false
+names: [Petrov, Lucia, Sunrise Bakery, Ahmed]
+sentences:
+  - Mr. Petrov, this is Lucia from Sunrise Bakery.
+  - You placed an order on our website for an office party tomorrow.
+  - It's a large chocolate cake, and it's ready.
+  - However, I want to make sure the message is correct.
+  - Our new machine copies everything from the order form.
+  - So the cake now says, "Good luck, Ahmed, in blue if it's not too expensive."
+  - The letters are blue, by the way.
+  - We can make a new one free of charge, but I need to know today.
+  - Could you call me back before five?
+  - Our driver will bring it to your office by noon.
+  - You can have the first cake too, at half price.
+  - Just don't eat it in front of Ahmed.
+targetPhrases: [place an order, make sure, by the way, free of charge, call back]
+speakingPrompt: Talk about a time when there was a problem with something you ordered.
+frames:
+  - I placed an order for ___.
+  - Now I always make sure ___.
+  - They gave me ___ free of charge.
+writingPrompt: Write a short message that asks someone to call you back.

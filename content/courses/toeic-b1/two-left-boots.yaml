@@ -1,0 +1,25 @@
+title: Two left boots
+cover: two-left-boots
+free: false
+names: [Adeyemi, Norway, Berg]
+sentences:
+  - Dear Ms. Adeyemi, thank you for getting in touch about your recent order.
+  - You are quite right that a pair of walking boots should include one for each foot.
+  - I am sorry that we sent you two left ones, especially so close to your vacation.
+  - I have looked into the problem, and it happened when we were training new staff.
+  - Your right boot went to a Mr. Berg in Norway, who now has two of them.
+  - He tells us that he has been walking in circles.
+  - Unfortunately, this style is out of stock until April.
+  - I have therefore sent each of you a pair of our best mountain boots at no extra cost.
+  - They should arrive by Thursday.
+  - If you would prefer a full refund, just let me know.
+  - You also asked whether you should return the wrong boots.
+  - Please use the enclosed label, which is addressed to a charity for people who need only one shoe.
+  - That was Mr. Berg's idea, and we have decided to make it company policy.
+targetPhrases: [get in touch, look into, out of stock, at no extra cost, a full refund, let me know]
+speakingPrompt: Talk about a complaint you made or received. How was the problem solved?
+frames:
+  - I got in touch with ___ because ___.
+  - They promised to look into ___.
+  - I would ask for a full refund if ___.
+writingPrompt: Write two sentences to tell a customer that an item is out of stock.

@@ -1,0 +1,28 @@
+title: The broken cookie tour
+cover: the-broken-cookie-tour
+free: false
+names: [Bianchi, Wanjiru]
+sentences:
+  - Before we go in, please put on your safety glasses and keep in mind that everything here is hotter than it looks.
+  - The Bianchi family has been making cookies on this site for seventy years.
+  - The line on your left runs around the clock and produces four thousand an hour.
+  - Now, this camera is responsible for quality control.
+  - Any cookie that fails to meet our standards is blown off the belt by a jet of air.
+  - For decades, the broken ones were simply thrown away, or so the management believed.
+  - In fact, a cleaner named Wanjiru was taking them to her brother, who mixed them into the ice cream he sold.
+  - When the director heard about the lines outside his shop, she was called upstairs.
+  - She brought her coat, expecting to be fired.
+  - Instead, he asked her how much she thought they should charge.
+  - Today, broken pieces account for a third of our sales, and we supply ice cream makers in twelve countries.
+  - The only trouble is that our modern equipment hardly ever makes a mistake.
+  - To keep up with demand, we had to invest in the large blue machine ahead of you.
+  - It takes perfect cookies and drops them.
+  - If you have questions about that, you can ask our sales director at the end.
+  - She still brings her coat to meetings, for luck.
+targetPhrases: [keep in mind, around the clock, responsible for, quality control, account for, invest in]
+speakingPrompt: Give a visitor a short tour of the place where you work or study. What would surprise them?
+frames:
+  - Please keep in mind that ___.
+  - This team is responsible for ___.
+  - I think we should invest in ___.
+writingPrompt: Write two sentences explaining what you are responsible for.

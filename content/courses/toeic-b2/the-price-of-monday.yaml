@@ -1,0 +1,28 @@
+title: The price of Monday
+cover: the-price-of-monday
+free: true
+names: [Ingrid]
+sentences:
+  - This memo concerns the Monday staff meeting, which has taken place every week for nine years.
+  - Last month, Ingrid from accounting asked for approval to buy a ninety-dollar chair.
+  - Her request required three signatures and was turned down.
+  - During the following Monday's meeting, having nothing else to do, she worked out what the meeting itself was costing.
+  - Taking everyone's salary into account, it came to roughly fourteen chairs an hour.
+  - Nobody had ever signed anything.
+  - I have since tried to discover why the meeting was set up in the first place.
+  - It appears that it was created to plan our move to this building.
+  - I think we can agree that the move has been a success.
+  - As of next week, therefore, the meeting is canceled.
+  - Anyone who wishes to hold another must send out an agenda in advance, stating what decision needs to be made.
+  - If there is no decision, please write an email.
+  - If you find yourself in a meeting that does not concern you, you may leave without pretending to have a phone call.
+  - Several of you have mentioned that Monday was your only chance to catch up with other departments.
+  - That is a reasonable point, so coffee and pastries will still be served at nine.
+  - Ingrid will be there, in her new chair.
+targetPhrases: [take place, turn down, work out, in the first place, in advance, catch up with]
+speakingPrompt: Which routine at your work or school wastes the most time? What would you do instead?
+frames:
+  - Every week, ___ takes place, even though ___.
+  - I am not sure why we ___ in the first place.
+  - It would help to know ___ in advance.
+writingPrompt: Write a two-sentence memo asking colleagues to do something in advance.

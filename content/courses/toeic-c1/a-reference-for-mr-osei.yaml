@@ -1,0 +1,33 @@
+title: A reference for Mr. Osei
+cover: a-reference-for-mr-osei
+free: false
+names: [Kwame Osei, Kwame, Osei, Rotterdam]
+sentences:
+  - You have asked me to list the major achievements of Kwame Osei, who has run our shipping department for seven years.
+  - This puts me in an awkward position, as I cannot recall anything happening during that time.
+  - Allow me to put that in context.
+  - His predecessor was widely regarded as a hero.
+  - She was forever rising to the occasion, chartering planes at midnight and rescuing orders from the brink of disaster.
+  - We gave her two awards.
+  - It occurred to none of us to ask why there were so many occasions to rise to.
+  - Since Kwame took over, the department has been profoundly uneventful.
+  - When a strike closed the port of Rotterdam, our containers happened to be elsewhere.
+  - When our main carrier went out of business, it emerged that he had moved our account a month earlier.
+  - He had noticed that their drivers were no longer getting their trucks washed.
+  - For a long time I put all this down to luck, and his annual bonuses, I am embarrassed to say, reflected that view.
+  - Your form also inquires about weaknesses.
+  - He is a dismal advocate for himself and will almost certainly interview badly.
+  - Asked to describe a crisis he has overcome, he will think for some time and say that he can't.
+  - He also has a habit of asking, just as a meeting is wrapping up, what we would do if the supplier's warehouse flooded.
+  - You will find this irritating, and I advise you to answer him.
+  - I considered writing a lukewarm letter in the hope of keeping him.
+  - However, he has a track record that deserves a larger stage, and we had ample opportunity to provide one.
+  - I therefore recommend him without reservation.
+  - If you appoint him, you can look forward to years of wondering what exactly he does.
+targetPhrases: [rise to the occasion, take over, go out of business, wrap up, track record, without reservation]
+speakingPrompt: Talk about a colleague or classmate whose work goes unnoticed. What would happen without them?
+frames:
+  - Since ___ took over, ___.
+  - This person has a track record of ___.
+  - I would recommend ___ without reservation because ___.
+writingPrompt: Write two or three sentences of a reference that describes someone's track record.

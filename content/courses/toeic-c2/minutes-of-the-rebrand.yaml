@@ -1,0 +1,32 @@
+title: Minutes of the rebrand
+cover: minutes-of-the-rebrand
+free: false
+names: [Kowalski Ladders, Elevara, Kowalski, Mensah, Laurent]
+sentences:
+  - The meeting was called to order at nine, the sole item being the proposed renaming of Kowalski Ladders.
+  - Mr. Laurent, for the consultants, presented the fruits of an eight-month inquiry into the company's essence.
+  - He reported that the existing name suffered from an unhelpfully literal association with ladders.
+  - The firm should instead conceive of itself as a provider of vertical access experiences, to be known as Elevara.
+  - A silence ensued, which the chair asked to have recorded as thoughtful.
+  - Ms. Mensah, for the sales department, wondered whether customers wanting a ladder might be at a loss as to whom to call.
+  - Mr. Laurent welcomed the challenge and undertook to take it on board.
+  - Pressed on what this would entail, he welcomed that challenge also.
+  - The finance director observed that four hundred thousand dollars had already been spent, and that to abandon the scheme now would be tantamount to wasting it.
+  - Ms. Mensah asked whether spending a further million would cause it to have been wasted less.
+  - A full and frank exchange of views followed, after which the water jug was replaced.
+  - It was then established, by a show of hands, that nobody present had ever been in favor of the project.
+  - Each director had gone along with it in deference to the supposed enthusiasm of the others.
+  - Its origin was eventually traced to a passing remark by the founder, Mrs. Kowalski, to the effect that the name was looking tired.
+  - Reached by telephone, Mrs. Kowalski confirmed the remark.
+  - She had been referring to the sign over the gate.
+  - The board resolved unanimously that the exercise had been invaluable in reaffirming the strength of the existing brand.
+  - It was further resolved, with a view to saving face, that this had been its purpose all along.
+  - The sum of two hundred dollars was approved for paint.
+  - The caretaker, asked whether he had the necessary means of vertical access, said that he would use a ladder.
+targetPhrases: [at a loss, tantamount to, go along with, in deference to, with a view to, save face]
+speakingPrompt: Describe a time when a group you belonged to pursued a plan that few really believed in. Why did nobody object?
+frames:
+  - I went along with ___ in deference to ___.
+  - Objecting would have been tantamount to ___.
+  - In order to save face, we ___.
+writingPrompt: Write two or three sentences of diplomatic minutes for a meeting that went badly, using "with a view to".

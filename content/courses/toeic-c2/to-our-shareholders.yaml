@@ -1,0 +1,32 @@
+title: To our shareholders
+cover: to-our-shareholders
+free: true
+names: [Busan, Valparaiso]
+sentences:
+  - Convention dictates that a chairman attribute good years to strategy and bad ones to the weather.
+  - Having just presided over the most profitable year in our history, I am sorely tempted to observe the custom.
+  - Unfortunately, it was the weather.
+  - An exceptionally hot summer drove demand for refrigerated transport to unprecedented heights, just as our principal competitor was immobilized by a software upgrade.
+  - We had spare capacity only because I had grossly overestimated demand the year before.
+  - Strip out these windfalls, and underlying earnings were flat.
+  - I would ask you to bear this in mind when you encounter my photograph in the business press above the word "visionary."
+  - The decision of which I am proudest, by contrast, lost money.
+  - We spent heavily to insure the Busan and Valparaiso depots against a disruption that failed to materialize.
+  - With the benefit of hindsight, several analysts have called this wasteful.
+  - By the same token, they presumably regret their life insurance at the close of every year they survive.
+  - I labor the point because prosperity is when companies do their most expensive thinking.
+  - Cash is burning a hole in our pocket, and bankers have begun laughing at my jokes.
+  - Scarcely a week passes without our being offered some transformative acquisition, invariably accompanied by a graph that rises toward the top right corner.
+  - We have examined nineteen such opportunities and intend to err on the side of caution by declining all of them.
+  - Instead, we shall pay down debt, replace four hundred aging trucks and distribute a tenth of the profit among the people who drove them through that heat.
+  - Next year's results will in all likelihood be worse.
+  - Those of you who find this prospect intolerable will never have a better moment to sell, and we shall part on good terms.
+  - Those who remain are warmly invited to the annual meeting in May.
+  - In keeping with the above, lunch will be sandwiches.
+targetPhrases: [the benefit of hindsight, by the same token, labor the point, err on the side of caution, in all likelihood, in keeping with]
+speakingPrompt: Assess one of your own successes candidly. How much was judgment, and how much was circumstance?
+frames:
+  - With the benefit of hindsight, I ___.
+  - I tend to err on the side of caution when ___.
+  - Without ___, I would in all likelihood have ___.
+writingPrompt: Review your past year in two or three sentences, with the benefit of hindsight.
