@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { MAX_STORY_WORD_COUNT, MIN_STORY_WORD_COUNT } from '../limits';
+import { headwordSchema } from './dictionary';
+import { levelSchema, mediaUrlSchema, spanSchema } from './primitives';
+
+/** `POST /story` */
+export const storyRequestSchema = z.object({
+  headwords: z.array(headwordSchema).min(MIN_STORY_WORD_COUNT).max(MAX_STORY_WORD_COUNT),
+  level: levelSchema,
+});
+export type StoryRequest = z.infer<typeof storyRequestSchema>;
+
+export const storySchema = z.object({
+  title: z.string(),
+  /** The complete story. Paragraphs are separated by a blank line. */
+  text: z.string(),
+  /** One span of `text` per headword, in text order. A span may hold an inflected form. */
+  blanks: z.array(spanSchema.extend({ headword: z.string() })),
+  audioUrl: mediaUrlSchema,
+});
+export type Story = z.infer<typeof storySchema>;
