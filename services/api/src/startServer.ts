@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import closeWithGrace from 'close-with-grace';
+import type { Express } from 'express';
+import type { CoreDependencies } from './dependencies';
+import { OperatorError } from './errors';
+
+/** Longer than the slowest request: two model calls of 15 s. */
+const SHUTDOWN_TIMEOUT_MS = 35_000;
+
+/** Listens on `PORT`. On a termination signal, finishes open requests and then closes the database. */
+export async function startServer(
+  app: Express,
+  { config, logger, database }: CoreDependencies,
+): Promise<void> {
+  const server = createServer(app).listen(config.PORT);
+  await once(server, 'listening').catch((error: Error) => {
+    throw new OperatorError(
+      `Cannot listen on port ${config.PORT} (${error.message}). Set PORT to a free port.`,
+    );
+  });
+  logger.info({ address: server.address() }, 'API listening');
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+    if (err) logger.fatal({ stack: err.stack }, 'Uncaught error');
+    logger.info({ signal }, 'API shutting down');
+    await once(server.close(), 'close');
+    await database.$client.end();
+  });
+}
