@@ -1,0 +1,56 @@
+title: If we get a dog
+cover: if-we-get-a-dog
+free: false
+note: For a real possibility in the future, use "if" with the present simple, and "will" in the other half of the sentence. "Unless" means "if not", and "as long as" means "only if".
+names: [Isha]
+speakers: { Isha: female, Dad: male }
+sentences:
+  - text: Dad, if we get a dog, I'll never ask for anything again.
+    speaker: Isha
+  - text: If we get a dog, Isha, you'll look after it for a week.
+    speaker: Dad
+  - text: Then you'll get tired of it, and I'll have to walk it in the rain.
+    speaker: Dad
+  - text: But if you walk it, you'll get some exercise.
+    speaker: Isha
+  - text: The doctor said your back won't improve unless you move more.
+    speaker: Isha
+  - text: You shouldn't listen to my phone calls.
+    speaker: Dad
+  - text: And what will happen if we go on vacation?
+    speaker: Dad
+  - text: Grandma will take him, as long as he doesn't sleep on her bed.
+    speaker: Isha
+  - text: I've already asked.
+    speaker: Isha
+  - text: Him?
+    speaker: Dad
+  - text: Why are you saying "him"?
+    speaker: Dad
+  - text: If I tell you, will you promise to calm down first?
+    speaker: Isha
+  - text: I'm perfectly calm.
+    speaker: Dad
+  - text: If I open the garage, will I find a dog?
+    speaker: Dad
+  - text: He followed me home!
+    speaker: Isha
+  - text: If nobody wants him, he'll have nowhere to go.
+    speaker: Isha
+  - text: I'll take a look, but he's leaving tomorrow.
+    speaker: Dad
+  - text: Oh, he's very small, isn't he?
+    speaker: Dad
+  - text: He'll catch a cold if he stays out here.
+    speaker: Dad
+  - text: Dad, that's your best sweater.
+    speaker: Isha
+  - text: Quiet, or you'll wake him.
+    speaker: Dad
+targetPhrases: [look after, get tired of, as long as, calm down, take a look, catch a cold]
+speakingPrompt: Think of a change you want to make at home. What will happen if you make it?
+frames:
+  - If I ___, I will have to look after ___.
+  - Everything will be fine as long as ___.
+  - If I get tired of ___, I will ___.
+writingPrompt: Write a promise to someone, using "will" and "as long as".

@@ -1,0 +1,30 @@
+title: The statue has been stolen
+cover: the-statue-has-been-stolen
+free: false
+note: The passive is a form of "be" with a past participle, as in "was taken" or "is being repaired". Use it when you don't know who did something, or when you would rather not say.
+names: [Varga]
+sentences:
+  - The statue of General Varga was removed from our town square at some point last spring.
+  - The exact date is not known, because its absence wasn't noticed until August.
+  - The general had been put up a century earlier, in honor of a battle that is now believed to have been lost.
+  - Once the crime had been discovered, everyone was deeply shocked.
+  - An investigation was carried out, dozens of people were questioned, and a reward was offered.
+  - Foreign art thieves were blamed.
+  - Flowers were left on the empty base by citizens who had never been seen to look at it.
+  - The mayor promised that those responsible would be brought to justice, no matter who they were.
+  - In October, the truth came to light.
+  - A bill was received from a local workshop, where the general was being cleaned.
+  - The order had been signed in March by the mayor herself.
+  - A short statement was issued the following day.
+  - It said that mistakes had been made, that documents had not been fully examined and that lessons would be learned.
+  - When she was asked who had made the mistakes, the mayor said that the matter was being looked into.
+  - The search has now been called off, and the statue has been returned to the square.
+  - It was welcomed home by a band and two thousand people.
+  - It has not been looked at since.
+targetPhrases: [in honor of, carry out, no matter, come to light, look into, call off]
+speakingPrompt: Talk about a building or monument in your town. When was it built, how is it used, and what should be done with it?
+frames:
+  - It was built in honor of ___.
+  - Repairs were carried out when ___.
+  - I think ___ should be looked into.
+writingPrompt: Write two sentences of local news in the passive, using "called off" or "carried out".

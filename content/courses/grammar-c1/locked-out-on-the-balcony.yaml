@@ -1,0 +1,35 @@
+title: Locked out on the balcony
+cover: locked-out-on-the-balcony
+free: false
+note: A participle clause shortens a sentence whose two parts share a subject. Use -ing for an active meaning, a past participle for a passive one, and "having" with a past participle for an earlier action.
+names: [Seoul, Park, Adriana]
+sentences:
+  - Having prepared for the video interview for three weeks, Adriana found herself with ten minutes to spare.
+  - Wanting to clear her head, she stepped onto the balcony and slid the door shut behind her.
+  - It locked with a discreet, expensive click.
+  - Dressed in a silk blouse, a tailored jacket and pajama pants, she took stock of the situation.
+  - Her laptop sat on the other side of the glass, its camera pointing straight at her.
+  - Her phone, switched off to avoid interruptions, lay beside it.
+  - Being a punctual person, she had already joined the call.
+  - At ten precisely, three directors appeared on the screen from Seoul.
+  - Confronted with an empty chair, they waited politely, until one of them caught sight of a distant figure waving among the tomato plants.
+  - Not knowing what else to do, Adriana bowed.
+  - Having nothing left to lose, she then held up five fingers and disappeared from view.
+  - Leaning over the railing, she attracted the attention of a boy on the floor below.
+  - Bribed with the promise of a pizza, he went in search of the caretaker.
+  - The caretaker, known for never climbing stairs before lunch, was informed that water was pouring through the ceiling.
+  - He burst in four minutes later, carrying a wrench and a bucket, and was greeted in Korean.
+  - Once released, Adriana sat down, resigned to her fate.
+  - Judging by their expressions, the directors had missed very little.
+  - She was on the verge of apologizing when the eldest, Ms. Park, glanced down at her list of questions and crossed one out.
+  - '"We usually ask candidates to describe a time when they had to think on their feet," she said.'
+  - '"Having seen it, I believe we can move on."'
+  - Offered the job that same afternoon, Adriana accepted on the spot.
+  - All things considered, she felt it was worth the two pizzas, the caretaker having demanded one as well.
+targetPhrases: [take stock of, catch sight of, judging by, on the verge of, on the spot, all things considered]
+speakingPrompt: Tell the story of a time when you had to improvise. Try opening some sentences with a participle.
+frames:
+  - Having taken stock of the situation, I ___.
+  - Not knowing ___, I was on the verge of ___.
+  - All things considered, ___.
+writingPrompt: Write two sentences about an awkward moment, beginning one with "Having" and the other with "Judging by".

@@ -1,0 +1,23 @@
+title: A town with one bus
+cover: a-town-with-one-bus
+free: true
+names: [Peru, Lima, Pablo]
+sentences:
+  - I come from a small town in the mountains of Peru.
+  - It isn't famous for anything.
+  - It has one school, two shops and one bus.
+  - The driver, Pablo, knows everyone.
+  - When you are late, he stops at your house and waits for you.
+  - Now I live in Lima.
+  - It is a big, exciting city, and it has a lot of buses.
+  - They are fast and clean, but they never wait.
+  - I go back to my town every summer.
+  - Pablo opens the door and looks at his watch.
+  - '"You are one year late," he says.'
+targetPhrases: [come from, famous for, wait for, live in, go back]
+speakingPrompt: Describe your hometown. Say where it is, what is there and what you like about it.
+frames:
+  - I come from ___.
+  - My town is famous for ___.
+  - Now I live in ___, and it is ___.
+writingPrompt: Write one sentence about the place you come from.

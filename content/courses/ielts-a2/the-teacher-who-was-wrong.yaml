@@ -1,0 +1,25 @@
+title: The teacher who was wrong
+cover: the-teacher-who-was-wrong
+free: true
+names: [Nguyen]
+sentences:
+  - I'd like to talk about Mrs. Nguyen, my math teacher in high school.
+  - On the first day, she told us something strange.
+  - '"I will make a mistake in every lesson," she said.'
+  - '"If you find it, you get a piece of chocolate."'
+  - I wasn't good at math, but I was very interested in chocolate.
+  - So I began to pay attention.
+  - I checked every number on the board, and I even studied the night before.
+  - One Friday, nobody could find the mistake.
+  - We stayed after class and checked everything three times.
+  - Finally, we asked her for the answer.
+  - '"I said there was a mistake in every lesson," she told us.'
+  - '"That was today''s mistake."'
+  - Thanks to her, I am now an engineer.
+targetPhrases: [make a mistake, good at, interested in, pay attention, thanks to]
+speakingPrompt: Describe a teacher you remember. Say what they taught, what their lessons were like and how they helped you.
+frames:
+  - At school, I was good at ___.
+  - I paid attention because ___.
+  - Thanks to my teacher, I ___.
+writingPrompt: Write one sentence about a person who helped you. Begin with "Thanks to".

@@ -1,0 +1,27 @@
+title: The right to repair
+cover: the-right-to-repair
+free: false
+names: [Hiroshi]
+sentences:
+  - When my toaster stopped working, the manufacturer informed me that a repair would cost twice as much as a replacement.
+  - Out of pure annoyance, I took it to a volunteer named Hiroshi, who fixes things at our library on Saturdays.
+  - He needed two minutes to replace the broken spring, and fifty to open the case without destroying it.
+  - It is often said that consumers are to blame for electronic waste, since we always want the latest model.
+  - There is some truth in this where phones are concerned.
+  - However, I have never met anyone who was excited about the latest toaster.
+  - Most of us throw away household equipment because we have been left with no sensible alternative.
+  - Manufacturers claim that sealed products are cheaper and prevent customers from injuring themselves.
+  - The first point is reasonable, and higher prices would have an impact on poorer families.
+  - Yet a cheap machine that must be bought three times is hardly a bargain.
+  - As for safety, we already trust independent mechanics with the brakes of our cars.
+  - On balance, I believe companies should be required by law to supply spare parts and instructions for ten years.
+  - Labels should also state how long a product is expected to last, so that shoppers can take this into account.
+  - Meanwhile, my toaster is working perfectly.
+  - Hiroshi closed it with ordinary screws, for whoever comes next.
+targetPhrases: [it is often said, to blame for, throw away, have an impact on, on balance, spare parts]
+speakingPrompt: Describe something of yours that broke. Say what happened, what you did and whether repairs should be easier.
+frames:
+  - I had to throw away ___ because ___.
+  - It is often said that ___, but ___.
+  - On balance, I think ___.
+writingPrompt: Who is to blame for waste, companies or consumers? Write two sentences, and begin the second with "On balance".

@@ -1,0 +1,33 @@
+title: The case for useless degrees
+cover: the-case-for-useless-degrees
+free: false
+names: [Beatriz, Nikolai]
+sentences:
+  - Should governments subsidize only those university courses that lead directly to employment?
+  - At first glance, the proposal seems unanswerable.
+  - Public money is scarce, and it is hard to tell a bus driver that her taxes must support someone else's passion for medieval poetry.
+  - The policy, however, rests on the assumption that we know which knowledge will be useful.
+  - My cousin Nikolai, a prudent young man, specialized in a software system that employers were desperate for when he enrolled.
+  - It was discontinued the spring he graduated.
+  - His sister Beatriz, to the family's despair, spent four years studying forged letters from the twelfth century.
+  - She now leads a fraud team at an insurance company, where she finds that liars have barely updated their methods.
+  - Two relatives do not amount to a statistical sample, and it would be dishonest to pretend that historians generally earn as much as engineers.
+  - Applicants have a right to see such figures before they run up enormous debts.
+  - But salary is a crude measure of social value.
+  - By that standard, we would train far more tax advisers and hardly any preschool teachers.
+  - Moreover, a career lasts some forty years, whereas forecasts of labor demand seldom stand the test of time.
+  - A country facing an unknown future would be wise to keep its options open.
+  - There is also a question of fairness at stake.
+  - If funding were withdrawn, philosophy and art would continue to be taught, but exclusively to the children of the wealthy.
+  - The bus driver's daughter would be steered toward something practical, while other people wrote her country's history and decided what hung in its galleries.
+  - That is not to say that every course deserves protection.
+  - Some are badly taught and demand little, and they can be found in business schools as easily as anywhere else.
+  - We should fund whatever is studied rigorously, and admit that its uses may surprise us.
+  - Nikolai, incidentally, now works for his sister.
+targetPhrases: [at first glance, rest on the assumption, amount to, stand the test of time, at stake, that is not to say]
+speakingPrompt: Describe something you learned that seemed useless. Say how you learned it, whether it proved valuable and what schools should conclude.
+frames:
+  - At first glance, ___ seems pointless, but ___.
+  - Our education system rests on the assumption that ___.
+  - That is not to say that ___.
+writingPrompt: Challenge a common view of education in two or three sentences, using "rests on the assumption".
