@@ -20,5 +20,7 @@ export const syncResponseSchema = z.object({
   hasMore: z.boolean(),
   /** Indexes into the request's `cards` of the records that failed validation and were not stored. */
   rejectedIndexes: z.array(z.int()),
+  /** The request's `profile` failed validation and was not stored. */
+  isProfileRejected: z.boolean().optional(),
 });
 export type SyncResponse = z.infer<typeof syncResponseSchema>;

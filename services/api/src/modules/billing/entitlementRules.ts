@@ -1,0 +1,19 @@
+import { type Entitlement, TRIAL_DURATION_HOURS } from '@mynah/shared';
+import { addHours, isBefore, min } from 'date-fns';
+
+export function grantsAccess({ status }: Entitlement): boolean {
+  return status === 'trial' || status === 'active';
+}
+
+/** Whether `entitlement` grants access for a period that is over at `now`. */
+export function hasPeriodEnded(entitlement: Entitlement, now: Date): boolean {
+  return grantsAccess(entitlement) && !isBefore(now, entitlement.expiresAt ?? now);
+}
+
+/** Ends a trial no later than `TRIAL_DURATION_HOURS` after its start. */
+export function capTrialDuration(entitlement: Entitlement): Entitlement {
+  const { status, trialStartedAt, expiresAt } = entitlement;
+  if (status !== 'trial' || !trialStartedAt || !expiresAt) return entitlement;
+  const trialEnd = min([expiresAt, addHours(trialStartedAt, TRIAL_DURATION_HOURS)]);
+  return { ...entitlement, expiresAt: trialEnd.toISOString() };
+}
