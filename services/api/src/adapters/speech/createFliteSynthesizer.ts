@@ -1,0 +1,35 @@
+import { readFile } from 'node:fs/promises';
+import { normalizeQuotes } from '@mynah/shared';
+import { parsePcm } from '../../audio/pcm';
+import { type ProgramOptions, runProgram } from '../../audio/runProgram';
+import { withTemporaryFile } from '../../audio/withTemporaryFile';
+import type { SpeechSynthesizer, Voice } from '../../modules/speech/types';
+
+/** Flite's most intelligible voices. Both write 16 kHz, 16-bit mono WAV with a canonical header. */
+const FLITE_VOICES: Record<Voice, string> = { female: 'slt', male: 'rms' };
+const SAMPLE_RATE = 16_000;
+const WAV_HEADER_BYTES = 44;
+
+/** Flite reads ASCII alone: it would split "isn’t" and drop the last letter of "café". */
+function convertToAscii(text: string): string {
+  return normalizeQuotes(text)
+    .replace(/\s*[–—]\s*/g, ', ')
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/[^ -~]/g, ' ');
+}
+
+export function createFliteSynthesizer(options: ProgramOptions): SpeechSynthesizer {
+  return {
+    id: JSON.stringify(['flite', FLITE_VOICES]),
+    synthesizeSpeech: ({ text, voice }) =>
+      withTemporaryFile(async (wavPath) => {
+        await runProgram(
+          'flite',
+          ['-voice', FLITE_VOICES[voice], '-o', wavPath, '-t', convertToAscii(text)],
+          options,
+        );
+        return parsePcm((await readFile(wavPath)).subarray(WAV_HEADER_BYTES), SAMPLE_RATE);
+      }),
+  };
+}

@@ -1,0 +1,53 @@
+import type { Sentence } from '@mynah/shared';
+import type { Pcm } from '../../audio/pcm';
+
+export const VOICES = ['female', 'male'] as const;
+export type Voice = (typeof VOICES)[number];
+
+/** The voice of everything but a dialogue's speakers. */
+export const NARRATOR_VOICE: Voice = 'male';
+
+export interface Utterance {
+  text: string;
+  voice: Voice;
+}
+
+export interface SpeechSynthesizer {
+  /** Names the engine and its voices. It is part of every cache key. */
+  id: string;
+  /** Every result of one synthesizer has the same sample rate. */
+  synthesizeSpeech(utterance: Utterance): Promise<Pcm>;
+}
+
+export type AudioRange = Pick<Sentence, 'audioStartMs' | 'audioEndMs'>;
+export type SentenceAudio = AudioRange & Pick<Sentence, 'waveform'>;
+
+/** An editor's recording, with one range a sentence. */
+export interface Recording {
+  audioPath: string;
+  audioHash: string;
+  ranges: AudioRange[];
+}
+
+/** One utterance a sentence. A recording replaces synthesis. */
+export interface NarrationScript {
+  utterances: Utterance[];
+  recording: Recording | null;
+}
+
+export interface Narration {
+  /** The name of a media file of the kind `narration`. */
+  audioFile: string;
+  durationMs: number;
+  sentences: SentenceAudio[];
+}
+
+export interface SpeechService {
+  /** Returns the name of the media file, of the kind `speech`, that speaks `text`. Synthesizes it once. */
+  createSpeechFile(text: string): Promise<string>;
+  /** Returns the hash of everything that determines the narration of `script`. */
+  getNarrationKey(script: NarrationScript): string;
+  findCachedNarration(script: NarrationScript): Promise<Narration | null>;
+  /** Returns the cached narration of `script`, or produces and caches it. */
+  createNarration(script: NarrationScript): Promise<Narration>;
+}
