@@ -130,7 +130,7 @@ days:
       - Now people take them for granted, and it is hard even to get a job with no phone.
       - Each time we could choose between more hours and more things, we mostly tried to keep up with everyone else.
       - Keynes himself was no better at stopping.
-      - He became rich, ignored his doctors and worked until he died.
+      - He became rich, but he worked until he died, even with a weak heart.
   - day: 7
     title: My grandmother's cups
     perspective: reflection

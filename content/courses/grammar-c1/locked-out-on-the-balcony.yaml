@@ -14,17 +14,17 @@ sentences:
   - At ten precisely, three directors appeared on the screen from Seoul.
   - Confronted with an empty chair, they waited politely, until one of them caught sight of a distant figure waving among the tomato plants.
   - Not knowing what else to do, Adriana bowed.
-  - Having nothing left to lose, she then held up five fingers and disappeared from view.
-  - Leaning over the railing, she attracted the attention of a boy on the floor below.
+  - Having nothing left to lose, she then held up five fingers.
+  - Leaning over the railing, she attracted the attention of a boy downstairs.
   - Bribed with the promise of a pizza, he went in search of the caretaker.
   - The caretaker, known for never climbing stairs before lunch, was informed that water was pouring through the ceiling.
   - He burst in four minutes later, carrying a wrench and a bucket, and was greeted in Korean.
   - Once released, Adriana sat down, resigned to her fate.
   - Judging by their expressions, the directors had missed very little.
-  - She was on the verge of apologizing when the eldest, Ms. Park, glanced down at her list of questions and crossed one out.
+  - She was on the verge of apologizing when the eldest, Ms. Park, crossed a question off her list.
   - '"We usually ask candidates to describe a time when they had to think on their feet," she said.'
   - '"Having seen it, I believe we can move on."'
-  - Offered the job that same afternoon, Adriana accepted on the spot.
+  - Offered the job that afternoon, Adriana accepted on the spot.
   - All things considered, she felt it was worth the two pizzas, the caretaker having demanded one as well.
 targetPhrases: [take stock of, catch sight of, judging by, on the verge of, on the spot, all things considered]
 speakingPrompt: Tell the story of a time when you had to improvise. Try opening some sentences with a participle.

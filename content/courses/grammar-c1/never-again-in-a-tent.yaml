@@ -10,7 +10,6 @@ sentences:
   - Not only had Anouk left the instructions at home, but she had also brought the poles of an entirely different tent.
   - Only after two hours of bitter negotiation did we produce something that could be crawled into.
   - Hardly had we done so when the insects arrived.
-  - Nowhere in the brochure had they been mentioned, although they were clearly the region's principal inhabitants.
   - '"Under no circumstances should you touch the sides," Anouk warned, as the rain set in.'
   - So narrow was the tent that this ruled out breathing.
   - By midnight a modest stream was running through my sleeping bag, and I had begun listing her faults in chronological order.

@@ -4,26 +4,25 @@ free: false
 note: A cleft sentence splits one idea in two so that one part stands out. Use "It was ... that" or "What ... was", as in "What I needed was time". "All" can replace "what" to mean "the only thing".
 names: [Buenos Aires, Ernesto]
 sentences:
-  - It was loneliness that drove me to the chess tables in the park, during my first winter in Buenos Aires.
+  - It was loneliness that drove me to the chess tables during my first winter in Buenos Aires.
   - What I had in mind was a little gentle conversation.
   - What I got was Ernesto, a retired pharmacist who beat me in eleven moves without removing his gloves or saying hello.
   - All he did was set up the pieces again.
-  - I came back the next day out of wounded pride, and the day after that out of habit.
+  - I came back out of wounded pride, and later out of habit.
   - What struck me about his game was how little seemed to happen in it.
-  - He never launched an attack or laid a trap.
   - It was always I who lost patience, rushed forward and brought about my own destruction.
   - The thing that really got on my nerves was the small sigh he gave whenever I touched the wrong piece.
   - It wasn't until September that he addressed a complete sentence to me.
   - '"The reason why you lose," he said, "is that you use my turn to plan your own."'
   - What he meant was that I never wondered what the other person was up to.
-  - It dawned on me, walking home, that my former wife had made much the same observation without the aid of a board.
+  - It dawned on me that my former wife had made much the same observation without the aid of a board.
   - What I had always thought of as listening was really a polite form of waiting.
   - So I began to watch him instead of the pieces.
   - It was then that I noticed the frayed cuffs, and the way he dragged out a won position as the light faded.
   - He could have finished me off by four every afternoon.
   - What he was putting off was the walk back to an empty apartment.
   - That evening, I asked whether he knew anywhere decent to eat.
-  - It was well after midnight when he finally stopped talking.
+  - It was after midnight when he finally stopped talking.
   - I have still never beaten him, but what matters is that he now does it in twenty minutes, so that we can get a good table.
 targetPhrases: [have in mind, what struck me, bring about, get on my nerves, it wasn't until, dawn on]
 speakingPrompt: Talk about someone who taught you something about yourself. What was it that made the difference?

@@ -5,7 +5,7 @@ note: A concession can be sharpened by moving an adjective, adverb or verb to th
 names: [Matthias, Ximena, Chile]
 sentences:
   - Try as he might, Matthias could not translate the last line.
-  - The other four hundred pages had yielded, albeit grudgingly, over the course of six years.
+  - The other four hundred pages had yielded, albeit grudgingly, over six years.
   - But the novel closed on a single word from the south of Chile, uttered by a woman watching her son's boat depart.
   - Exhaustive though his dictionaries were, not one of them had heard of it.
   - Much as he disliked troubling authors, whom he regarded as unreliable witnesses, he eventually wrote to Ximena herself.
@@ -17,7 +17,7 @@ sentences:
   - Strange as it may seem, he remortgaged his apartment and flew out.
   - The novelist, her ninety years notwithstanding, was splitting firewood when he arrived.
   - Frail she may have looked, but she kept him stacking logs for an hour before she would hear the question.
-  - Then she laughed until she had to be helped to a chair.
+  - Then she laughed until she had to sit down.
   - It was a misprint.
   - She had written the ordinary word for a scarf, and the typesetter had made a hash of it.
   - The boy had forgotten his scarf, and his mother had noticed too late.

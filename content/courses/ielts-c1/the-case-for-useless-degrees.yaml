@@ -16,12 +16,11 @@ sentences:
   - But salary is a crude measure of social value.
   - By that standard, we would train far more tax advisers and hardly any preschool teachers.
   - Moreover, a career lasts some forty years, whereas forecasts of labor demand seldom stand the test of time.
-  - A country facing an unknown future would be wise to keep its options open.
   - There is also a question of fairness at stake.
   - If funding were withdrawn, philosophy and art would continue to be taught, but exclusively to the children of the wealthy.
   - The bus driver's daughter would be steered toward something practical, while other people wrote her country's history and decided what hung in its galleries.
   - That is not to say that every course deserves protection.
-  - Some are badly taught and demand little, and they can be found in business schools as easily as anywhere else.
+  - Some are badly taught and demand little, in business schools as elsewhere.
   - We should fund whatever is studied rigorously, and admit that its uses may surprise us.
   - Nikolai, incidentally, now works for his sister.
 targetPhrases: [at first glance, rest on the assumption, amount to, stand the test of time, at stake, that is not to say]

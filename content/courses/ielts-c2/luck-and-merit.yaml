@@ -10,7 +10,7 @@ sentences:
     speaker: Examiner
   - text: Rather less than their memoirs would have us believe.
     speaker: Soraya
-  - text: I won a scholarship at eleven because the essay topic was volcanoes, and the only book in our house happened to concern volcanoes.
+  - text: I won a scholarship at eleven because the essay topic was volcanoes, and our only book happened to concern volcanoes.
     speaker: Soraya
   - text: Had it been rivers, I'd be gutting fish.
     speaker: Soraya
@@ -20,7 +20,7 @@ sentences:
     speaker: Examiner
   - text: Until it fell apart, yes.
     speaker: Soraya
-  - text: But my cousin works harder than I ever have, and she does gut fish.
+  - text: But my cousin works harder than I do, and she does gut fish.
     speaker: Soraya
   - text: Effort may be necessary, but it's by no means sufficient.
     speaker: Soraya
@@ -54,7 +54,7 @@ sentences:
     speaker: Soraya
   - text: We have a way of passing off an answer to the first as an answer to the second.
     speaker: Soraya
-  - text: So what will you tell your own children?
+  - text: What will you tell your children?
     speaker: Examiner
   - text: To look ahead as if everything depended on them, and to look back as if very little had.
     speaker: Soraya

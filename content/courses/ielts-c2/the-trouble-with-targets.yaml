@@ -18,7 +18,6 @@ sentences:
   - It does not follow that we should dispense with measurement altogether.
   - The golden age of professional discretion was also a golden age of complacency, in which the incompetent could shelter indefinitely behind the ineffable.
   - Figures have exposed scandals to which distinguished colleagues had long turned a blind eye.
-  - Those who insist that their contribution cannot be quantified are sometimes right, and sometimes have excellent reasons for hoping so.
   - The distinction worth drawing is between numbers that prompt a question and numbers that deliver a verdict.
   - An unexpected figure should cause somebody knowledgeable to go and look.
   - That is expensive, and it calls for precisely the judgment that targets were supposed to render superfluous.

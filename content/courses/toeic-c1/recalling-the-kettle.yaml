@@ -3,7 +3,7 @@ cover: recalling-the-kettle
 free: true
 names: [Mei Tan, Aurora, Dubois]
 sentences:
-  - Thank you all for coming at such short notice.
+  - Thank you for coming at such short notice.
   - I am Mei Tan, the chief executive, and we are recalling every Aurora kettle sold since March, with immediate effect.
   - The handle can come loose when the kettle is full.
   - Eleven people have been scalded, and one of them is still receiving treatment.
@@ -12,9 +12,9 @@ sentences:
   - It says that a limited number of units may have fallen short of customer expectations.
   - I won't be using it, since I doubt anyone's expectations extended to boiling water on their feet.
   - Here is what actually happened.
-  - Last winter, in an effort to cut costs, we replaced two steel screws with an adhesive.
+  - Last winter, to cut costs, we replaced two steel screws with an adhesive.
   - The change saved us nine cents per kettle.
-  - A junior engineer, Ms. Dubois, raised concerns in writing on two separate occasions.
+  - A junior engineer, Ms. Dubois, raised concerns in writing on two occasions.
   - Her warning was watered down at each level of management, until it reached my desk as a minor observation about durability.
   - It would be convenient to blame the people who softened it.
   - However, they did so because I had made it abundantly clear that I wanted no delays.
