@@ -1,0 +1,60 @@
+import { MAX_HEADWORD_LENGTH, normalizeQuotes, partOfSpeechSchema } from '@mynah/shared';
+import { z } from 'zod';
+import type { SenseRow } from '../../../modules/dictionary/types';
+import { COLLOCATION_SEPARATOR } from './columns';
+
+const MAX_CELL_LENGTH = 1000;
+/** The apostrophe that export puts before text that a spreadsheet would evaluate. */
+const FORMULA_ESCAPE_PATTERN = /^'+(?=[=+\-@＝＋－＠])/;
+
+function normalizeCell(cell: string): string {
+  return cell
+    .normalize('NFC')
+    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[ \t\u00A0]+/g, ' ')
+    .trim()
+    .replace(FORMULA_ESCAPE_PATTERN, '');
+}
+
+function normalizeCollocations(cell: string): string {
+  const collocations = cell.split(/[|\n]/).map((collocation) => collocation.trim());
+  return [...new Set(collocations)].filter(Boolean).join(COLLOCATION_SEPARATOR);
+}
+
+const textSchema = z
+  .string()
+  .max(MAX_CELL_LENGTH, `must be at most ${MAX_CELL_LENGTH} characters`)
+  .overwrite(normalizeCell);
+const optionalTextSchema = textSchema.default('');
+
+/** The cells of one row, by column. A blank cell and an absent column both give an empty string. */
+export const rowCellsSchema = z.object({
+  headword: textSchema
+    .overwrite((cell) => normalizeQuotes(cell).replace(/\s+/g, ' '))
+    .regex(/[\p{L}\p{N}]/u, 'must contain a letter or a digit')
+    .max(MAX_HEADWORD_LENGTH, `must be at most ${MAX_HEADWORD_LENGTH} characters`),
+  pos: textSchema
+    .toLowerCase()
+    .default('')
+    .pipe(
+      z.enum([...partOfSpeechSchema.options, ''], {
+        error: ({ input }) => `("${String(input)}") must be one of ${partOfSpeechSchema.options.join(', ')}`,
+      }),
+    ),
+  ipa: textSchema.overwrite((cell) => cell.replace(/^[/[\s]+|[/\]\s]+$/g, '')).default(''),
+  definition: optionalTextSchema,
+  example: optionalTextSchema,
+  collocations: textSchema.overwrite(normalizeCollocations).default(''),
+  vi: optionalTextSchema,
+  es: optionalTextSchema,
+  pt: optionalTextSchema,
+  zh: optionalTextSchema,
+  ja: optionalTextSchema,
+  ko: optionalTextSchema,
+});
+export type RowCells = z.infer<typeof rowCellsSchema>;
+
+export function isCompleteSense(cells: RowCells): cells is SenseRow {
+  return cells.pos !== '' && cells.definition !== '';
+}

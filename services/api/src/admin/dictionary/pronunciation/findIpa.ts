@@ -1,0 +1,44 @@
+import type { PartOfSpeech } from '@mynah/shared';
+import { dictionary } from 'cmu-pronouncing-dictionary';
+import { removeDiacritics } from '../../../language/spelling/removeDiacritics';
+import { convertToIpa, getStressPattern } from './convertToIpa';
+
+const VARIANT_SUFFIXES = ['', '(2)', '(3)'];
+
+/** Monosyllables that are unstressed inside a phrase. */
+const FUNCTION_WORDS = new Set(
+  "a an and as at be by can for from i i'm in it me my of on one's or the to with you your".split(' '),
+);
+
+function listPronunciations(word: string): string[] {
+  return VARIANT_SUFFIXES.map((suffix) => word.toLowerCase() + suffix)
+    .filter((key) => Object.hasOwn(dictionary, key))
+    .map((key) => dictionary[key]?.replace(/ #.*/, '') ?? '');
+}
+
+/** Returns true if `arpabet` has the shape by which English marks this kind of word. */
+function isTypicalVariant(arpabet: string, word: string, pos: PartOfSpeech): boolean {
+  const stressPattern = getStressPattern(arpabet);
+  if (/^[A-Z]{2,}$/.test(word)) return stressPattern.length >= word.length;
+  if (word.endsWith('ate') && stressPattern.length > 2) return /EY\d T$/.test(arpabet) === (pos === 'verb');
+  if (pos === 'verb') return /^[02]1$/.test(stressPattern);
+  return pos === 'noun' && /^1[02]$/.test(stressPattern);
+}
+
+function findWordIpa(word: string, pos: PartOfSpeech, isMonosyllableMarked: boolean): string {
+  const pronunciations = listPronunciations(word);
+  const arpabet = pronunciations.find((variant) => isTypicalVariant(variant, word, pos)) ?? pronunciations[0];
+  if (!arpabet) return '';
+  const ipa = convertToIpa(arpabet);
+  return isMonosyllableMarked || getStressPattern(arpabet).length > 1 ? ipa : ipa.replace(/[ˈˌ]/, '');
+}
+
+/** Returns the American IPA of a word or phrase, or an empty string if CMUdict lacks one of its words. */
+export function findIpa(headword: string, pos: PartOfSpeech): string {
+  const spelling = removeDiacritics(headword);
+  const words = spelling.split(/[ -]/);
+  const ipa = findWordIpa(spelling, pos, false);
+  if (ipa || words.length === 1) return ipa;
+  const transcriptions = words.map((word) => findWordIpa(word, pos, !FUNCTION_WORDS.has(word.toLowerCase())));
+  return transcriptions.includes('') ? '' : transcriptions.join(' ');
+}
