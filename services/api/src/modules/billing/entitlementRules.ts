@@ -11,9 +11,16 @@ export function hasPeriodEnded(entitlement: Entitlement, now: Date): boolean {
 }
 
 /** Ends a trial no later than `TRIAL_DURATION_HOURS` after its start. */
-export function capTrialDuration(entitlement: Entitlement): Entitlement {
+function capTrialDuration(entitlement: Entitlement): Entitlement {
   const { status, trialStartedAt, expiresAt } = entitlement;
   if (status !== 'trial' || !trialStartedAt || !expiresAt) return entitlement;
   const trialEnd = min([expiresAt, addHours(trialStartedAt, TRIAL_DURATION_HOURS)]);
   return { ...entitlement, expiresAt: trialEnd.toISOString() };
+}
+
+/** Applies the trial limit to a store's current answer, and expires an ended period that will not renew. */
+export function applyPeriodLimits(storeEntitlement: Entitlement, now: Date): Entitlement {
+  const entitlement = capTrialDuration(storeEntitlement);
+  const isExpired = hasPeriodEnded(entitlement, now) && !entitlement.willRenew;
+  return isExpired ? { ...entitlement, status: 'expired' } : entitlement;
 }

@@ -3,7 +3,7 @@ import { compareDesc, differenceInHours, differenceInMinutes } from 'date-fns';
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import type { Session } from '../auth/types';
-import { capTrialDuration, grantsAccess, hasPeriodEnded } from './entitlementRules';
+import { applyPeriodLimits, grantsAccess, hasPeriodEnded } from './entitlementRules';
 import { listSubscriptions, type Subscription, updateSubscription } from './queries';
 
 /** The longest that a refund goes unnoticed. */
@@ -12,7 +12,7 @@ const CHECK_INTERVAL_HOURS = 24;
 const RETRY_INTERVAL_MINUTES = 5;
 
 function isCheckDue({ entitlement, checkedAt, checkFailedAt }: Subscription, now: Date): boolean {
-  if (hasPeriodEnded(capTrialDuration(entitlement), now)) return true;
+  if (hasPeriodEnded(entitlement, now)) return true;
   if (checkFailedAt && differenceInMinutes(now, checkFailedAt) < RETRY_INTERVAL_MINUTES) return false;
   return now < checkedAt || differenceInHours(now, checkedAt) >= CHECK_INTERVAL_HOURS;
 }
@@ -25,7 +25,7 @@ async function checkSubscription(
   const now = clock.getNow();
   let entitlement: Entitlement;
   try {
-    entitlement = await receiptValidator.fetchEntitlement(subscription);
+    entitlement = applyPeriodLimits(await receiptValidator.fetchEntitlement(subscription), now);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (error.code === 'store_unavailable') {
@@ -33,6 +33,7 @@ async function checkSubscription(
       await updateSubscription(database, subscription.id, { checkFailedAt: now });
       return subscription.entitlement;
     }
+    // The store no longer recognizes the subscription.
     entitlement = { ...subscription.entitlement, status: 'expired', willRenew: false };
   }
   await updateSubscription(database, subscription.id, { entitlement, checkedAt: now, checkFailedAt: null });
@@ -50,16 +51,14 @@ export async function getEntitlement(
   if (!session) return NO_ENTITLEMENT;
   const now = dependencies.clock.getNow();
   const subscriptions = await listSubscriptions(dependencies.database, session);
-  const reportedEntitlements = await Promise.all(
+  const entitlements = await Promise.all(
     subscriptions.map((subscription) =>
       isCheckDue(subscription, now)
         ? checkSubscription(dependencies, subscription)
         : subscription.entitlement,
     ),
   );
-  const entitlements = reportedEntitlements
-    .map(capTrialDuration)
-    .sort((first, second) => compareDesc(first.expiresAt ?? 0, second.expiresAt ?? 0));
+  entitlements.sort((first, second) => compareDesc(first.expiresAt ?? 0, second.expiresAt ?? 0));
 
   const entitlement = entitlements.find(grantsAccess) ?? entitlements[0] ?? NO_ENTITLEMENT;
   if (hasPeriodEnded(entitlement, now)) {

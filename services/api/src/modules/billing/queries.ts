@@ -1,5 +1,6 @@
-import { and, desc, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, notExists, or, type SQL, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database';
+import { installations } from '../../db/schema/auth';
 import { subscriptionLinks, subscriptions } from '../../db/schema/billing';
 import type { Session } from '../auth/types';
 import type { ValidatedPurchase } from './types';
@@ -90,6 +91,19 @@ export async function unlinkAccountSubscriptions(transaction: Transaction, accou
     .where(eq(subscriptions.accountId, accountId));
 }
 
+/** Keeps a subscription that an installation outside the account also uses. */
 export async function deleteAccountSubscriptions(transaction: Transaction, accountId: string): Promise<void> {
-  await transaction.delete(subscriptions).where(eq(subscriptions.accountId, accountId));
+  const outsideLinks = transaction
+    .select()
+    .from(subscriptionLinks)
+    .innerJoin(installations, eq(installations.id, subscriptionLinks.installationId))
+    .where(
+      and(
+        eq(subscriptionLinks.subscriptionId, subscriptions.id),
+        sql`${installations.accountId} is distinct from ${accountId}`,
+      ),
+    );
+  await transaction
+    .delete(subscriptions)
+    .where(and(eq(subscriptions.accountId, accountId), notExists(outsideLinks)));
 }

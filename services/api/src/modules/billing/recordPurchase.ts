@@ -4,6 +4,7 @@ import type { ApiDependencies } from '../../dependencies';
 import { consumeRateLimit } from '../../middleware/rateLimit';
 import { lockAccount } from '../auth/queries';
 import type { Session } from '../auth/types';
+import { applyPeriodLimits } from './entitlementRules';
 import {
   linkSubscriptionToAccount,
   linkSubscriptionToInstallation,
@@ -32,10 +33,11 @@ export async function recordPurchase(
   }
 
   const now = clock.getNow();
+  const entitlement = applyPeriodLimits(purchase.entitlement, now);
   await database.transaction(async (transaction) => {
     // Sign-in and account deletion also lock the account before its subscriptions, which prevents deadlocks.
     if (accountId) await lockAccount(transaction, accountId);
-    const subscriptionId = await upsertSubscription(transaction, purchase, now);
+    const subscriptionId = await upsertSubscription(transaction, { ...purchase, entitlement }, now);
     const link = { installationId, subscriptionId, linkedAt: now };
     await linkSubscriptionToInstallation(transaction, link, MAX_INSTALLATIONS_PER_SUBSCRIPTION);
     if (accountId && purchase.replacesSubscription) {
