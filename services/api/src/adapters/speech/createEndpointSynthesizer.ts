@@ -1,10 +1,11 @@
 import { writeFile } from 'node:fs/promises';
-import OpenAI from 'openai';
+import { APIError } from 'openai';
 import { decodeAudioFile } from '../../audio/codec';
 import { withTemporaryFile } from '../../audio/withTemporaryFile';
 import type { ModelEndpoint } from '../../config/parseEnvironment';
 import { OperatorError } from '../../errors';
 import type { SpeechSynthesizer, Utterance, Voice } from '../../modules/speech/types';
+import { createOpenAiClient } from '../model/createOpenAiClient';
 
 const TIMEOUT_MS = 30_000;
 
@@ -13,7 +14,7 @@ export function createEndpointSynthesizer(
   endpoint: ModelEndpoint,
   voiceNames: Record<Voice, string>,
 ): SpeechSynthesizer {
-  const client = new OpenAI({ baseURL: endpoint.baseUrl, apiKey: endpoint.apiKey ?? 'none', maxRetries: 0 });
+  const client = createOpenAiClient(endpoint);
 
   async function requestWav({ text, voice }: Utterance): Promise<Buffer> {
     const response = await client.audio.speech.create(
@@ -28,8 +29,7 @@ export function createEndpointSynthesizer(
     async synthesizeSpeech(utterance) {
       const wav = await requestWav(utterance).catch((error: Error) => {
         // The endpoint's own message can repeat the text, which can be a learner's.
-        const reason =
-          error instanceof OpenAI.APIError && error.status ? `HTTP ${error.status}` : error.message;
+        const reason = error instanceof APIError && error.status ? `HTTP ${error.status}` : error.message;
         throw new OperatorError(`The request to TTS_BASE_URL failed (${reason})`);
       });
       return withTemporaryFile(async (wavPath) => {
