@@ -31,7 +31,8 @@ days:
     sentences:
       - Walk into a village pub in Germany, and you may see one large, empty table in the best corner.
       - Do not sit there.
-      - A small metal sign says "Stammtisch," which means that it belongs to the regular guests.
+      - text: A small metal sign says "Stammtisch," which means that it belongs to the regular guests.
+        spokenText: A small metal sign says "Stahm-tish," which means that it belongs to the regular guests.
       - They come on the same evening every week, and some have done so for forty years.
       - They play cards, catch up on the local news and explain what the government is doing wrong.
       - They may have little in common except the table.

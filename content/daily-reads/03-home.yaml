@@ -120,9 +120,8 @@ days:
     keyPhrases: [leave behind, grow up, get used to, little by little]
     sentences:
       - text: In 1688, a medical student named Johannes Hofer described a dangerous new illness.
-        spokenText: In sixteen eighty-eight, a medical student named Johannes Hofer described a dangerous new illness.
-      - text: His patients could not sleep, refused to eat and sometimes had a fever.
-        spokenText: His patients could not sleep, refyoost to eat and sometimes had a fever.
+        spokenText: In sixteen eighty-eight, a medical student named Yo-honnus Hofer described a dangerous new illness.
+      - His patients could not sleep, refused to eat and sometimes had a fever.
       - They were young people who had left their villages behind to work or study.
       - Hofer joined the Greek words for returning home and for pain, and he called the illness "nostalgia."
       - It was famous among Swiss soldiers, who fought for kings all over Europe.

@@ -33,8 +33,10 @@ days:
       - The next person will take half of the half.
       - This can go on until the piece is almost too small to see.
       - The Swedes laugh about this habit, and they have a word that helps to explain it.
-      - '"Lagom" means not too much and not too little.'
-      - A bath can be lagom, and so can a house or a working day.
+      - text: '"Lagom" means not too much and not too little.'
+        spokenText: '"Lah-gom" means not too much and not too little.'
+      - text: A bath can be lagom, and so can a house or a working day.
+        spokenText: A bath can be lah-gom, and so can a house or a working day.
       - In English, "enough" often sounds a bit sad, as if you had to do without something better.
       - The Swedish word is praise.
       - Behind it is the idea that your share depends on who else is at the table.
@@ -117,7 +119,8 @@ days:
     keyPhrases: [make ends meet, cut back on, do without, take for granted, keep up with]
     sentences:
       - In 1930, factories in Britain were closing, and millions of people could not make ends meet.
-      - That year, the economist John Maynard Keynes published a surprisingly cheerful essay.
+      - text: That year, the economist John Maynard Keynes published a surprisingly cheerful essay.
+        spokenText: That year, the economist John Maynard Keynes published a surprisingly cheerful ess-ay.
       - In a hundred years, he said, people in rich countries would be four to eight times better off.
       - They might work only fifteen hours a week.
       - Their biggest problem would be how to fill the time.

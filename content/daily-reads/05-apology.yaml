@@ -34,7 +34,8 @@ days:
       - Even so, the company published a serious apology.
       - The story went around the world, and it was especially popular with people waiting for late trains.
       - In Japan, saying sorry is part of keeping daily life smooth.
-      - One common word can mean "excuse me," "I'm sorry" or even "thank you."
+      - text: One common word can mean "excuse me," "I'm sorry" or even "thank you."
+        spokenText: One common word can mean "Excuze me," "I'm sorry" or even "thank you."
       - You can say it to someone who holds the elevator, because you have caused them a little trouble.
       - The question of who is guilty does not have to come up.
       - In many other countries, an apology sounds more like something said in court.

@@ -2,7 +2,8 @@ title: A slow morning
 cover: a-slow-morning
 free: true
 sentences:
-  - I used to check my phone before I got out of bed.
+  - text: I used to check my phone before I got out of bed.
+    spokenText: I yoost to check my phone before I got out of bed.
   - By eight o'clock I already felt tired.
   - Last spring I decided to take my time and build a new habit.
   - Now I open the window and make a cup of coffee.

@@ -3,14 +3,16 @@ cover: the-last-tram-home
 free: false
 names: [Ines]
 sentences:
-  - After twelve hours at the hospital, Ines got on the last tram.
+  - text: After twelve hours at the hospital, Ines got on the last tram.
+    spokenText: After twelve hours at the hospital, Inez got on the last tram.
   - She closed her eyes for a second and fell asleep.
   - When she woke up, the tram wasn't moving.
   - All the other seats were empty.
   - '"Oh no, did I miss my stop?" she asked.'
   - '"No, this is your stop," said the driver.'
   - '"You get off here every night, so I waited."'
-  - Ines looked at her watch.
+  - text: Ines looked at her watch.
+    spokenText: Inez looked at her watch.
   - The tram was seven minutes late.
   - '"Why didn''t you wake me?"'
   - '"You took care of my father last winter," he said.'

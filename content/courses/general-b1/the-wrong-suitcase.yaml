@@ -3,8 +3,10 @@ cover: the-wrong-suitcase
 free: true
 names: [Novak, Daniel Okoro, Lisbon, Hotel Central]
 sentences:
-  - Hello, this is a message for Ms. Novak.
-  - My name is Daniel Okoro, and we were both on the morning flight to Lisbon.
+  - text: Hello, this is a message for Ms. Novak.
+    spokenText: Hello, this is a message for Miz Novak.
+  - text: My name is Daniel Okoro, and we were both on the morning flight to Lisbon.
+    spokenText: My name is Daniel Oh-koro, and we were both on the morning flight to Lisbon.
   - I'm afraid I took your suitcase by mistake.
   - It looks exactly like mine, even down to the red ribbon.
   - We probably both thought that was a clever idea.

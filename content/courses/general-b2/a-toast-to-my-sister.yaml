@@ -4,7 +4,8 @@ free: false
 names: [Priya, Lukas, Arjun]
 sentences:
   - Good evening, everyone, and for those who don't know me, I'm Arjun, the bride's little brother.
-  - Priya has given me three minutes and a list of forbidden subjects, so I'll skip the incident with the goat.
+  - text: Priya has given me three minutes and a list of forbidden subjects, so I'll skip the incident with the goat.
+    spokenText: Preeya has given me three minutes and a list of for-bidden subjects, so I'll skip the incident with the goat.
   - Growing up, I looked up to my sister, largely because she told me to.
   - She ran our childhood like a small airline.
   - There were schedules, there were safety announcements, and complaints were ignored.

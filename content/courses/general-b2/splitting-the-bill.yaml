@@ -48,6 +48,7 @@ sentences:
     speaker: Amara
   - text: You used to read menus aloud for fun.
     speaker: Amara
+    spokenText: You yoost to read menus aloud for fun.
   - text: I love food, and I happen to cook it better than they do.
     speaker: Diego
   - text: Come to my place on Friday, and bring an onion.

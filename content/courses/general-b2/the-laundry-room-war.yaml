@@ -15,7 +15,8 @@ sentences:
   - I enjoyed my victory for about two days.
   - On the third, I deliberately left a wet towel in the machine overnight, and nobody said a word.
   - By Friday I was worried enough to knock on doors.
-  - My enemy turned out to be Mrs. Haddad, a retired judge, who was in the hospital with a broken hip.
+  - text: My enemy turned out to be Mrs. Haddad, a retired judge, who was in the hospital with a broken hip.
+    spokenText: My enemy turned out to be Mrs. Ha-dahd, a retired judge, who was in the hospital with a broken hip.
   - I visited with some grapes and offered to do her laundry until she was back on her feet.
   - She accepted, and we had a surprisingly pleasant afternoon.
   - The first bag arrived a week later.

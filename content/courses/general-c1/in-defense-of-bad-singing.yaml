@@ -8,7 +8,8 @@ sentences:
   - Our conductor has gradually moved me backward, row by row, and I now perform from a position partly behind a pillar.
   - Friends find my persistence baffling.
   - Surely, they suggest, I could take lessons, or else cut my losses and try pottery.
-  - Underlying their advice is the assumption that a pastime must lead somewhere.
+  - text: Underlying their advice is the assumption that a pastime must lead somewhere.
+    spokenText: Underlying their advice is the assumption that a pastime must leed somewhere.
   - Anyone who bakes a decent loaf is urged to open a bakery, and nobody may jog without training for something.
   - We have brought the annual performance review home with us and installed it in the spare room.
   - I have nothing against excellence.
@@ -22,7 +23,8 @@ sentences:
   - I tend to sing slightly flat, while Bogdan, who shares my pillar, is reliably sharp.
   - Add sixty other people, each wrong in a private way, and the errors more or less cancel out.
   - What reaches the back of the hall is a warm, broad sound that none of us could produce alone.
-  - Last December it moved a woman to tears.
+  - text: Last December it moved a woman to tears.
+    spokenText: Last December it moved a woman to teers.
   - Bogdan maintains that she was sitting too near our side.
 targetPhrases: [cut my losses, take its toll, live up to, come to the rescue, cancel out]
 speakingPrompt: What do you enjoy despite being bad at it? Would getting better spoil it?

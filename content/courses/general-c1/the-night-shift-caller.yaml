@@ -6,6 +6,7 @@ speakers: { Noor: female, Emeka: male }
 sentences:
   - text: It's ten past three, you're listening to Noor, and our next caller is Emeka.
     speaker: Noor
+    spokenText: It's ten past three, you're listening to Noor, and our next caller is Emecca.
   - text: What's keeping you up?
     speaker: Noor
   - text: I've been offered a post on a research ship, and they need an answer by nine.
@@ -66,6 +67,7 @@ sentences:
     speaker: Noor
   - text: And for the record, I haven't carried cash in years.
     speaker: Noor
+    spokenText: And for the record, I havent carried cash in years.
 targetPhrases: [back and forth, pros and cons, on paper, abide by, a weight off my mind, for the record]
 speakingPrompt: Describe a decision you struggled with. How did you discover what you really wanted?
 frames:

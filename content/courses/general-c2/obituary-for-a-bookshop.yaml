@@ -16,8 +16,10 @@ sentences:
   - Without a word, he confiscated it, vanished into the gloom and returned with a battered comic novel about a provincial fraud.
   - I took umbrage, then took it home, and was halfway through before I recognized myself.
   - No recommendation since has been so insulting or so exact.
-  - The software that now suggests my reading is, by contrast, unfailingly courteous.
-  - It studies what I have liked and deferentially proposes more of the same.
+  - text: The software that now suggests my reading is, by contrast, unfailingly courteous.
+    spokenText: The software that now suggests my reeding is, by contrast, unfailingly courteous.
+  - text: It studies what I have liked and deferentially proposes more of the same.
+    spokenText: It studies what I have liked and deaf-erentially proposes more of the same.
   - It would never presume to think that I might be improved.
   - Let us not wax lyrical, however.
   - The place was damp, the proprietor was frequently wrong, and those of us now wringing our hands had not set foot in it for months.

@@ -60,6 +60,7 @@ sentences:
     speaker: Farah
   - text: So we're damned either way.
     speaker: Anselm
+    spokenText: So weer damned either way.
   - text: We could hang the scan alongside and let people draw their own conclusions.
     speaker: Farah
   - text: They'll never look at the umbrellas in the same way again.

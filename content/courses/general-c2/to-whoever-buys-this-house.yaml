@@ -3,14 +3,16 @@ cover: to-whoever-buys-this-house
 free: false
 names: [Marek]
 sentences:
-  - The agent has forbidden me to speak to you, on the grounds that I have already talked two buyers out of it.
+  - text: The agent has forbidden me to speak to you, on the grounds that I have already talked two buyers out of it.
+    spokenText: The agent has for-bidden me to speak to you, on the grounds that I have already talked two buyers out of it.
   - I am therefore leaving this in the fuse box, which you will have occasion to visit before long.
   - The boiler is temperamental but responds to firmness.
   - The third stair creaks, and I would urge you to leave well enough alone, particularly if you intend to raise teenagers.
   - The crack above the kitchen door was pronounced ominous by a surveyor whom it has since outlived.
   - You will be wondering about the walnut tree, which blocks the light and is, by any rational measure, in the wrong place.
   - My husband, Marek, planted it the spring he received his diagnosis.
-  - He knew full well that it would take a decade to bear fruit, and he had been given eighteen months at the outside.
+  - text: He knew full well that it would take a decade to bear fruit, and he had been given eighteen months at the outside.
+    spokenText: He knew full well that it would take a deck-aid to bear fruit, and he had been given eighteen months at the outside.
   - I thought it a piece of theatrical defiance and, to my lasting regret, said as much.
   - He replied that he simply liked walnuts and saw no reason why that should depend on who ate them.
   - For years I bore that tree a grudge.

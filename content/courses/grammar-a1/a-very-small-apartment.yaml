@@ -10,7 +10,8 @@ sentences:
   - There aren't any chairs, so we can sit on the floor.
   - There are two cups, and one of them is for you.
   - Be careful, there are some eggs in the shower.
-  - There isn't any other place for them.
+  - text: There isn't any other place for them.
+    spokenText: There izent any other place for them.
   - Now stand on the bed and look out of the window.
   - There is something blue between those two buildings.
   - Can you see it?

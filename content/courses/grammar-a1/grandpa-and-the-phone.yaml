@@ -4,7 +4,8 @@ free: false
 note: Use "can" or "can't" before a verb to say what someone is able to do. It is the same for every person, so say "she can swim" with no -s and no "to".
 names: [Aiko]
 sentences:
-  - Aiko's new phone can do many things.
+  - text: Aiko's new phone can do many things.
+    spokenText: Iko's new phone can do many things.
   - It can take photos, play music and speak thirty languages.
   - Her grandfather can't use it at all.
   - One day, they go fishing in his boat.

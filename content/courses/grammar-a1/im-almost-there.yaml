@@ -23,6 +23,7 @@ sentences:
     speaker: Sami
   - text: It isn't raining.
     speaker: Lena
+    spokenText: It izent raining.
   - text: I'm standing in the sun.
     speaker: Lena
   - text: Are you brushing your teeth?
@@ -39,6 +40,7 @@ sentences:
     speaker: Sami
   - text: She isn't.
     speaker: Lena
+    spokenText: She izent.
   - text: She's sleeping on my bed.
     speaker: Lena
   - text: And what are you doing?

@@ -9,7 +9,8 @@ sentences:
   - His chairs are more comfortable, and his coffee is much better.
   - He is also faster, and both sides of your head look the same as each other.
   - Idris is older than my grandfather, and his eyes are not as good as before.
-  - He isn't even cheaper.
+  - text: He isn't even cheaper.
+    spokenText: He izent even cheaper.
   - In fact, he is probably the worst barber in the country.
   - So why is the line outside his door always longer?
   - Bruno talks about himself, but Idris asks questions, and he remembers your answers.

@@ -9,6 +9,7 @@ sentences:
     speaker: Isha
   - text: If we get a dog, Isha, you'll look after it for a week.
     speaker: Dad
+    spokenText: If we get a dog, Eashah, you'll look after it for a week.
   - text: Then you'll get tired of it, and I'll have to walk it in the rain.
     speaker: Dad
   - text: But if you walk it, you'll get some exercise.
@@ -41,6 +42,7 @@ sentences:
     speaker: Dad
   - text: Oh, he's very small, isn't he?
     speaker: Dad
+    spokenText: Oh, he's very small, izent he?
   - text: He'll catch a cold if he stays out here.
     speaker: Dad
   - text: Dad, that's your best sweater.

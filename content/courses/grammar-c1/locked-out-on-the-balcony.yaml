@@ -21,7 +21,8 @@ sentences:
   - He burst in four minutes later, carrying a wrench and a bucket, and was greeted in Korean.
   - Once released, Adriana sat down, resigned to her fate.
   - Judging by their expressions, the directors had missed very little.
-  - She was on the verge of apologizing when the eldest, Ms. Park, crossed a question off her list.
+  - text: She was on the verge of apologizing when the eldest, Ms. Park, crossed a question off her list.
+    spokenText: She was on the verge of apologizing when the eldest, Miz Park, crossed a question off her list.
   - '"We usually ask candidates to describe a time when they had to think on their feet," she said.'
   - '"Having seen it, I believe we can move on."'
   - Offered the job that afternoon, Adriana accepted on the spot.

@@ -4,13 +4,16 @@ free: true
 note: For emphasis, start with a negative or limiting expression such as "never", "no sooner" or "only then". The auxiliary verb then comes before the subject, as it does in a question. The effect is formal or dramatic.
 names: [Anouk, Scotland]
 sentences:
-  - Rarely have I been so thoroughly misled as when my friend Anouk described camping in Scotland as restful.
+  - text: Rarely have I been so thoroughly misled as when my friend Anouk described camping in Scotland as restful.
+    spokenText: Rarely have I been so thoroughly misled as when my friend Ah-nook described camping in Scotland as restful.
   - Little did I know, as we set out under a cloudless sky, that I had already seen the whole of that year's summer.
   - No sooner had we reached the lake than the wind picked up.
-  - Not only had Anouk left the instructions at home, but she had also brought the poles of an entirely different tent.
+  - text: Not only had Anouk left the instructions at home, but she had also brought the poles of an entirely different tent.
+    spokenText: Not only had Ah-nook left the instructions at home, but she had also brought the poles of an entirely different tent.
   - Only after two hours of bitter negotiation did we produce something that could be crawled into.
   - Hardly had we done so when the insects arrived.
-  - '"Under no circumstances should you touch the sides," Anouk warned, as the rain set in.'
+  - text: '"Under no circumstances should you touch the sides," Anouk warned, as the rain set in.'
+    spokenText: '"Under no circumstances should you touch the sides," Ah-nook warned, as the rain set in.'
   - So narrow was the tent that this ruled out breathing.
   - By midnight a modest stream was running through my sleeping bag, and I had begun listing her faults in chronological order.
   - Not once did she answer back, which was unlike her.

@@ -13,7 +13,8 @@ sentences:
   - It was always I who lost patience, rushed forward and brought about my own destruction.
   - The thing that really got on my nerves was the small sigh he gave whenever I touched the wrong piece.
   - It wasn't until September that he addressed a complete sentence to me.
-  - '"The reason why you lose," he said, "is that you use my turn to plan your own."'
+  - text: '"The reason why you lose," he said, "is that you use my turn to plan your own."'
+    spokenText: '"The reason why you lose," he said, "is that you yooz my turn to plan your own."'
   - What he meant was that I never wondered what the other person was up to.
   - It dawned on me that my former wife had made much the same observation without the aid of a board.
   - What I had always thought of as listening was really a polite form of waiting.

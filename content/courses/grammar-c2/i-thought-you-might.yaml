@@ -19,6 +19,7 @@ sentences:
     speaker: Miriam
   - text: That isn't what I asked.
     speaker: Joaquin
+    spokenText: That izent what I asked.
   - text: Do you want to?
     speaker: Joaquin
   - text: Part of me does.
@@ -61,6 +62,7 @@ sentences:
     speaker: Miriam
   - text: I did turn your pages for two decades, which some would regard as fairly brazen.
     speaker: Miriam
+    spokenText: I did turn your pages for two deck-aids, which some would regard as fairly brazen.
   - text: I took it for professionalism.
     speaker: Joaquin
   - text: Have we been extraordinarily stupid?

@@ -4,11 +4,13 @@ free: true
 note: The subjunctive uses the base verb for every person after words of demand or proposal, as in "we insist that he resign". It also survives in fixed expressions such as "be that as it may", and after "lest".
 names: [Oyelaran, Duchess]
 sentences:
-  - Dear Mr. Oyelaran, the committee has asked that I write to you concerning your bird, Duchess.
+  - text: Dear Mr. Oyelaran, the committee has asked that I write to you concerning your bird, Duchess.
+    spokenText: Dear Mr. Oh-yeh-lah-ron, the committee has asked that I write to you concerning your bird, Duchess.
   - As you are aware, the rules of this society require that every pigeon complete the course under its own power.
   - It has never before been thought necessary that this be spelled out.
   - Suffice it to say that her victory in the coastal race raised eyebrows.
-  - She is eleven years old and, if it be not ungallant to mention it, stout.
+  - text: She is eleven years old and, if it be not ungallant to mention it, stout.
+    spokenText: She is eleven years old and, if it be not un-gallant to mention it, stout.
   - A witness has since come forward who observed her boarding the nine forty express, where she spent the journey beneath a table in the dining car.
   - She is understood to have changed at the junction.
   - You have protested that you knew nothing of this, and that no rule expressly demands that a competitor fly.

@@ -8,7 +8,8 @@ sentences:
   - The other four hundred pages had yielded, albeit grudgingly, over six years.
   - But the novel closed on a single word from the south of Chile, uttered by a woman watching her son's boat depart.
   - Exhaustive though his dictionaries were, not one of them had heard of it.
-  - Much as he disliked troubling authors, whom he regarded as unreliable witnesses, he eventually wrote to Ximena herself.
+  - text: Much as he disliked troubling authors, whom he regarded as unreliable witnesses, he eventually wrote to Ximena herself.
+    spokenText: Much as he disliked troubling authors, whom he regarded as unreliable witnesses, he eventually wrote to Hee-mayna herself.
   - She did not reply.
   - Scholars, for all their erudition, proved no more helpful.
   - One detected an indigenous term for the ebbing tide, while another discerned a corrupted prayer.
@@ -22,7 +23,8 @@ sentences:
   - She had written the ordinary word for a scarf, and the typesetter had made a hash of it.
   - The boy had forgotten his scarf, and his mother had noticed too late.
   - Tempted though she had been to correct it, the critics had found the thing so profound that she hadn't had the heart.
-  - Say what you will about pedants, they know when they have been handed something better than a mystery.
+  - text: Say what you will about pedants, they know when they have been handed something better than a mystery.
+    spokenText: Say what you will about peddants, they know when they have been handed something better than a mystery.
   - Matthias thought of his own mother, who had never once told him that she loved him, and who had pursued him to every train with sandwiches.
   - Like it or not, he informed the author, he was going to put the scarf back.
   - The reviewers, while admiring his translation, agreed that something had been lost at the end.

@@ -4,11 +4,13 @@ free: true
 names: [Peru, Lima, Pablo]
 sentences:
   - I come from a small town in the mountains of Peru.
-  - It isn't famous for anything.
+  - text: It isn't famous for anything.
+    spokenText: It izent famous for anything.
   - It has one school, two shops and one bus.
   - The driver, Pablo, knows everyone.
   - When you are late, he stops at your house and waits for you.
-  - Now I live in Lima.
+  - text: Now I live in Lima.
+    spokenText: Now I live in Leema.
   - It is a big, exciting city, and it has a lot of buses.
   - They are fast and clean, but they never wait.
   - I go back to my town every summer.

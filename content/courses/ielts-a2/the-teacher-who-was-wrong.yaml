@@ -3,7 +3,8 @@ cover: the-teacher-who-was-wrong
 free: true
 names: [Nguyen]
 sentences:
-  - I'd like to talk about Mrs. Nguyen, my math teacher in high school.
+  - text: I'd like to talk about Mrs. Nguyen, my math teacher in high school.
+    spokenText: I'd like to talk about Mrs. Win, my math teacher in high school.
   - On the first day, she told us something strange.
   - '"I will make a mistake in every lesson," she said.'
   - '"If you find it, you get a piece of chocolate."'

@@ -8,6 +8,7 @@ sentences:
     speaker: Examiner
   - text: In Thailand, we celebrate Songkran.
     speaker: Mali
+    spokenText: In Thailand, we celebrate Song-kron.
   - text: It takes place in April, when the weather is very hot.
     speaker: Mali
   - text: What do people do?

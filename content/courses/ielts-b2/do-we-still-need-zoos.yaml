@@ -6,6 +6,7 @@ speakers: { Thandi: female, Examiner: male }
 sentences:
   - text: Let's move on to wildlife, Thandi.
     speaker: Examiner
+    spokenText: Let's move on to wildlife, Tahndy.
   - text: Some people argue that zoos should be closed.
     speaker: Examiner
   - text: What's your view?

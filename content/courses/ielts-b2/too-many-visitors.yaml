@@ -16,7 +16,8 @@ sentences:
   - In the long run, I believe we should encourage fewer people to stay longer.
   - A tax on day trips, for instance, could be spent on housing for essential workers.
   - Someone who stops for two hours takes a photograph and leaves a plastic bottle.
-  - Someone who stays for a week buys fish, learns a few words and eventually notices that a person lives behind the door.
+  - text: Someone who stays for a week buys fish, learns a few words and eventually notices that a person lives behind the door.
+    spokenText: Someone who stays for a week buys fish, learns a few words and eventually notices that a person livs behind the door.
 targetPhrases: [in favor of, to some extent, there is no doubt, cost of living, make a living, in the long run]
 speakingPrompt: Describe a place that attracts many tourists. Say why they come, how local people are affected and what should change.
 frames:

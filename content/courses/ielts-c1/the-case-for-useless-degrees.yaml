@@ -3,19 +3,22 @@ cover: the-case-for-useless-degrees
 free: false
 names: [Beatriz, Nikolai]
 sentences:
-  - Should governments subsidize only those university courses that lead directly to employment?
+  - text: Should governments subsidize only those university courses that lead directly to employment?
+    spokenText: Should governments subsidize only those university courses that leed directly to employment?
   - At first glance, the proposal seems unanswerable.
   - Public money is scarce, and it is hard to tell a bus driver that her taxes must support someone else's passion for medieval poetry.
   - The policy, however, rests on the assumption that we know which knowledge will be useful.
   - My cousin Nikolai, a prudent young man, specialized in a software system that employers were desperate for when he enrolled.
   - It was discontinued the spring he graduated.
-  - His sister Beatriz, to the family's despair, spent four years studying forged letters from the twelfth century.
+  - text: His sister Beatriz, to the family's despair, spent four years studying forged letters from the twelfth century.
+    spokenText: His sister Bay-ah-treez, to the family's despair, spent four years studying forged letters from the twelfth century.
   - She now leads a fraud team at an insurance company, where she finds that liars have barely updated their methods.
   - Two relatives do not amount to a statistical sample, and it would be dishonest to pretend that historians generally earn as much as engineers.
   - Applicants have a right to see such figures before they run up enormous debts.
   - But salary is a crude measure of social value.
   - By that standard, we would train far more tax advisers and hardly any preschool teachers.
-  - Moreover, a career lasts some forty years, whereas forecasts of labor demand seldom stand the test of time.
+  - text: Moreover, a career lasts some forty years, whereas forecasts of labor demand seldom stand the test of time.
+    spokenText: Moreover, a career lasts some forty years, whereas fore-casts of labor demand seldom stand the test of time.
   - There is also a question of fairness at stake.
   - If funding were withdrawn, philosophy and art would continue to be taught, but exclusively to the children of the wealthy.
   - The bus driver's daughter would be steered toward something practical, while other people wrote her country's history and decided what hung in its galleries.

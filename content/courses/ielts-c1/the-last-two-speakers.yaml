@@ -6,12 +6,14 @@ speakers: { Leilani: female, Stefan: male }
 sentences:
   - text: How was the fieldwork, Leilani?
     speaker: Stefan
+    spokenText: How was the fieldwork, Laylani?
   - text: I gather you tracked down the last two fluent speakers in the valley.
     speaker: Stefan
   - text: I did, Stefan.
     speaker: Leilani
   - text: They're sisters, and they haven't been on speaking terms since a dispute over a goat shed.
     speaker: Leilani
+    spokenText: They're sisters, and they havent been on speaking terms since a dispute over a goat shed.
   - text: That must be something of a drawback for a thesis on conversation.
     speaker: Stefan
   - text: I ended up carrying recordings from one house to the other.
@@ -42,6 +44,7 @@ sentences:
     speaker: Leilani
   - text: A developer has just put forty houses on it.
     speaker: Leilani
+    spokenText: A developer has just put forty howzes on it.
   - text: Oh dear.
     speaker: Stefan
   - text: Is there any realistic prospect of a revival?

@@ -7,7 +7,8 @@ sentences:
   - On the first night, she remarked that it was a pity about the long, pale cloud spoiling the view.
   - She had a degree in physics, and she was looking at her own galaxy.
   - Light pollution tends to be dismissed as a sentimental concern, but its consequences extend well beyond astronomy.
-  - Life evolved under a dependable alternation of day and night, and we have disrupted it within a few generations.
+  - text: Life evolved under a dependable alternation of day and night, and we have disrupted it within a few generations.
+    spokenText: Life evolved under a dependable alter-nation of day and night, and we have disrupted it within a few generations.
   - Newly hatched turtles, which head for the brightest horizon, crawl toward hotels instead of the sea.
   - There is also a growing body of evidence that artificial light interferes with human sleep.
   - You might suppose that efficient modern lamps would have improved matters.

@@ -12,10 +12,12 @@ sentences:
     speaker: Soraya
   - text: I won a scholarship at eleven because the essay topic was volcanoes, and our only book happened to concern volcanoes.
     speaker: Soraya
+    spokenText: I won a scholarship at eleven because the ess-ay topic was volcanoes, and our only book happened to concern volcanoes.
   - text: Had it been rivers, I'd be gutting fish.
     speaker: Soraya
   - text: Isn't that a little disingenuous?
     speaker: Examiner
+    spokenText: Izent that a little disingenuous?
   - text: Presumably you still had to study the book.
     speaker: Examiner
   - text: Until it fell apart, yes.

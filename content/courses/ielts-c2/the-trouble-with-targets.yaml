@@ -4,11 +4,13 @@ free: true
 sentences:
   - The library where I once worked was instructed, in the name of accountability, to increase its visitor numbers by a fifth.
   - We met the target within a month, by moving the staff coffee machine to the far side of the electronic counter.
-  - Nobody falsified anything, and the director was invited to address a conference on our success.
+  - text: Nobody falsified anything, and the director was invited to address a conference on our success.
+    spokenText: Nobody falsified anything, and the director was invited to a dress a conference on our success.
   - It is tempting to write off such episodes as mere cheating, but the malady lies deeper.
   - Whatever we really care about, be it learning, health or justice, tends to elude measurement.
   - We therefore settle for a proxy, something countable that has hitherto kept it company.
-  - Once livelihoods hinge on the proxy, however, the two part ways.
+  - text: Once livelihoods hinge on the proxy, however, the two part ways.
+    spokenText: Once lively-hoods hinge on the proxy, however, the two part ways.
   - Schools judged on pass rates discover reasons why weaker pupils should not take the examination.
   - Surgeons ranked by survival rates acquire an incentive to avoid the very patients who most need them.
   - More insidious still is the effect on motive.
@@ -20,7 +22,8 @@ sentences:
   - Figures have exposed scandals to which distinguished colleagues had long turned a blind eye.
   - The distinction worth drawing is between numbers that prompt a question and numbers that deliver a verdict.
   - An unexpected figure should cause somebody knowledgeable to go and look.
-  - That is expensive, and it calls for precisely the judgment that targets were supposed to render superfluous.
+  - text: That is expensive, and it calls for precisely the judgment that targets were supposed to render superfluous.
+    spokenText: That is expensive, and it calls for precisely the judgment that targets were suppost to render superfluous.
   - But any inspector who had spent ten minutes in our library would have wondered why we all seemed so extraordinarily alert.
 targetPhrases: [in the name of, write off, hinge on, it does not follow, dispense with, turn a blind eye]
 speakingPrompt: Describe a time when your performance was measured. Say what was counted, what was missed and how it altered your behavior.

@@ -24,6 +24,7 @@ sentences:
     speaker: Omar
   - text: Oh, I'm so sorry!
     speaker: Clerk
+    spokenText: Oh, Ime so sorry!
   - text: You can pay for fourteen.
     speaker: Clerk
   - text: Our driver can pick up the other boxes at two.

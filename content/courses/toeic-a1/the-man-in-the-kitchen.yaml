@@ -5,7 +5,8 @@ names: [Sofia, Tanaka]
 sentences:
   - It is Sofia's first day at work.
   - In the office kitchen, an old man is washing cups.
-  - '"Excuse me," she says.'
+  - text: '"Excuse me," she says.'
+    spokenText: '"Excuze me," she says.'
   - '"I have a meeting with Mr. Tanaka at ten o''clock.'
   - It's his company, right?
   - Is he nice?"

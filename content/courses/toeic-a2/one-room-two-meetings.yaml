@@ -18,6 +18,7 @@ sentences:
     speaker: Aisha
   - text: He sends me ten emails a day.
     speaker: Aisha
+    spokenText: He sends me ten e-mails a day.
   - text: I know how you feel.
     speaker: Jonas
   - text: I have an appointment with a woman who never answers mine.
@@ -38,10 +39,12 @@ sentences:
     speaker: Jonas
   - text: Are you Aisha?
     speaker: Jonas
+    spokenText: Are you Eye-eashah?
   - text: It's nice to meet you in person.
     speaker: Aisha
   - text: I was just going to answer your emails.
     speaker: Aisha
+    spokenText: I was just going to answer your e-mails.
 targetPhrases: [I'm afraid not, have an appointment, put off, behind schedule, go over, in person]
 speakingPrompt: Do you like to talk to people by email, by phone or in person? Why?
 frames:

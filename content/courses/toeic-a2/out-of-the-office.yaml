@@ -6,7 +6,8 @@ sentences:
   - Thank you for your email.
   - I am out of the office until Monday, the tenth of June.
   - This is my first vacation in three years, and my family is watching me carefully.
-  - If you have a question about an order, please contact Ms. Chen in the sales office.
+  - text: If you have a question about an order, please contact Ms. Chen in the sales office.
+    spokenText: If you have a question about an order, please contact Miz Chen in the sales office.
   - She is in charge of my customers while I am away.
   - If the printer stops working, turn it off and speak to it kindly.
   - If you need the key to the meeting room, I am sorry.

@@ -3,7 +3,8 @@ cover: two-left-boots
 free: false
 names: [Adeyemi, Norway, Berg]
 sentences:
-  - Dear Ms. Adeyemi, thank you for getting in touch about your recent order.
+  - text: Dear Ms. Adeyemi, thank you for getting in touch about your recent order.
+    spokenText: Dear Miz Ahday-yemi, thank you for getting in touch about your recent order.
   - You are quite right that a pair of walking boots should include one for each foot.
   - I am sorry that we sent you two left ones, especially so close to your vacation.
   - I have looked into the problem, and it happened when we were training new staff.
@@ -12,7 +13,8 @@ sentences:
   - Unfortunately, this style is out of stock until April.
   - I have therefore sent each of you a pair of our best mountain boots at no extra cost.
   - They should arrive by Thursday.
-  - If you would prefer a full refund, just let me know.
+  - text: If you would prefer a full refund, just let me know.
+    spokenText: If you would prefer a full reefund, just let me know.
   - You also asked whether you should return the wrong boots.
   - Please use the enclosed label, which is addressed to a charity for people who need only one shoe.
   - That was Mr. Berg's idea, and we have decided to make it company policy.

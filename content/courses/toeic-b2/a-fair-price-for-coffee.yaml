@@ -36,6 +36,7 @@ sentences:
     speaker: Valeria
   - text: So we're effectively buying your bank manager a boat.
     speaker: Henrik
+    spokenText: So weer effectively buying your bank manager a boat.
   - text: Suppose we paid half up front, in October.
     speaker: Henrik
   - text: What difference would that make?

@@ -8,8 +8,10 @@ sentences:
   - The line on your left runs around the clock and produces four thousand an hour.
   - Now, this camera is responsible for quality control.
   - Any cookie that fails to meet our standards is blown off the belt by a jet of air.
-  - For decades, the broken ones were simply thrown away, or so the management believed.
-  - In fact, a cleaner named Wanjiru was taking them to her brother, who mixed them into the ice cream he sold.
+  - text: For decades, the broken ones were simply thrown away, or so the management believed.
+    spokenText: For deck-aids, the broken ones were simply thrown away, or so the management believed.
+  - text: In fact, a cleaner named Wanjiru was taking them to her brother, who mixed them into the ice cream he sold.
+    spokenText: In fact, a cleaner named Wahn-jeeroo was taking them to her brother, who mixed them into the ice cream he sold.
   - When the director heard about the lines outside his shop, she was called upstairs.
   - She brought her coat, expecting to be fired.
   - Instead, he asked her how much she thought they should charge.

@@ -3,14 +3,16 @@ cover: a-reference-for-mr-osei
 free: false
 names: [Kwame Osei, Kwame, Osei, Rotterdam]
 sentences:
-  - You have asked me to list the major achievements of Kwame Osei, who has run our shipping department for seven years.
+  - text: You have asked me to list the major achievements of Kwame Osei, who has run our shipping department for seven years.
+    spokenText: You have asked me to list the major achievements of Kwah-may Osei, who has run our shipping department for seven years.
   - This puts me in an awkward position, as I cannot recall anything happening during that time.
   - Allow me to put that in context.
   - His predecessor was widely regarded as a hero.
   - She was forever rising to the occasion, chartering planes at midnight and rescuing orders from the brink of disaster.
   - We gave her two awards.
   - It occurred to none of us to ask why there were so many occasions to rise to.
-  - Since Kwame took over, the department has been profoundly uneventful.
+  - text: Since Kwame took over, the department has been profoundly uneventful.
+    spokenText: Since Kwah-may took over, the department has been profoundly uneventful.
   - When a strike closed the port of Rotterdam, our containers happened to be elsewhere.
   - When our main carrier went out of business, it emerged that he had moved our account a month earlier.
   - He had noticed that their drivers were no longer getting their trucks washed.

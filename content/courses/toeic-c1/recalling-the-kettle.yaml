@@ -4,7 +4,8 @@ free: true
 names: [Mei Tan, Aurora, Dubois]
 sentences:
   - Thank you for coming at such short notice.
-  - I am Mei Tan, the chief executive, and we are recalling every Aurora kettle sold since March, with immediate effect.
+  - text: I am Mei Tan, the chief executive, and we are recalling every Aurora kettle sold since March, with immediate effect.
+    spokenText: I am May Tan, the chief executive, and we are recalling every Aurora kettle sold since March, with immediate effect.
   - The handle can come loose when the kettle is full.
   - Eleven people have been scalded, and one of them is still receiving treatment.
   - If you own one, please unplug it now, even if it appears perfectly sound.
@@ -14,7 +15,8 @@ sentences:
   - Here is what actually happened.
   - Last winter, to cut costs, we replaced two steel screws with an adhesive.
   - The change saved us nine cents per kettle.
-  - A junior engineer, Ms. Dubois, raised concerns in writing on two occasions.
+  - text: A junior engineer, Ms. Dubois, raised concerns in writing on two occasions.
+    spokenText: A junior engineer, Miz Doob-wah, raised concerns in writing on two occasions.
   - Her warning was watered down at each level of management, until it reached my desk as a minor observation about durability.
   - It would be convenient to blame the people who softened it.
   - However, they did so because I had made it abundantly clear that I wanted no delays.

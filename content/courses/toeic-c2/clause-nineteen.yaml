@@ -6,6 +6,7 @@ speakers: { Okafor: female, Tariq: male }
 sentences:
   - text: Ms. Okafor, I've been through the fine print of the packaging contract, and I think I've struck gold.
     speaker: Tariq
+    spokenText: Miz Oh-kah-for, I've been through the fine print of the packaging contract, and I think I've struck gold.
   - text: They've misplaced a decimal point in clause nineteen.
     speaker: Tariq
   - text: As drafted, our volume rebate is twenty-five percent rather than two and a half.
@@ -18,6 +19,7 @@ sentences:
     speaker: Tariq
   - text: They could ask a court to rectify it, but they haven't the stomach or the funds for litigation.
     speaker: Tariq
+    spokenText: They could ask a court to rectify it, but they havent the stomach or the funds for litigation.
   - text: So, to all intents and purposes, we have them over a barrel.
     speaker: Okafor
   - text: Walk me through what happens next.
@@ -42,6 +44,7 @@ sentences:
     speaker: Tariq
   - text: We're pursuing them now.
     speaker: Okafor
+    spokenText: Weer pursuing them now.
   - text: When our warehouse burned down, that firm extended us six months' credit on the strength of a phone call.
     speaker: Okafor
   - text: You won't find that in any clause, and I couldn't draft one that would compel it.

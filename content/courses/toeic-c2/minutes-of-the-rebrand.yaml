@@ -4,15 +4,20 @@ free: false
 names: [Kowalski Ladders, Elevara, Kowalski, Mensah, Laurent]
 sentences:
   - The meeting was called to order at nine, the sole item being the proposed renaming of Kowalski Ladders.
-  - Mr. Laurent, for the consultants, presented the fruits of an eight-month inquiry into the company's essence.
-  - He reported that the existing name suffered from an unhelpfully literal association with ladders.
+  - text: Mr. Laurent, for the consultants, presented the fruits of an eight-month inquiry into the company's essence.
+    spokenText: Mr. Lorahn, for the consultants, presented the fruits of an eight-month inquiry into the company's essence.
+  - text: He reported that the existing name suffered from an unhelpfully literal association with ladders.
+    spokenText: He reported that the existing name suffered from an un-helpfully literal association with ladders.
   - The firm should instead conceive of itself as a provider of vertical access experiences, to be known as Elevara.
   - A silence ensued, which the chair asked to have recorded as thoughtful.
-  - Ms. Mensah, for the sales department, wondered whether customers wanting a ladder might be at a loss as to whom to call.
-  - Mr. Laurent welcomed the challenge and undertook to take it on board.
+  - text: Ms. Mensah, for the sales department, wondered whether customers wanting a ladder might be at a loss as to whom to call.
+    spokenText: Miz Mensah, for the sales department, wondered whether customers wanting a ladder might be at a loss as to whom to call.
+  - text: Mr. Laurent welcomed the challenge and undertook to take it on board.
+    spokenText: Mr. Lorahn welcomed the challenge and undertook to take it on board.
   - Pressed on what this would entail, he welcomed that challenge also.
   - The finance director observed that four hundred thousand dollars had already been spent, and that to abandon the scheme now would be tantamount to wasting it.
-  - Ms. Mensah asked whether spending a further million would cause it to have been wasted less.
+  - text: Ms. Mensah asked whether spending a further million would cause it to have been wasted less.
+    spokenText: Miz Mensah asked whether spending a further million would cause it to have been wasted less.
   - A full and frank exchange of views followed, after which the water jug was replaced.
   - It was then established, by a show of hands, that nobody present had ever been in favor of the project.
   - Each director had gone along with it in deference to the supposed enthusiasm of the others.

@@ -3,20 +3,25 @@ cover: to-our-shareholders
 free: true
 names: [Busan, Valparaiso]
 sentences:
-  - Convention dictates that a chairman attribute good years to strategy and bad ones to the weather.
+  - text: Convention dictates that a chairman attribute good years to strategy and bad ones to the weather.
+    spokenText: Convention dictates that a chairman atribbute good years to strategy and bad ones to the weather.
   - Having just presided over the most profitable year in our history, I am sorely tempted to observe the custom.
   - Unfortunately, it was the weather.
-  - An exceptionally hot summer drove demand for refrigerated transport to unprecedented heights, just as our principal competitor was immobilized by a software upgrade.
+  - text: An exceptionally hot summer drove demand for refrigerated transport to unprecedented heights, just as our principal competitor was immobilized by a software upgrade.
+    spokenText: An exceptionally hot summer drove demand for refrigerated transport to unprecedented heights, just as our principal competitor was immobilized by a software up-grade.
   - We had spare capacity only because I had grossly overestimated demand the year before.
   - Strip out these windfalls, and underlying earnings were flat.
   - I would ask you to bear this in mind when you encounter my photograph in the business press above the word "visionary."
   - The decision of which I am proudest, by contrast, lost money.
-  - We spent heavily to insure the Busan and Valparaiso depots against a disruption that failed to materialize.
+  - text: We spent heavily to insure the Busan and Valparaiso depots against a disruption that failed to materialize.
+    spokenText: We spent heavily to insure the Pusan and Valpa-rye-so depots against a disruption that failed to materialize.
   - With the benefit of hindsight, several analysts have called this wasteful.
-  - By the same token, they presumably regret their life insurance at the close of every year they survive.
+  - text: By the same token, they presumably regret their life insurance at the close of every year they survive.
+    spokenText: By the same token, they presumably regret their life insurance at the cloze of every year they survive.
   - I labor the point because prosperity is when companies do their most expensive thinking.
   - Cash is burning a hole in our pocket, and bankers have begun laughing at my jokes.
-  - Scarcely a week passes without our being offered some transformative acquisition, invariably accompanied by a graph that rises toward the top right corner.
+  - text: Scarcely a week passes without our being offered some transformative acquisition, invariably accompanied by a graph that rises toward the top right corner.
+    spokenText: Scarcely a week passes without our being offered some trans-formative acquisition, invariably accompanied by a graph that rises toward the top right corner.
   - We have examined nineteen such opportunities and intend to err on the side of caution by declining all of them.
   - Instead, we shall pay down debt, replace four hundred aging trucks and distribute a tenth of the profit among the people who drove them through that heat.
   - Next year's results will in all likelihood be worse.
