@@ -14,8 +14,6 @@ export interface RateLimit {
   limit: number;
   /** The window starts at the subject's first use. */
   windowSeconds: number;
-  /** The units that one use takes. Defaults to 1. */
-  cost?: number;
   /** Defaults to `rate_limited`. */
   errorCode?: 'rate_limited' | 'quota_exceeded';
 }
@@ -37,20 +35,20 @@ async function deleteExpiredWindows({ database, clock }: RateLimitDependencies):
 /** Counts one use, atomically across API instances. Over the limit, counts nothing and throws a 429. */
 export async function consumeRateLimit(
   { database, clock }: RateLimitDependencies,
-  { name, subject, limit, windowSeconds, cost = 1, errorCode = 'rate_limited' }: RateLimit,
+  { name, subject, limit, windowSeconds, errorCode = 'rate_limited' }: RateLimit,
 ): Promise<void> {
   await deleteExpiredWindows({ database, clock });
-  const usedCount = sql`${rateLimits.usedCount} + ${cost}`;
+  const usedCount = sql`${rateLimits.usedCount} + 1`;
   const [window] = await database
     .insert(rateLimits)
-    .values({ subject, name, usedCount: cost, expiresAt: addSeconds(clock.getNow(), windowSeconds) })
+    .values({ subject, name, usedCount: 1, expiresAt: addSeconds(clock.getNow(), windowSeconds) })
     .onConflictDoUpdate({
       target: [rateLimits.subject, rateLimits.name],
       set: { usedCount },
       setWhere: lte(usedCount, limit),
     })
     .returning();
-  if (!window || window.usedCount > limit) {
+  if (!window) {
     throw new ApiError(errorCode, `Rate limit "${name}" (${limit} per ${windowSeconds} s) exceeded`);
   }
 }
@@ -58,11 +56,11 @@ export async function consumeRateLimit(
 /** Reverses `consumeRateLimit` after the limited operation failed. */
 export async function refundRateLimit(
   { database }: RateLimitDependencies,
-  { name, subject, cost = 1 }: RateLimit,
+  { name, subject }: RateLimit,
 ): Promise<void> {
   await database
     .update(rateLimits)
-    .set({ usedCount: sql`${rateLimits.usedCount} - ${cost}` })
+    .set({ usedCount: sql`${rateLimits.usedCount} - 1` })
     .where(and(eq(rateLimits.subject, subject), eq(rateLimits.name, name), gt(rateLimits.usedCount, 0)));
 }
 

@@ -13,7 +13,7 @@ import type { Session } from './types';
 /** Also bounds the installations that the account's subscription unlocks. */
 const MAX_SESSIONS_PER_ACCOUNT = 10;
 
-/** Leaves room in the account for the session of `installationId`. */
+/** Keeps the account's newest sessions, so that with `installationId` it has at most the maximum. */
 async function revokeOldestSessions(
   transaction: Transaction,
   installationId: string,

@@ -29,7 +29,7 @@ async function checkSubscription(
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (error.code === 'store_unavailable') {
-      logger.warn({ store: subscription.store }, error.message);
+      logger.error({ cause: error.cause?.toString() }, error.message);
       await updateSubscription(database, subscription.id, { checkFailedAt: now });
       return subscription.entitlement;
     }
