@@ -67,7 +67,7 @@ sentences:
     speaker: Noor
   - text: And for the record, I haven't carried cash in years.
     speaker: Noor
-    spokenText: And for the record, I havent carried cash in years.
+    spokenText: And for the record, I have-unt carried cash in years.
 targetPhrases: [back and forth, pros and cons, on paper, abide by, a weight off my mind, for the record]
 speakingPrompt: Describe a decision you struggled with. How did you discover what you really wanted?
 frames:

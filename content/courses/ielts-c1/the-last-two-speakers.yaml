@@ -13,7 +13,7 @@ sentences:
     speaker: Leilani
   - text: They're sisters, and they haven't been on speaking terms since a dispute over a goat shed.
     speaker: Leilani
-    spokenText: They're sisters, and they havent been on speaking terms since a dispute over a goat shed.
+    spokenText: They're sisters, and they have-unt been on speaking terms since a dispute over a goat shed.
   - text: That must be something of a drawback for a thesis on conversation.
     speaker: Stefan
   - text: I ended up carrying recordings from one house to the other.

@@ -8,7 +8,7 @@ sentences:
     speaker: Manager
   - text: I see that you haven't worked for the last five years.
     speaker: Manager
-    spokenText: I see that you havent worked for the last five years.
+    spokenText: I see that you have-unt worked for the last five years.
   - text: Not for money, no.
     speaker: Silva
   - text: I've been at home with three small boys.

@@ -19,7 +19,7 @@ sentences:
     speaker: Tariq
   - text: They could ask a court to rectify it, but they haven't the stomach or the funds for litigation.
     speaker: Tariq
-    spokenText: They could ask a court to rectify it, but they havent the stomach or the funds for litigation.
+    spokenText: They could ask a court to rectify it, but they have-unt the stomach or the funds for litigation.
   - text: So, to all intents and purposes, we have them over a barrel.
     speaker: Okafor
   - text: Walk me through what happens next.
