@@ -7,6 +7,8 @@ import { levelSchema, mediaUrlSchema, spanSchema } from './primitives';
 export const storyRequestSchema = z.object({
   headwords: z.array(headwordSchema).min(MIN_STORY_WORD_COUNT).max(MAX_STORY_WORD_COUNT),
   level: levelSchema,
+  /** The titles of the learner's latest stories, newest first. The new story avoids their plots. */
+  recentTitles: z.array(z.string().max(100)).max(20).optional(),
 });
 export type StoryRequest = z.infer<typeof storyRequestSchema>;
 

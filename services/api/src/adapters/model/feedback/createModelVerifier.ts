@@ -1,0 +1,67 @@
+import { containsSpan, findSentenceSpans, sliceSpan } from '@mynah/shared';
+import type {
+  ConfirmedError,
+  DraftError,
+  FeedbackVerifier,
+  Verification,
+} from '../../../modules/feedback/types';
+import { GenerationError } from '../../../modules/generation/generationError';
+import type { ChatModel } from '../chatModel';
+import { describeTask } from './describeTask';
+import { VERIFIER_PROMPT, type VerifierOutput } from './verifierPrompt';
+
+type Ruling = VerifierOutput['errors'][number];
+
+/** Enough to tell two occurrences of a quote apart. */
+const TEXT_BEFORE_LENGTH = 40;
+
+function describeError(input: string, error: DraftError, index: number): object {
+  const { start, suggestion, explanation, tip, example } = error;
+  const textBefore = input.slice(Math.max(0, start - TEXT_BEFORE_LENGTH), start);
+  return { index, textBefore, quote: sliceSpan(input, error), suggestion, explanation, tip, example };
+}
+
+function isConfirmed(ruling: Ruling): boolean {
+  return ruling.isMistake && ruling.isSuggestionCorrect && ruling.isTeachingCorrect;
+}
+
+function listConfirmedErrors(
+  input: string,
+  errors: readonly DraftError[],
+  rulings: Ruling[],
+): ConfirmedError[] {
+  return errors.flatMap((error, index) => {
+    const [ruling, duplicateRuling] = rulings.filter((candidate) => candidate.index === index);
+    if (!ruling || duplicateRuling) throw new GenerationError(`Error ${index} must have exactly one ruling`);
+    if (!isConfirmed(ruling)) return [];
+    const sentence = findSentenceSpans(input).find((span) => containsSpan(span, error));
+    const isSentenceVerified = sentence && ruling.isSentenceCorrectAfterFixes;
+    return [{ index, context: isSentenceVerified ? sentence : { start: error.start, end: error.end } }];
+  });
+}
+
+/** Weakens a verdict that the model's own rulings contradict. */
+function resolveVerdict({ isEnglish, errors, verdict }: VerifierOutput): Verification['verdict'] {
+  const mistakes = errors.filter((ruling) => ruling.isMistake);
+  if (!isEnglish || (verdict === 'correct' && mistakes.length > 0)) return 'unsure';
+  return verdict === 'incorrect' && !mistakes.every(isConfirmed) ? 'partial' : verdict;
+}
+
+export function createModelVerifier(model: ChatModel): FeedbackVerifier {
+  return {
+    async verifyFeedback(task, draft, signal) {
+      const data = {
+        ...describeTask(task),
+        proposedErrors: draft.errors.map((error, index) => describeError(task.input, error, index)),
+        proposedUpgrade: draft.upgrade,
+      };
+      const output = await model.generateObject(VERIFIER_PROMPT, data, signal);
+      return {
+        verdict: resolveVerdict(output),
+        confirmedErrors: listConfirmedErrors(task.input, draft.errors, output.errors),
+        confirmedPhrases: output.phrases.filter(({ isUsedWell }) => isUsedWell).map(({ phrase }) => phrase),
+        isUpgradeConfirmed: output.isUpgradeConfirmed,
+      };
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { type Feedback, feedbackRequestSchema, type FeedbackResponse } from '@mynah/shared';
+import { Router } from 'express';
+import type { ApiDependencies } from '../../dependencies';
+import { parseRequest } from '../../middleware/parseRequest';
+import { requireLessonAccess } from '../billing/access';
+import { getLessonPractice } from '../catalog/queries';
+import { createQuotaLimiter } from '../generation/quotas';
+import { createSpeechUrl } from '../speech/speechUrl';
+import type { VerifiedFeedback } from './applyVerification';
+import { runFeedbackPipeline } from './runFeedbackPipeline';
+
+function addAudioUrls(serverSecret: string, feedback: VerifiedFeedback): Feedback {
+  const { errors, upgrade } = feedback;
+  return {
+    ...feedback,
+    errors: errors.map((error) => ({
+      ...error,
+      exampleAudioUrl: createSpeechUrl(serverSecret, error.example),
+    })),
+    upgrade: upgrade && { ...upgrade, audioUrl: createSpeechUrl(serverSecret, upgrade.improved) },
+  };
+}
+
+export function createFeedbackRouter(dependencies: ApiDependencies): Router {
+  const { config, database, feedbackEngine, logger } = dependencies;
+  const logFailure = (reason: string): void => logger.warn({ reason }, 'Feedback failed');
+  const consumeQuota = createQuotaLimiter(dependencies, 'feedback');
+
+  return Router().post('/feedback', consumeQuota, async (request, response) => {
+    const { lessonId, ...answer } = parseRequest(feedbackRequestSchema, request.body);
+    const lesson = await getLessonPractice(database, lessonId);
+    await requireLessonAccess(dependencies, request, lesson);
+
+    const prompt = answer.mode === 'speak' ? lesson.speakingPrompt : lesson.writingPrompt;
+    const task = { ...answer, prompt, targetPhrases: lesson.targetPhrases };
+    const feedback = await runFeedbackPipeline(feedbackEngine, task, { onFailure: logFailure });
+
+    const body: FeedbackResponse = feedback
+      ? { verified: true, feedback: addAudioUrls(config.SERVER_SECRET, feedback) }
+      : { verified: false, feedback: null };
+    response.json(body);
+  });
+}
