@@ -42,9 +42,7 @@ export function applyImportedRows(
       const message = `"${cells.headword}" matches ${targets.length} senses. Add the pos and the definition of the one to update.`;
       problems.push({ file, line, message });
     } else if (target) {
-      const earlierRows = rowsBySense.get(target) ?? [];
-      problems.push(...earlierRows.flatMap((earlierRow) => listConflicts(earlierRow, row)));
-      rowsBySense.set(target, [...earlierRows, row]);
+      rowsBySense.set(target, [...(rowsBySense.get(target) ?? []), row]);
     } else if (isCompleteSense(cells)) {
       newSenses.push(cells);
     } else {
@@ -52,6 +50,7 @@ export function applyImportedRows(
       problems.push({ file, line, message });
     }
   }
+  problems.push(...[...rowsBySense.values()].flatMap(listConflicts));
   const updatedSenses = senses.map((sense) =>
     (rowsBySense.get(sense) ?? []).reduce((updatedSense, row) => applyCells(updatedSense, row.cells), sense),
   );

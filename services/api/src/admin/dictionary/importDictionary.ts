@@ -29,7 +29,7 @@ function listInheritedSenses(baseEntry: StoredEntry | undefined, rows: SourceRow
 
 /** Merges a CSV file into the core layer. With any problem, throws a `ContentProblemsError` and changes nothing. */
 export async function importDictionary(database: Database, file: string): Promise<ImportCounts> {
-  const { rows, problems } = await readDictionaryFiles([file]);
+  const { rows, problems } = readDictionaryFiles([file]);
   const rowsByKey = groupBy(rows, ({ cells }) => normalizeHeadword(cells.headword));
 
   return database.transaction(async (transaction) => {

@@ -28,7 +28,7 @@ export async function loadCoreDictionary(
     .filter((name) => /^[^.].*\.csv$/i.test(name))
     .sort()
     .map((name) => path.join(directory, name));
-  const { rows, problems } = await readDictionaryFiles(files);
+  const { rows, problems } = readDictionaryFiles(files);
 
   const entriesByKey = new Map<string, CoreEntry>();
   for (const { file, line, cells } of rows) {

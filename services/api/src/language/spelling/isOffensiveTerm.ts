@@ -5,14 +5,15 @@ const PROFANE_RATING = 2;
 
 /** Rated profane by `cuss`, but ordinary in their main sense. */
 const ALLOWED_WORDS = new Set(
-  `barf beanbag booty bung chug chunky clansman cockfight cocky dipstick dope dumb faeces flange gable geez geezer
+  `barf beanbag booty bung chug chunky clansman cockfight cocky dipstick dope dumb eros faeces flange gable geez geezer
   hajji hoe idiot jeez jig jigger kumquat looser loser niggle niggling nip pansies pansy pollock poo poop prick
-  puke rigger sexed slave sooty spit stringer stupid sucker tang tinker triplex vomit welfare whiz yank`.split(
+  puke rigger sexed slave sooty spit stringer stupid sucker tang testes tinker triplex vomit welfare whiz whopping yank`.split(
     /\s+/,
   ),
 );
 
-const ALLOWED_PHRASE_PATTERN = /^(?:ho chi minh|homo )|cum laude$/;
+const ALLOWED_PHRASE_PATTERN =
+  /^(?:booby |ding-dong|gung ho|ho chi minh|homo |kung fu|pom-pom|spick-and|tit for)|cum laude$/;
 
 /** Missing from `cuss` or rated lower there, but mainly used as slurs or obscenities. */
 const BLOCKED_WORDS = new Set(
@@ -23,7 +24,7 @@ const BLOCKED_WORDS = new Set(
 );
 
 /** Matches the stem of a regular inflection, without a doubled final consonant. */
-const SUFFIX_PATTERN = /(?:(?<=[hsx])es|s|(?<=([gpt]))\1(?:ed|ing))$/;
+const SUFFIX_PATTERN = /(?:(?<=[hsx])es|(?<!s)s|(?<=([gpt]))\1(?:ed|ing))$/;
 
 function isOffensiveWord(word: string): boolean {
   const spellings = [word, word.replace(SUFFIX_PATTERN, '')];
@@ -34,5 +35,5 @@ function isOffensiveWord(word: string): boolean {
 /** Returns true if a lower-case word or phrase contains a slur or an obscenity. */
 export function isOffensiveTerm(term: string): boolean {
   if (ALLOWED_PHRASE_PATTERN.test(term)) return false;
-  return /fuck|shit(?:$|[tfh])/.test(term) || term.split(/[ '-]/).some(isOffensiveWord);
+  return /fuck|shit(?:$|[tfhl])|\bwhor[ei]|masturbat/.test(term) || term.split(/[ '-]/).some(isOffensiveWord);
 }

@@ -1,24 +1,33 @@
 import { normalizeHeadword } from '@mynah/shared';
-import { IRREGULAR_VERBS } from '../inflection/irregularVerbs';
-import { appendSuffix } from '../inflection/suffixes';
+import { inflectVerb } from '../inflection/inflectVerb';
+import { pluralizeNoun } from '../inflection/pluralizeNoun';
 import { computeEditCost } from './computeEditCost';
 import { findSimilarWords } from './findSimilarWords';
+import { isOffensiveTerm } from './isOffensiveTerm';
 import { LEXICON } from './lexicon';
 import { removeDiacritics } from './removeDiacritics';
+import { respellBySound } from './respellBySound';
 
 const WORD_PATTERN = /^[a-z][a-z'-]{1,29}$/;
 
 const FREQUENCY_WEIGHT = 1.4;
-const SAME_SOUND_FACTOR = 0.8;
-const FIRST_LETTER_COST = 1.5;
-const REGULARIZED_PAST_COST = 2;
+const SPELLING_BY_SOUND_COST = 3;
+const FIRST_LETTER_COST = 1;
+const REGULARIZATION_COST = 2;
 /** A candidate whose error cost exceeds this base plus 1 per letter does not resemble the input. */
 const MAX_BASE_ERROR_COST = 7;
 
-/** Irregular past forms by their wrongly regular spelling: "teached" gives "taught". */
-const PAST_BY_REGULARIZED_FORM = new Map(
-  [...IRREGULAR_VERBS].map(([lemma, { past }]) => [appendSuffix(lemma, 'ed'), past]),
-);
+/** Returns the real forms of a word with a wrongly regular ending: "teached", "childs", "partys". */
+function listIntendedInflections(misspelling: string): string[] {
+  const inflect = (ending: string, getForm: (lemma: string) => string): string[] => {
+    const lemma = misspelling.slice(0, -ending.length);
+    return misspelling.endsWith(ending) && LEXICON.has(lemma) ? [getForm(lemma)] : [];
+  };
+  const getPast = (lemma: string): string => inflectVerb(lemma, 'past');
+  return [...inflect('s', pluralizeNoun), ...inflect('ed', getPast), ...inflect('d', getPast)].filter(
+    (form) => LEXICON.has(form) && !isOffensiveTerm(form),
+  );
+}
 
 function computeErrorCosts(misspelling: string): Map<string, number> {
   const { bySpelling, bySound } = findSimilarWords(misspelling);
@@ -29,10 +38,12 @@ function computeErrorCosts(misspelling: string): Map<string, number> {
       computeEditCost(misspelling, word) + (word[0] === misspelling[0] ? 0 : FIRST_LETTER_COST),
     );
   }
-  for (const word of new Set(bySound))
-    errorCosts.set(word, computeEditCost(misspelling, word) * SAME_SOUND_FACTOR);
-  for (const word of PAST_BY_REGULARIZED_FORM.get(misspelling) ?? [])
-    errorCosts.set(word, REGULARIZED_PAST_COST);
+  const soundSpelling = respellBySound(misspelling);
+  for (const word of new Set(bySound)) {
+    const soundCost = SPELLING_BY_SOUND_COST + computeEditCost(soundSpelling, respellBySound(word));
+    errorCosts.set(word, Math.min(computeEditCost(misspelling, word), soundCost));
+  }
+  for (const word of listIntendedInflections(misspelling)) errorCosts.set(word, REGULARIZATION_COST);
   return errorCosts;
 }
 

@@ -1,7 +1,27 @@
-/** Unambiguous respellings by IPA. A synthesizer has no context to choose a lone heteronym's pronunciation. */
-const RESPELLINGS: ReadonlyMap<string, string> = new Map(Object.entries({ lɪv: 'liv' }));
+/**
+ * Each entry is "headword IPA respelling", for a pronunciation that Flite does not choose for the word alone.
+ * `t2p <respelling>` prints Flite's phones.
+ */
+const ENTRIES = `
+a ə uh, address ˈædrɛs add-dress, approximate əˈprɑksəˌmeɪt approximait, attribute əˈtrɪbjut atribute,
+close kloʊz cloze, combine kəmˈbaɪn kumbine, compound kəmˈpaʊnd kumpound, conduct kənˈdʌkt kondukt,
+console kənˈsoʊl consoal, converse kənˈvɝs convurse, convert kənˈvɝt convurt,
+coordinate koʊˈɔrdəˌneɪt coordinait, decade ˈdɛkeɪd deckade, desert dɪˈzɝt dessert, detail ˈditeɪl deetail,
+estimate ˈɛstəˌmeɪt estimait, exploit ˌɛkˈsplɔɪt exployt, extract ɪkˈstrækt ixtract,
+graduate ˈɡrædʒəˌweɪt graduayt, impress ɪmˈprɛs impresse, incline ɪnˈklaɪn incleine, increase ɪnˈkris in-crease,
+insert ɪnˈsɝt in-sert, insult ɪnˈsʌlt in-sult, lead lid leed, live laɪv lyve, nominate ˈnɑməˌneɪt nominait,
+object ˈɑbdʒɛkt obbject, read rid reed, reading ˈridɪŋ reeding, refund ˈrifʌnd reefund, refuse rɪˈfjuz refuze,
+research ˈrisɚtʃ reesearch, simulate ˈsɪmjəˌleɪt simulait, tear tɪr teer, tear tɛr tair,
+transfer trænˈsfɝ transfur, upgrade ˈʌpˌɡreɪd up-grade, use juz yooz, wind waɪnd wined, wound wund woond`;
 
-/** Returns the text that a synthesizer pronounces as `ipa`. */
+const RESPELLINGS = new Map(
+  ENTRIES.split(',').map((entry) => {
+    const [headword, ipa, respelling] = entry.trim().split(' ');
+    return [`${headword} ${ipa}`, respelling];
+  }),
+);
+
+/** Returns the text that a synthesizer pronounces as `ipa`: alone, "read" would be spoken like "red". */
 export function getSpokenText(headword: string, ipa: string): string {
-  return RESPELLINGS.get(ipa) ?? headword;
+  return RESPELLINGS.get(`${headword} ${ipa}`) ?? headword;
 }

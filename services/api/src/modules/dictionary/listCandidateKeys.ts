@@ -22,7 +22,10 @@ export function trimPunctuation(text: string): string {
 }
 
 function listInflectionKeys(phrase: string): CandidateKey[] {
-  const lemmaKeys = [...phrase.matchAll(/[\p{L}']+/gu)].flatMap(({ 0: form, index }) =>
+  const words = [...phrase.matchAll(/[\p{L}']+/gu)];
+  // A phrase inflects at either end: "picked up", "credit cards".
+  const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
+  const lemmaKeys = outerWords.flatMap(({ 0: form, index }) =>
     listLemmaCandidates(form).map((lemma) => ({
       key: phrase.slice(0, index) + lemma + phrase.slice(index + form.length),
       inflection: { form, lemma },
@@ -36,12 +39,13 @@ function listOtherSpellings(phrase: string): string[] {
     removeDiacritics(phrase),
     `${phrase}.`,
     phrase.replaceAll(',', ''),
-    ...[' ', '-', ''].map((separator) => phrase.replace(/[ -]+/g, separator)),
+    ...[' ', '-'].map((separator) => phrase.replace(/[ -]+/g, separator)),
     ...['my', 'your', "one's"].map((possessive) => phrase.replace(POSSESSIVE_PATTERN, possessive)),
     ...['myself', 'yourself', 'oneself'].map((reflexive) => phrase.replace(REFLEXIVE_PATTERN, reflexive)),
     phrase.replace(OBJECT_PATTERN, ''),
     phrase.replace(/'(?:s|d|ll|re|ve)$/, ''),
     phrase.replace(/^(?:to|an?|the) /, ''),
+    phrase.replace(/[ -]/g, ''),
   ];
 }
 

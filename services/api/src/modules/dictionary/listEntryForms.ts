@@ -27,7 +27,9 @@ function listForms(words: string[], pos: PartOfSpeech): string[] {
 }
 
 /** Returns the lower-case inflected forms of a word or phrase, without the headword itself. */
-export function listEntryForms({ key, senses }: StoredEntry): string[] {
+export function listEntryForms({ key, headword, source, senses }: StoredEntry): string[] {
+  // WordNet's capitalized headwords are names and abbreviations: "mrs" is not a form of "Mr".
+  if (source === 'wordnet' && headword !== key) return [];
   const partsOfSpeech = new Set(senses.map(({ pos }) => pos));
   return [...new Set([...partsOfSpeech].flatMap((pos) => listForms(key.split(' '), pos)))];
 }

@@ -14,17 +14,21 @@ export function applyCells<T extends RowCells>(cells: T, update: RowCells): T {
   return { ...cells, ...nonBlankCells, headword: cells.headword };
 }
 
-/** Returns a problem for each column to which two rows of one sense give different values. */
-export function listConflicts(earlierRow: SourceRow, { file, line, cells }: SourceRow): ContentProblem[] {
-  return VALUE_COLUMNS.filter(
-    (column) => cells[column] && earlierRow.cells[column] && cells[column] !== earlierRow.cells[column],
-  ).map((column) => ({
-    file,
-    line,
-    message:
-      `"${cells.headword}" conflicts with ${earlierRow.file}:${earlierRow.line}: ` +
-      `${column} is "${cells[column]}" here and "${earlierRow.cells[column]}" there.`,
-  }));
+/** Returns a problem for each cell of one sense's `rows` that differs from the first value in its column. */
+export function listConflicts(rows: SourceRow[]): ContentProblem[] {
+  return VALUE_COLUMNS.flatMap((column) => {
+    const [firstRow, ...laterRows] = rows.filter(({ cells }) => cells[column] !== '');
+    if (!firstRow) return [];
+    return laterRows
+      .filter(({ cells }) => cells[column] !== firstRow.cells[column])
+      .map(({ file, line, cells }) => ({
+        file,
+        line,
+        message:
+          `"${cells.headword}" conflicts with ${firstRow.file}:${firstRow.line}: ` +
+          `${column} is "${cells[column]}" here and "${firstRow.cells[column]}" there.`,
+      }));
+  });
 }
 
 /** Merges rows that have the same headword, pos and definition. Cells that disagree are conflicts. */
@@ -34,13 +38,6 @@ export function mergeDuplicateRows(rows: SourceRow[]): ParsedRows {
   const groups = [...groupBy(rows, getIdentity).values()];
   return {
     rows: groups.map((group) => ({ ...group[0], cells: group.map(({ cells }) => cells).reduce(applyCells) })),
-    problems: groups.flatMap((group) =>
-      group.flatMap((row, index) => {
-        const conflictingRow = group
-          .slice(0, index)
-          .find((earlierRow) => listConflicts(earlierRow, row).length > 0);
-        return conflictingRow ? listConflicts(conflictingRow, row) : [];
-      }),
-    ),
+    problems: groups.flatMap(listConflicts),
   };
 }

@@ -14,9 +14,6 @@ export interface ParsedRows {
   problems: ContentProblem[];
 }
 
-/** What decoding as UTF-8 leaves of text in another encoding. */
-const UNDECODABLE_PATTERN = /[\uFFFD\0]/;
-
 function listHeaderErrors(columnNames: string[]): string[] {
   return columnNames.flatMap((name, index) => {
     if (name === '') return [];
@@ -28,13 +25,6 @@ function listHeaderErrors(columnNames: string[]): string[] {
 
 /** Parses and validates the `text` of one dictionary file. */
 export function parseDictionaryCsv(file: string, text: string): ParsedRows {
-  if (UNDECODABLE_PATTERN.test(text)) {
-    const line = text.split('\n').findIndex((lineText) => UNDECODABLE_PATTERN.test(lineText)) + 1;
-    return {
-      rows: [],
-      problems: [{ file, line, message: 'The file is not UTF-8 text. Save it as "CSV UTF-8".' }],
-    };
-  }
   const table = parseTable(text);
   if ('message' in table) return { rows: [], problems: [{ file, ...table }] };
 

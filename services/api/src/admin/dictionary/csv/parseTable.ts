@@ -9,11 +9,11 @@ export interface TableRow {
 
 type TableResult = { header: TableRow; rows: TableRow[] } | Omit<ContentProblem, 'file'>;
 
-/** The first line with a "headword" cell. A title may precede it. */
-const HEADER_LINE_PATTERN = /^(?:.*[,;\t])?[ \u00A0"]*headword[ \u00A0"]*(?:[,;\t].*)?$/im;
+/** The first line with a "headword" cell. A title, or the banner of `npm run`, may precede it. */
+const HEADER_LINE_PATTERN = /^(?:.*[,;\t])?[ "\uFEFF]*headword[ "]*(?:[,;\t].*)?$/im;
 
 function countLineBreaks(text: string): number {
-  return text.match(/\r\n?|\n/g)?.length ?? 0;
+  return text.split('\n').length - 1;
 }
 
 /** Splits `text` by the delimiter of its header and drops blank rows. Returns a problem if it is malformed. */
@@ -25,7 +25,7 @@ export function parseTable(text: string): TableResult {
   try {
     parse(text.slice(tableStart), {
       delimiter: headerMatch?.[0].match(/[,;\t]/)?.[0] ?? ',',
-      record_delimiter: ['\r\n', '\n', '\r'],
+      bom: true,
       relax_column_count: true,
       trim: true,
       on_record: (cells: string[]) => {

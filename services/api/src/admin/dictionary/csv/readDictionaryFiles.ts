@@ -1,18 +1,17 @@
-import { readFile } from 'node:fs/promises';
-import { OperatorError } from '../../../errors';
+import { readTextFile } from '../../content/readTextFile';
+import type { ContentProblem } from '../../contentProblem';
 import { mergeDuplicateRows } from './mergeDuplicateRows';
 import { type ParsedRows, parseDictionaryCsv } from './parseDictionaryCsv';
 
-async function readDictionaryFile(file: string): Promise<ParsedRows> {
-  const bytes = await readFile(file).catch((error: Error) => {
-    throw new OperatorError(`Cannot read ${file} (${error.message})`);
-  });
-  return parseDictionaryCsv(file, new TextDecoder().decode(bytes));
+function readDictionaryFile(file: string): ParsedRows {
+  const problems: ContentProblem[] = [];
+  const text = readTextFile(file, problems);
+  return text === null ? { rows: [], problems } : parseDictionaryCsv(file, text);
 }
 
 /** Returns the distinct rows of `files`, in order, and every problem in them. */
-export async function readDictionaryFiles(files: string[]): Promise<ParsedRows> {
-  const parsedFiles = await Promise.all(files.map(readDictionaryFile));
+export function readDictionaryFiles(files: string[]): ParsedRows {
+  const parsedFiles = files.map(readDictionaryFile);
   const { rows, problems: conflicts } = mergeDuplicateRows(
     parsedFiles.flatMap((parsedFile) => parsedFile.rows),
   );

@@ -9,10 +9,8 @@ const FORMULA_ESCAPE_PATTERN = /^'+(?=[=+\-@＝＋－＠])/;
 
 function normalizeCell(cell: string): string {
   return cell
-    .normalize('NFC')
     .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\r\n?/g, '\n')
-    .replace(/[ \t\u00A0]+/g, ' ')
+    .replace(/[ \t]+/g, ' ')
     .trim()
     .replace(FORMULA_ESCAPE_PATTERN, '');
 }
@@ -25,6 +23,7 @@ function normalizeCollocations(cell: string): string {
 const textSchema = z
   .string()
   .max(MAX_CELL_LENGTH, `must be at most ${MAX_CELL_LENGTH} characters`)
+  .regex(/^[^\0\uFFFD]*$/, 'has unreadable characters. Save the file with the UTF-8 encoding')
   .overwrite(normalizeCell);
 const optionalTextSchema = textSchema.default('');
 

@@ -43,8 +43,12 @@ export function getStressPattern(arpabet: string): string {
 
 /** Converts one word's ARPAbet phones to IPA, with each stress mark at the start of its syllable. */
 export function convertToIpa(arpabet: string): string {
-  // Before a stressed vowel, the r of "ER" starts the next syllable: "around" is əˈraʊnd.
-  const phones = arpabet.replace(/ER0(?= [A-Z]+[12])/g, 'AH0 R').split(' ');
+  const phones = arpabet
+    // Dictionaries leave two of CMUdict's secondary stresses unmarked: in "thirty" and in "invent".
+    .replace(/(?<=1.* (?:IY|OW))2$|(?<=IH|IY)2(?=\D+1)/g, '0')
+    // Before a stressed vowel, the r of "ER" starts the next syllable: "around" is əˈraʊnd.
+    .replace(/ER0(?= [A-Z]+[12])/g, 'AH0 R')
+    .split(' ');
   // CMUdict gives some words two primary stresses, of which the last is the main one: "engineer".
   const primaryIndex = phones.findLastIndex((phone) => phone.endsWith('1'));
   let ipa = '';

@@ -2,8 +2,10 @@ import type { PartOfSpeech } from '@mynah/shared';
 import { dictionary } from 'cmu-pronouncing-dictionary';
 import { removeDiacritics } from '../../../language/spelling/removeDiacritics';
 import { convertToIpa, getStressPattern } from './convertToIpa';
+import { findPronunciationOverride } from './findPronunciationOverride';
 
 const VARIANT_SUFFIXES = ['', '(2)', '(3)'];
+const PHONES_BY_SUFFIX: Record<string, string> = { ly: 'L IY0', ness: 'N AH0 S', less: 'L AH0 S' };
 
 /** Monosyllables that are unstressed inside a phrase. */
 const FUNCTION_WORDS = new Set(
@@ -16,6 +18,13 @@ function listPronunciations(word: string): string[] {
     .map((key) => dictionary[key]?.replace(/ #.*/, '') ?? '');
 }
 
+/** Derives a word that CMUdict lacks from its stem. These suffixes never move the stress. */
+function derivePronunciation(word: string): string | undefined {
+  const [, stem = '', suffix = ''] = /^(.{4,})(ly|ness|less)$/.exec(word) ?? [];
+  const [stemPhones] = listPronunciations(stem);
+  return stemPhones && `${stemPhones} ${PHONES_BY_SUFFIX[suffix]}`.replace(/L L IY0$/, 'L IY0');
+}
+
 /** Returns true if `arpabet` has the shape by which English marks this kind of word. */
 function isTypicalVariant(arpabet: string, word: string, pos: PartOfSpeech): boolean {
   const stressPattern = getStressPattern(arpabet);
@@ -25,9 +34,18 @@ function isTypicalVariant(arpabet: string, word: string, pos: PartOfSpeech): boo
   return pos === 'noun' && /^1[02]$/.test(stressPattern);
 }
 
-function findWordIpa(word: string, pos: PartOfSpeech, isMonosyllableMarked: boolean): string {
+function selectPronunciation(word: string, pos: PartOfSpeech): string | undefined {
   const pronunciations = listPronunciations(word);
-  const arpabet = pronunciations.find((variant) => isTypicalVariant(variant, word, pos)) ?? pronunciations[0];
+  const [mainPronunciation] = pronunciations;
+  if (!mainPronunciation) return derivePronunciation(word);
+  // A variant with fewer syllables is fast speech, not another part of speech.
+  const syllableCount = getStressPattern(mainPronunciation).length;
+  const variants = pronunciations.filter((variant) => getStressPattern(variant).length >= syllableCount);
+  return variants.find((variant) => isTypicalVariant(variant, word, pos)) ?? mainPronunciation;
+}
+
+function findWordIpa(word: string, pos: PartOfSpeech, isMonosyllableMarked: boolean): string {
+  const arpabet = findPronunciationOverride(word, pos) ?? selectPronunciation(word, pos);
   if (!arpabet) return '';
   const ipa = convertToIpa(arpabet);
   return isMonosyllableMarked || getStressPattern(arpabet).length > 1 ? ipa : ipa.replace(/[ˈˌ]/, '');

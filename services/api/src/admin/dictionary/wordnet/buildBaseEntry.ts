@@ -15,6 +15,7 @@ const MAX_SENSE_COUNT = 10;
 /** A headword such as "years" or "said" owes its frequency to the word that it is a form of. */
 const INFLECTED_FORM_PENALTY = 2;
 const NAME_PENALTY = 1;
+const MIN_COMMON_ZIPF = 2;
 
 function sumTagCounts(senses: WordNetSense[]): number {
   return senses.reduce((sum, sense) => sum + sense.tagCount, 0);
@@ -22,6 +23,15 @@ function sumTagCounts(senses: WordNetSense[]): number {
 
 function isCapitalized(spelling: string): boolean {
   return spelling !== spelling.toLowerCase();
+}
+
+/** Most tag counts are 0 or 1, so each ordinary sense adds one. */
+function estimateUseCount(senses: WordNetSense[]): number {
+  const inoffensiveSenses = senses.filter(({ isOffensive }) => !isOffensive);
+  return (
+    sumTagCounts(inoffensiveSenses) +
+    inoffensiveSenses.filter(({ spelling }) => !isCapitalized(spelling)).length
+  );
 }
 
 function compareSenses(first: WordNetSense, second: WordNetSense): number {
@@ -36,7 +46,7 @@ function compareSenses(first: WordNetSense, second: WordNetSense): number {
 /** Returns the most frequent senses, grouped by part of speech, the most frequent group first. */
 function selectSenses(senses: WordNetSense[]): WordNetSense[] {
   return [...groupBy(senses.toSorted(compareSenses), ({ pos }) => pos).values()]
-    .sort((first, second) => sumTagCounts(second) - sumTagCounts(first))
+    .sort((first, second) => estimateUseCount(second) - estimateUseCount(first))
     .flatMap((group) => group.slice(0, MAX_SENSES_PER_POS))
     .slice(0, MAX_SENSE_COUNT);
 }
@@ -53,6 +63,13 @@ function findExample(key: string, { examples, pos }: WordNetSense): string | nul
     return containsKey && !isOffensiveTerm(words.join(' '));
   };
   return examples.find(isUsable) ?? null;
+}
+
+/** A common word such as "tool" stays suggestible despite an offensive sense; a rare word does not. */
+function isOffensiveHeadword(key: string, senses: WordNetSense[]): boolean {
+  const offensiveCount = senses.filter(({ isOffensive }) => isOffensive).length;
+  const isCommon = (LEXICON.get(key) ?? 0) >= MIN_COMMON_ZIPF;
+  return isOffensiveTerm(key) || offensiveCount >= (isCommon ? senses.length : senses.length / 2);
 }
 
 function computePriority(key: string, headword: string, senses: WordNetSense[]): number {
@@ -84,8 +101,7 @@ export function buildBaseEntry(key: string, allSenses: WordNetSense[]): StoredEn
     key,
     headword,
     source: 'wordnet',
-    priority:
-      firstSense.isOffensive || isOffensiveTerm(key) ? null : computePriority(key, headword, allSenses),
+    priority: isOffensiveHeadword(key, allSenses) ? null : computePriority(key, headword, allSenses),
     senses: [buildSense(firstSense), ...otherSenses.map(buildSense)],
   };
 }
