@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createDevAudioPlayer(..._args: unknown[]): object {
+  return {};
+}

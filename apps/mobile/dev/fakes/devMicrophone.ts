@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createDevMicrophone(..._args: unknown[]): object {
+  return {};
+}

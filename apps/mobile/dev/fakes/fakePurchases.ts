@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createFakePurchases(..._args: unknown[]): object {
+  return {};
+}

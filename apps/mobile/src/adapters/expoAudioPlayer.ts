@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createExpoAudioPlayer(..._args: unknown[]): object {
+  return {};
+}

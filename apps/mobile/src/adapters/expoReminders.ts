@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createExpoReminders(..._args: unknown[]): object {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createStorePurchases(..._args: unknown[]): object {
+  return {};
+}

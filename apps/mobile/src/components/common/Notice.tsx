@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BUTTON_HEIGHT, MIN_TARGET_SIZE, RADII, type Tone, useTheme } from '@/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  icon: IconName;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress(): void };
+}
+
+/** A tinted line within a screen: a tip, a hint or a condition. */
+export function Notice({ icon, message, tone = 'accent', action }: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
+      <Icon name={icon} size={20} color={tone} />
+      <AppText style={styles.message}>{message}</AppText>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="label" color={tone} align="right">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: 16,
+    borderRadius: RADII.button,
+  },
+  message: { flex: 1, paddingVertical: 12 },
+  action: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    maxWidth: '35%',
+    justifyContent: 'center',
+  },
+});

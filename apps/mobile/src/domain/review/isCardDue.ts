@@ -1,0 +1,6 @@
+import type { Card } from '@mynah/shared';
+
+/** The one due test that Home, Review, the games and reminders share. */
+export function isCardDue(card: Card, now: Date): boolean {
+  return !card.deleted && card.state !== 'fixed' && Date.parse(card.due) <= now.getTime();
+}

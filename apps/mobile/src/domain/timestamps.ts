@@ -1,0 +1,4 @@
+/** Returns the `updatedAt` for an edit. It exceeds the previous one even if the clock was set back. */
+export function getNextUpdatedAt(previousUpdatedAt: string, now: Date): string {
+  return new Date(Math.max(now.getTime(), Date.parse(previousUpdatedAt) + 1)).toISOString();
+}

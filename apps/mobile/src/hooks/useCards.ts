@@ -1,0 +1,18 @@
+import type { Card, WordCard } from '@mynah/shared';
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { useRuntime } from './useRuntime';
+
+const skipSubscription = () => (): void => undefined;
+
+/** Returns every live card. A covered screen catches up on focus, so a rating never recounts all cards. */
+export function useCards(): readonly Card[] {
+  const { cardStore } = useRuntime();
+  return useSyncExternalStore(useIsFocused() ? cardStore.subscribe : skipSubscription, cardStore.listCards);
+}
+
+/** Returns the live card of `headword`, or undefined if the word is not saved. */
+export function useWordCard(headword: string): WordCard | undefined {
+  const { cardStore } = useRuntime();
+  return useSyncExternalStore(cardStore.subscribe, () => cardStore.findWordCard(headword));
+}

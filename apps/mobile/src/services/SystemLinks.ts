@@ -1,0 +1,4 @@
+export interface SystemLinks {
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+}

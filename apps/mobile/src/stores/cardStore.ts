@@ -1,0 +1,91 @@
+import { type Card, cardSchema, type MistakeCard, type WordCard } from '@mynah/shared';
+import {
+  createMistakeCard,
+  createWordCard,
+  type MistakeDraft,
+  type WordDraft,
+} from '@/domain/review/createCard';
+import { getNextUpdatedAt } from '@/domain/timestamps';
+import type { AppServices } from '@/services/AppServices';
+import type { CardRepository } from '@/storage/cardRepository';
+
+type MistakeKey = Pick<MistakeDraft, 'wrong' | 'correct'>;
+
+/** The learner's cards. Reads omit deleted cards; each write resolves once it is stored. */
+export interface CardStore {
+  subscribe(listener: () => void): () => void;
+  /** Returns the same array until a card changes. */
+  listCards(): readonly Card[];
+  findWordCard(headword: string): WordCard | undefined;
+  findMistakeCard(mistake: MistakeKey): MistakeCard | undefined;
+  /** Saving a word that was unsaved restores its review history. */
+  saveWord(draft: WordDraft): Promise<void>;
+  /** Saving twice makes one card. A mistake that was fixed or deleted starts again. */
+  saveMistake(draft: MistakeDraft): Promise<void>;
+  /** Stores an edit of the card's current version, and sets its `updatedAt`. */
+  editCard(cardId: string, computeCard: (card: Card) => Card): Promise<void>;
+  deleteCard(cardId: string): Promise<void>;
+  restoreCard(cardId: string): Promise<void>;
+}
+
+function findMistake(cards: readonly Card[], { wrong, correct }: MistakeKey): MistakeCard | undefined {
+  return cards.find((card): card is MistakeCard => card.wrong === wrong && card.correct === correct);
+}
+
+export function createCardStore(
+  repository: CardRepository,
+  { clock, createUuid }: Pick<AppServices, 'clock' | 'createUuid'>,
+): CardStore {
+  let liveCards: Card[] | null = null;
+  repository.subscribe(() => (liveCards = null));
+
+  const listAllCards = (): Card[] => repository.listRecords().map(({ card }) => card);
+  const listCards = (): Card[] => (liveCards ??= listAllCards().filter((card) => !card.deleted));
+  const findWordCard = (headword: string): WordCard | undefined =>
+    repository.findWordCards(headword).find((card) => !card.deleted);
+
+  /** Stores the card that `computeCard` returns, if any, as a local edit. */
+  function writeCard(computeCard: (now: Date) => Card | undefined): Promise<void> {
+    return repository.writeRecords(() => {
+      const now = clock.getNow();
+      const card = computeCard(now);
+      if (!card) return [];
+      const previousCard = repository.findRecord(card.id)?.card;
+      const updatedAt = previousCard ? getNextUpdatedAt(previousCard.updatedAt, now) : card.updatedAt;
+      // An invalid card would make its whole shard unreadable at the next launch.
+      return [{ card: cardSchema.parse({ ...card, updatedAt }), isDirty: true }];
+    });
+  }
+
+  const editCard: CardStore['editCard'] = (cardId, computeCard) =>
+    writeCard(() => {
+      const record = repository.findRecord(cardId);
+      return record && computeCard(record.card);
+    });
+
+  return {
+    subscribe: repository.subscribe,
+    listCards,
+    findWordCard,
+    findMistakeCard: (mistake) => findMistake(listCards(), mistake),
+    editCard,
+    deleteCard: (cardId) => editCard(cardId, (card) => ({ ...card, deleted: true })),
+    restoreCard: (cardId) => editCard(cardId, (card) => ({ ...card, deleted: false })),
+
+    saveWord: (draft) =>
+      writeCard((now) => {
+        if (findWordCard(draft.headword)) return undefined;
+        const [tombstone] = [...repository.findWordCards(draft.headword)].sort(
+          (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+        );
+        return tombstone ? { ...tombstone, deleted: false } : createWordCard(draft, createUuid(), now);
+      }),
+
+    saveMistake: (draft) =>
+      writeCard((now) => {
+        const card = findMistake(listCards(), draft) ?? findMistake(listAllCards(), draft);
+        if (card && !card.deleted && card.state !== 'fixed') return undefined;
+        return createMistakeCard(draft, card?.id ?? createUuid(), now);
+      }),
+  };
+}

@@ -1,0 +1,5 @@
+// SCAFFOLD
+export type PlaybackStore = object;
+export async function openPlaybackStore(..._args: unknown[]): Promise<PlaybackStore> {
+  return {};
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function startReminderScheduling(_core: unknown): void {}

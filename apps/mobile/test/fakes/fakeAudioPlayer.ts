@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createFakeAudioPlayer(..._args: unknown[]): object {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createFakeFileExchange(..._args: unknown[]): object {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createFakeMicrophone(..._args: unknown[]): object {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createFakeReminders(..._args: unknown[]): object {
+  return {};
+}

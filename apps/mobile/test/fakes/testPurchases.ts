@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createTestPurchases(..._args: unknown[]): object {
+  return {};
+}
