@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Database, Transaction } from '../../db/database';
@@ -10,7 +10,7 @@ import type { Session } from './types';
 const TOKEN_BYTE_COUNT = 32;
 
 function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }
 
 /** Returns a new bearer token for `session`. It replaces the installation's previous token, if any. */

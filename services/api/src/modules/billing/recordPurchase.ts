@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { PurchaseRequest } from '@mynah/shared';
 import { secondsInDay } from 'date-fns/constants';
 import type { ApiDependencies } from '../../dependencies';
@@ -29,7 +30,9 @@ export async function recordPurchase(
   const [linkedSubscription] = await listSubscriptions(database, { installationId, accountId: null });
   if (linkedSubscription?.storeSubscriptionId !== purchase.storeSubscriptionId) {
     if (linkedSubscription && !purchase.replacesSubscription) return;
-    await consumeRateLimit(dependencies, { ...NEW_LINK_LIMIT, subject: purchase.storeSubscriptionId });
+    // The count outlives account deletion, so it must not hold the store's id.
+    const subject = hash('sha256', purchase.storeSubscriptionId);
+    await consumeRateLimit(dependencies, { ...NEW_LINK_LIMIT, subject });
   }
 
   const now = clock.getNow();
