@@ -1,6 +1,6 @@
 import type { Entitlement, PurchaseRequest } from '@mynah/shared';
 
-export interface SubscriptionKey {
+interface SubscriptionKey {
   store: PurchaseRequest['store'];
   /** Identifies the subscription in its store. It is the same across renewals and devices. */
   storeSubscriptionId: string;
