@@ -44,7 +44,10 @@ function listConfirmedErrors(
 function resolveVerdict({ isEnglish, errors, verdict }: VerifierOutput): Verification['verdict'] {
   const mistakes = errors.filter((ruling) => ruling.isMistake);
   if (!isEnglish || (verdict === 'correct' && mistakes.length > 0)) return 'unsure';
-  return verdict === 'incorrect' && !mistakes.every(isConfirmed) ? 'partial' : verdict;
+  const isFullyCorrected = mistakes.every(
+    (ruling) => isConfirmed(ruling) && ruling.isSentenceCorrectAfterFixes,
+  );
+  return verdict === 'incorrect' && !isFullyCorrected ? 'partial' : verdict;
 }
 
 export function createModelVerifier(model: ChatModel): FeedbackVerifier {

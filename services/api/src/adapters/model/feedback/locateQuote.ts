@@ -1,5 +1,9 @@
 import { type Correction, findWordSpans, normalizeQuotes, type Span } from '@mynah/shared';
+import { upperFirst } from 'es-toolkit';
 import { GenerationError } from '../../../modules/generation/generationError';
+
+const PREVIOUS_WORD_PATTERN = /[\p{L}\p{N}'’-]+\s*$/u;
+const NEXT_WORD_PATTERN = /^\s*[\p{L}\p{N}'’-]+/u;
 
 /** Returns the span of the 1-based `occurrence` of `quote`. A match inside a word ("go" in "ago") is not counted. */
 export function locateQuote(input: string, quote: string, occurrence: number): Span {
@@ -22,17 +26,12 @@ export function locateQuote(input: string, quote: string, occurrence: number): S
   return span;
 }
 
-/** Expresses the deletion of `span` as a replacement that includes the next word, or else the previous one. */
-export function convertDeletion(input: string, span: Span): Correction {
-  const words = findWordSpans(input);
-  const nextWord = words.find(({ start }) => start >= span.end);
-  if (
-    nextWord &&
-    /^\s+$/.test(input.slice(span.end, nextWord.start)) &&
-    words.some(({ start }) => start === span.start)
-  ) {
-    return { start: span.start, end: nextWord.end, suggestion: input.slice(nextWord.start, nextWord.end) };
-  }
-  const start = words.findLast(({ end }) => end <= span.start)?.start ?? span.start;
-  return { start, end: span.end, suggestion: input.slice(start, span.start).trimEnd() };
+/** Expresses the deletion of `span` as a replacement that includes the previous word, or else the next one. */
+export function convertDeletion(input: string, { start, end }: Span): Correction {
+  const previousWord = PREVIOUS_WORD_PATTERN.exec(input.slice(0, start))?.[0];
+  if (previousWord) return { start: start - previousWord.length, end, suggestion: previousWord.trim() };
+  const nextWord = NEXT_WORD_PATTERN.exec(input.slice(end))?.[0] ?? '';
+  const isCapitalized = /\p{Lu}/u.test(input.charAt(start));
+  const suggestion = isCapitalized ? upperFirst(nextWord.trim()) : nextWord.trim();
+  return { start, end: end + nextWord.length, suggestion };
 }

@@ -1,4 +1,4 @@
-import { countWords, normalizeQuotes, type Sense } from '@mynah/shared';
+import { applyCorrections, countWords, normalizeQuotes, type Sense } from '@mynah/shared';
 import { lowerFirst, shuffle, upperFirst } from 'es-toolkit';
 import { findBlankSpans } from '../occurrences';
 import type { Passage, StoryWord } from '../types';
@@ -10,20 +10,15 @@ const SUBJECT_PATTERN = /^(?:I|you|he|she|it|we|they)[ ']/i;
 /** A shorter WordNet example, such as "he was lucid", rarely identifies its word. */
 const MIN_UNPUNCTUATED_WORD_COUNT = 7;
 
-/** They share no content word, so that at least one is usually free of the learner's words. */
-const HEADWORD_TEMPLATES = [
-  "My new favorite expression is '{}.'",
-  "Have you ever heard of '{}'?",
-  "I looked up '{}' in the dictionary.",
-  "Today I learned '{}.'",
-  "Repeat after me: '{}.'",
-];
+function addFinalPeriod(text: string): string {
+  return /[.!?…]$/.test(text) ? text : `${text}.`;
+}
 
 function formatSentence(example: string): string | null {
   const text = normalizeQuotes(example).replaceAll('"', "'");
   if (PUNCTUATED_SENTENCE_PATTERN.test(text)) return text;
   if (!SUBJECT_PATTERN.test(text) || countWords(text) < MIN_UNPUNCTUATED_WORD_COUNT) return null;
-  return upperFirst(/[.!?]$/.test(text) ? text : `${text}.`);
+  return upperFirst(addFinalPeriod(text));
 }
 
 function listExampleClues(word: StoryWord, { example }: Sense): Passage[] {
@@ -32,29 +27,44 @@ function listExampleClues(word: StoryWord, { example }: Sense): Passage[] {
   return findBlankSpans(text, word).map((span) => ({ text, blanks: [{ ...span, headword: word.headword }] }));
 }
 
-/** Quotes the definition's first clause, which keeps the sentence grammatical for any part of speech. */
-function formatMeaning(definition: string): string {
-  const [firstClause = ''] = normalizeQuotes(definition)
-    .replace(/\s*\([^)]*\)|"/g, '')
-    .split(';');
-  const meaning = lowerFirst(firstClause.replace(/[\s.,:]+$/, '').trim());
-  return /^(?:used|said) /.test(meaning) ? `It is ${meaning}.` : `It means '${meaning}.'`;
-}
-
-function listDefinitionClues({ headword }: StoryWord, { def }: Sense): Passage[] {
-  const headwordPassage = { text: headword, blanks: [{ start: 0, end: headword.length, headword }] };
-  return shuffle(HEADWORD_TEMPLATES).map((template) =>
-    embedPassage(`${template} ${formatMeaning(def)}`, headwordPassage),
-  );
+/** Returns the first clause of `definition`, without labels. An ellipsis replaces the word in its own definition. */
+function formatMeaning(word: StoryWord, definition: string): string {
+  const plainDefinition = normalizeQuotes(definition).replace(/\s*\([^)]*\)|"/g, '');
+  const firstClause = plainDefinition.split(';').find((clause) => countWords(clause) > 0) ?? definition;
+  const meaning = upperFirst(firstClause.replace(/[\s.,:]+$/, '').trim());
+  const ellipses = findBlankSpans(meaning, word).map((span) => ({ ...span, suggestion: '…' }));
+  return addFinalPeriod(applyCorrections(meaning, ellipses));
 }
 
 /**
- * Returns lines in which the context identifies `word`, best first: its example sentences, then its
- * definitions, each in the order of its senses.
+ * Quoting the word and its meaning keeps a line grammatical for any part of speech. There are several
+ * wordings, so that one is free of the learner's other words.
+ */
+function listDefinitionClues(word: StoryWord, { def }: Sense): Passage[] {
+  const { headword } = word;
+  const kind = headword.includes(' ') ? 'phrase' : 'word';
+  const meaning = formatMeaning(word, def);
+  const statement = /^(?:Used|Said) /.test(meaning)
+    ? `It is ${lowerFirst(meaning)}`
+    : `It means, '${meaning}'`;
+  const templates = [
+    `My new favorite ${kind} is '{}.' ${statement}`,
+    `Do you know the ${kind} '{}'? ${statement}`,
+    `Today I learned the ${kind} '{}.' ${statement}`,
+    `Under '{},' my dictionary says, '${meaning}'`,
+    `Here is a crossword clue: '${meaning}' The answer is '{}.'`,
+  ];
+  const headwordPassage = { text: headword, blanks: [{ start: 0, end: headword.length, headword }] };
+  return shuffle(templates).map((template) => embedPassage(template, headwordPassage));
+}
+
+/**
+ * Returns lines in which the context identifies `word`, best first: each sense's example, then its definition.
+ * Senses stay in order, because a learner is likeliest to know the first.
  */
 export function listClues(word: StoryWord): Passage[] {
-  return [
-    ...word.senses.flatMap((sense) => listExampleClues(word, sense)),
-    ...word.senses.flatMap((sense) => listDefinitionClues(word, sense)),
-  ];
+  return word.senses.flatMap((sense) => [
+    ...listExampleClues(word, sense),
+    ...listDefinitionClues(word, sense),
+  ]);
 }
