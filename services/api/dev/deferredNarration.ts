@@ -1,19 +1,25 @@
 import { eq } from 'drizzle-orm';
 import { Router } from 'express';
-import { createSpeechService } from '../src/adapters/speech/createSpeechService';
 import type { Content } from '../src/admin/content/loadContent';
 import type { Print } from '../src/admin/print';
 import { listUnnarratedDrafts } from '../src/admin/publication/prepareMedia';
+import type { Database } from '../src/db/database';
 import { lessons } from '../src/db/schema/catalog';
 import { dailyReads } from '../src/db/schema/dailyRead';
-import type { Database } from '../src/db/database';
-import type { CoreDependencies } from '../src/dependencies';
+import type { ApiDependencies } from '../src/dependencies';
+import { requireLessonAccess } from '../src/modules/billing/access';
 import { incrementContentVersion } from '../src/modules/catalog/contentCache';
 import { listWeeks } from '../src/modules/dailyRead/queries';
 import { parseLearnerDate, selectWeek } from '../src/modules/dailyRead/selectWeek';
-import type { Narration } from '../src/modules/speech/types';
-import { devEnvironment } from './environment';
-import { createNarrationQueue, listOpenArticleIds } from './narrationQueue';
+import type { Narration, SpeechService } from '../src/modules/speech/types';
+import { listDraftsByUrgency, listOpenArticleIds } from './devContent';
+import { createNarrationQueue } from './narrationQueue';
+
+interface DeferredNarration {
+  /** Holds a request for a lesson, or for today's article, until that text has audio. */
+  router: Router;
+  narrateRemaining(): Promise<void>;
+}
 
 /** Attaches audio and timings in one step, and only to the version of the text that they belong to. */
 function attachNarration(database: Database, narrationKey: string, narration: Narration): Promise<void> {
@@ -25,41 +31,34 @@ function attachNarration(database: Database, narrationKey: string, narration: Na
   });
 }
 
-interface DeferredNarration {
-  /** Holds a request for a lesson, or for today's article, until that text has audio. */
-  router: Router;
-  narrateRemaining(): Promise<void>;
-}
-
 /** Narrates the texts of `content` that have no cached audio, while the API serves. Call it before publishing. */
 export async function createDeferredNarration(
   content: Content,
-  { config, database, clock }: CoreDependencies,
-  print: Print,
+  dependencies: ApiDependencies & { lowPrioritySpeech: SpeechService; print: Print },
 ): Promise<DeferredNarration> {
-  // Articles come first: a request for a week waits for one day alone.
-  const drafts = [...content.articles, ...content.lessons];
+  const { database, clock, speech, lowPrioritySpeech, print } = dependencies;
   const queue = createNarrationQueue(
-    await listUnnarratedDrafts(drafts, createSpeechService(devEnvironment, config)),
-    async ({ script }, options) => {
-      const speech = createSpeechService(devEnvironment, config, options);
-      await attachNarration(database, speech.getNarrationKey(script), await speech.createNarration(script));
+    await listUnnarratedDrafts(listDraftsByUrgency(content), speech),
+    async ({ script }, { isLowPriority }) => {
+      const narration = await (isLowPriority ? lowPrioritySpeech : speech).createNarration(script);
+      await attachNarration(database, speech.getNarrationKey(script), narration);
     },
     print,
   );
 
   const router = Router()
     .get('/lessons/:id', async (request, _response, next) => {
-      await queue.prioritizeDrafts([request.params.id]);
+      const lesson = content.lessons.find(({ id }) => id === request.params.id);
+      if (lesson) {
+        await requireLessonAccess(dependencies, request, lesson);
+        await queue.prioritizeDrafts([lesson.id]);
+      }
       next();
     })
     .get('/daily-read/current', async (request, _response, next) => {
       const now = clock.getNow();
-      const { week, dayCount } = selectWeek(
-        await listWeeks(database),
-        parseLearnerDate(request.query, now),
-        now,
-      );
+      const date = parseLearnerDate(request.query, now);
+      const { week, dayCount } = selectWeek(await listWeeks(database), date, now);
       await queue.prioritizeDrafts(listOpenArticleIds(content, week.id, dayCount));
       next();
     });

@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import { createLanguageAdapters } from '../src/adapters/createLanguageAdapters';
 import { createSmtpMailer } from '../src/adapters/mail/createSmtpMailer';
+import { createSpeechService } from '../src/adapters/speech/createSpeechService';
 import { loadContent } from '../src/admin/content/loadContent';
 import { publishContent } from '../src/admin/publication/publishContent';
 import { parseServerConfig } from '../src/config/config';
@@ -30,26 +31,26 @@ await runEntryPoint(async () => {
   await createDatabaseIfAbsent(config.DATABASE_URL);
   const core = { config, logger, clock, database: await openDatabase(config.DATABASE_URL, logger) };
   const adapters = createLanguageAdapters(devEnvironment, core);
-
-  const content = await loadContent(CONTENT_DIRECTORY);
-  const narration = await createDeferredNarration(content, core, print);
-  await publishContent({ ...core, speech: adapters.speech, print }, content, {
-    firstMonday: getDevFirstMonday(clock.getNow()),
-    isNarrationSkipped: true,
-  });
-
   const fakeMailer = createFakeMailer(print);
-  const api = createApp({
+  const fakeTranscriber = createFakeTranscriber(() => settingsStore.getSettings().isSampleTranscriptEnabled);
+  const dependencies = {
     ...core,
     ...adapters,
     feedbackEngine: addUnsureSwitch(adapters.feedbackEngine, settingsStore),
-    transcriber:
-      adapters.transcriber ??
-      createFakeTranscriber(() => settingsStore.getSettings().isSampleTranscriptEnabled),
+    transcriber: adapters.transcriber ?? fakeTranscriber,
     mailer: process.env.SMTP_URL ? createSmtpMailer(devEnvironment) : fakeMailer,
     receiptValidator: createFakeReceiptValidator(clock),
-  });
-  await startServer(createDevApp({ settingsStore, fakeMailer, logger }, narration.router, api), core);
+    lowPrioritySpeech: createSpeechService(devEnvironment, config, { isLowPriority: true }),
+    print,
+  };
+
+  const content = await loadContent(CONTENT_DIRECTORY);
+  const narration = await createDeferredNarration(content, dependencies);
+  const firstMonday = getDevFirstMonday(clock.getNow());
+  await publishContent(dependencies, content, { firstMonday, isNarrationSkipped: true });
+
+  const app = createDevApp({ settingsStore, fakeMailer, logger }, narration.router, createApp(dependencies));
+  await startServer(app, core);
   print(`API ready at http://localhost:${config.PORT}`);
 
   await narration.narrateRemaining();

@@ -1,4 +1,3 @@
-import type { Content } from '../src/admin/content/loadContent';
 import type { NarratedDraft } from '../src/admin/content/types';
 import type { Print } from '../src/admin/print';
 import { MissingProgramError } from '../src/audio/runProgram';
@@ -10,14 +9,6 @@ interface NarrationQueue {
   prioritizeDrafts(ids: readonly string[]): Promise<void>;
   /** Narrates the pending drafts one by one, at low CPU priority. */
   narrateRemaining(): Promise<void>;
-}
-
-/** Returns the ids of a week's first `dayCount` articles, the latest first. */
-export function listOpenArticleIds({ articles }: Content, weekId: string, dayCount: number): string[] {
-  return articles
-    .filter((article) => article.weekId === weekId && article.dayIdx <= dayCount)
-    .sort((first, second) => second.dayIdx - first.dayIdx)
-    .map(({ id }) => id);
 }
 
 /** Lets a dev server start before `drafts` are narrated. */

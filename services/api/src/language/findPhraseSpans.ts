@@ -1,5 +1,5 @@
 import type { Span } from '@mynah/shared';
-import { expandContraction, listPhraseWordForms } from './phraseWords';
+import { expandContraction, listExpandedWords, listPhraseWordForms } from './phraseWords';
 import { type TaggedWord, tagWords } from './tagWords';
 
 const MAX_GAP_LENGTH = 4;
@@ -87,8 +87,12 @@ function mergeAdjacentWords(text: string, words: TaggedWord[]): Span[] {
  * Returns one item an occurrence: the spans of its contiguous runs of words.
  */
 export function findPhraseSpans(text: string, phrase: string): Span[][] {
-  const wordForms = listPhraseWordForms(tagWords(phrase).map((word) => word.text));
-  if (wordForms.length === 0) return [];
+  const wordForms = listPhraseWordForms(phrase);
+  // Tagging is the slow step, and most texts lack one of the phrase's words.
+  const textWords = new Set(listExpandedWords(text));
+  const hasEveryWord = wordForms.every((forms) => forms.some((form) => textWords.has(form)));
+  if (wordForms.length === 0 || !hasEveryWord) return [];
+
   return splitClauses(text)
     .flatMap((words) => words.map((_, index) => matchPhrase(words.slice(index), wordForms)))
     .filter((words) => words !== null)

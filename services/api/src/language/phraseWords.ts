@@ -1,3 +1,4 @@
+import { findWordSpans, normalizeQuotes, sliceSpan } from '@mynah/shared';
 import { listInflections } from './inflection/listInflections';
 
 /** Words that can replace each other in a phrase: "take my time" is also "take her time". */
@@ -30,6 +31,11 @@ export function expandContraction(word: string): string[] {
   return contraction ? lowerCaseWord.replace(...contraction).split(' ') : [lowerCaseWord];
 }
 
+export function listExpandedWords(text: string): string[] {
+  const normalizedText = normalizeQuotes(text);
+  return findWordSpans(text).flatMap((span) => expandContraction(sliceSpan(normalizedText, span)));
+}
+
 function listAlternatives(word: string, index: number, words: readonly string[]): string[] {
   // "You" is fixed in "thank you", and so is "me" in "excuse me".
   if (word === 'you' || (word === 'me' && words.length === 2)) return [word];
@@ -41,6 +47,6 @@ function listAlternatives(word: string, index: number, words: readonly string[])
 }
 
 /** Returns, for each word of `phrase`, the forms that it may take. The first and last words inflect. */
-export function listPhraseWordForms(phraseWords: readonly string[]): string[][] {
-  return phraseWords.flatMap(expandContraction).map(listAlternatives);
+export function listPhraseWordForms(phrase: string): string[][] {
+  return listExpandedWords(phrase).map(listAlternatives);
 }

@@ -27,6 +27,8 @@ const POS_BY_TAG: Record<string, PartOfSpeech[]> = {
 };
 /** A possessive or contracted ending that is not part of the headword: "sister's", "that'll". */
 const CLITIC_PATTERN = /'(?:s|d|ll|ve|re)$/;
+const PARTICIPLE_PATTERN = /...(?:ing|ed|en)$/;
+const OBJECT_START_PATTERN = /^(?:an?|the|my|your|his|her|its|our|their|me|him|it|us|them)$/;
 
 interface TokenizerOptions {
   headwordIndex: HeadwordIndex;
@@ -60,6 +62,15 @@ function findNameSpans(words: TaggedWord[], { names = [], headwordIndex }: Token
   );
 }
 
+/** The tagger often takes a participle for a noun or an adjective: "forbidden me", "opening her eyes". */
+function correctVerbTag(word: TaggedWord, index: number, words: TaggedWord[]): TaggedWord {
+  const nextWord = words[index + 1];
+  const hasObject = nextWord?.start === word.end + 1 && OBJECT_START_PATTERN.test(nextWord.text);
+  const followsModifier = ['DET', 'ADJ', 'NOUN'].includes(words[index - 1]?.tag ?? '');
+  const isParticiple = ['NOUN', 'ADJ'].includes(word.tag) && PARTICIPLE_PATTERN.test(word.text);
+  return isParticiple && hasObject && !followsModifier ? { ...word, tag: 'VERB' } : word;
+}
+
 /** Prefers the tagger's part of speech, then its lemma, then the dictionary's order. */
 function selectMatch(word: TaggedWord, matches: readonly HeadwordMatch[]): HeadwordMatch | undefined {
   const taggedMatches = (POS_BY_TAG[word.tag] ?? []).flatMap((pos) =>
@@ -90,7 +101,7 @@ function splitCompound(word: TaggedWord): TaggedWord[] {
 
 /** Finds the tappable words of `text`. Each is a name, or has a headword as its lemma. Numerals are skipped. */
 export function tokenizeSentence(text: string, options: TokenizerOptions): TokenizedSentence {
-  const words = tagWords(text);
+  const words = tagWords(text).map(correctVerbTag);
   const nameSpans = findNameSpans(words, options);
   const isName = (word: TaggedWord): boolean =>
     !Object.hasOwn(options.lemmas ?? {}, word.text) && nameSpans.some((span) => containsSpan(span, word));
