@@ -127,7 +127,8 @@ days:
       - He could never stick to one subject for long.
       - Meanwhile, about seventy tons of metal sat waiting for him.
       - Before he got around to using it, war came, and the bronze was sent away to make guns.
-      - Later, French soldiers entered the city and shot arrows at the clay horse for practice.
+      - text: Later, French soldiers entered the city and shot arrows at the clay horse for practice.
+        lemmas: { Later: later }
       - It is easy to call this a warning.
       - Yet the same slow man kept one small portrait for years, adding a little paint now and then.
       - The customer never received it, and it ended up in France.

@@ -14,7 +14,8 @@ sentences:
   - In fact, he is probably the worst barber in the country.
   - So why is the line outside his door always longer?
   - Bruno talks about himself, but Idris asks questions, and he remembers your answers.
-  - You come out with stranger hair, but you feel a little lighter.
+  - text: You come out with stranger hair, but you feel a little lighter.
+    lemmas: { stranger: strange }
   - On Mondays, his best customer comes in through the back door.
   - It's Bruno.
 targetPhrases: [get a haircut, much better, the same as, not as good as, in fact]

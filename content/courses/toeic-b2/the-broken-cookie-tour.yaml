@@ -3,7 +3,8 @@ cover: the-broken-cookie-tour
 free: false
 names: [Bianchi, Wanjiru]
 sentences:
-  - Before we go in, please put on your safety glasses and keep in mind that everything here is hotter than it looks.
+  - text: Before we go in, please put on your safety glasses and keep in mind that everything here is hotter than it looks.
+    lemmas: { glasses: glasses }
   - The Bianchi family has been making cookies on this site for seventy years.
   - The line on your left runs around the clock and produces four thousand an hour.
   - Now, this camera is responsible for quality control.

@@ -11,13 +11,17 @@ export type HeadwordIndex = ReadonlyMap<string, readonly HeadwordMatch[]>;
 
 interface IndexedEntry {
   headword: string;
-  senses: readonly { pos: PartOfSpeech }[];
+  senses: readonly { headword: string; pos: PartOfSpeech }[];
+}
+
+function listSenseMatches({ headword, senses }: IndexedEntry): HeadwordMatch[] {
+  // An entry with senses for both "May" and "may" is published as "may".
+  const lemma = senses.find((sense) => sense.headword === headword.toLowerCase())?.headword ?? headword;
+  return senses.map(({ pos }) => ({ lemma, pos }));
 }
 
 export function createHeadwordIndex(entries: readonly IndexedEntry[]): HeadwordIndex {
-  const matches = entries.flatMap(({ headword, senses }) =>
-    senses.map(({ pos }) => ({ lemma: headword, pos })),
-  );
+  const matches = entries.flatMap(listSenseMatches);
   const index = new Map<string, HeadwordMatch[]>();
   const addForm = (form: string, match: HeadwordMatch): void => {
     index.set(form, [...(index.get(form) ?? []), match]);
