@@ -15,9 +15,10 @@ export function createDictionaryCommand(
     .description('Add and update entries from a CSV file; a blank cell erases nothing')
     .argument('<file.csv>')
     .action(async (file: string) => {
-      const { addedCount, changedCount, unchangedCount } = await withDatabase((database) =>
+      const { addedCount, changedCount, unchangedCount, warnings } = await withDatabase((database) =>
         importDictionary(database, file),
       );
+      for (const { line, message } of warnings) console.warn(`${file}:${line}: ${message}`);
       console.log(`Entries: ${addedCount} added, ${changedCount} changed, ${unchangedCount} unchanged.`);
     });
   command

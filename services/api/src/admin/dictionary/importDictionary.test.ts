@@ -73,6 +73,15 @@ it('overrides a base entry with a new definition', async () => {
   expect(await findSenses('otter')).toMatchObject([{ def: 'A river animal.' }]);
 });
 
+it('skips an unknown column and says so', async () => {
+  const result = await importCsv('headword,notes,es\nof,check this,de');
+
+  expect(result).toMatchObject({
+    changedCount: 1,
+    warnings: [{ message: expect.stringContaining('"notes"') }],
+  });
+});
+
 it('makes one sense of identical rows', async () => {
   await importCsv('headword,pos,definition\ncat,noun,A pet.\ncat,noun,A pet.');
 
@@ -114,7 +123,7 @@ describe('export', () => {
 
     const counts = await importCsv(csv);
 
-    expect(counts).toEqual({ addedCount: 0, changedCount: 0, unchangedCount: 2 });
+    expect(counts).toMatchObject({ addedCount: 0, changedCount: 0, unchangedCount: 2 });
   });
 
   it('escapes cells that a spreadsheet would evaluate', async () => {

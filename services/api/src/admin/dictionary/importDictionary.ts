@@ -3,7 +3,7 @@ import { normalizeHeadword } from '@mynah/shared';
 import type { Database } from '../../db/database';
 import { selectEntriesByKey } from '../../modules/dictionary/queries';
 import type { SenseRow, StoredEntry } from '../../modules/dictionary/types';
-import { ContentProblemsError } from '../contentProblem';
+import { type ContentProblem, ContentProblemsError } from '../contentProblem';
 import { applyImportedRows, matchesSense } from './applyImportedRows';
 import type { SourceRow } from './csv/parseDictionaryCsv';
 import { readDictionaryFiles } from './csv/readDictionaryFiles';
@@ -11,10 +11,11 @@ import { rowCellsSchema } from './csv/rowCellsSchema';
 import { groupBy } from './groupBy';
 import { type CoreRecord, lockDictionary, saveCoreRecords, selectCoreRecords } from './queries';
 
-interface ImportCounts {
+interface ImportResult {
   addedCount: number;
   changedCount: number;
   unchangedCount: number;
+  warnings: ContentProblem[];
 }
 
 /** Rows that update a base sense keep the base entry's senses. Rows that are all new senses override it. */
@@ -28,8 +29,8 @@ function listInheritedSenses(baseEntry: StoredEntry | undefined, rows: SourceRow
 }
 
 /** Merges a CSV file into the core layer. With any problem, throws a `ContentProblemsError` and changes nothing. */
-export async function importDictionary(database: Database, file: string): Promise<ImportCounts> {
-  const { rows, problems } = readDictionaryFiles([file]);
+export async function importDictionary(database: Database, file: string): Promise<ImportResult> {
+  const { rows, problems, warnings } = readDictionaryFiles([file]);
   const rowsByKey = groupBy(rows, ({ cells }) => normalizeHeadword(cells.headword));
 
   return database.transaction(async (transaction) => {
@@ -47,13 +48,14 @@ export async function importDictionary(database: Database, file: string): Promis
       if (isDeepStrictEqual(senses, record?.senses)) continue;
       updatedRecords.push({ key, senses, publishedSenses: record?.publishedSenses ?? [] });
     }
-    if (problems.length > 0) throw new ContentProblemsError(problems);
+    if (problems.length > 0) throw new ContentProblemsError([...warnings, ...problems]);
 
     await saveCoreRecords(transaction, updatedRecords);
     return {
       addedCount: newKeys.length,
       changedCount: updatedRecords.length - newKeys.length,
       unchangedCount: rowsByKey.size - updatedRecords.length,
+      warnings,
     };
   });
 }

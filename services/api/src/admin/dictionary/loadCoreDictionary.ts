@@ -28,7 +28,9 @@ export async function loadCoreDictionary(
     .filter((name) => /^[^.].*\.csv$/i.test(name))
     .sort()
     .map((name) => path.join(directory, name));
-  const { rows, problems } = readDictionaryFiles(files);
+  const { rows, problems, warnings } = readDictionaryFiles(files);
+  // Publishing a file with a misspelled column would erase that column's values.
+  problems.push(...warnings);
 
   const entriesByKey = new Map<string, CoreEntry>();
   for (const { file, line, cells } of rows) {

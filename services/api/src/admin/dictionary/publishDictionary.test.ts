@@ -75,6 +75,14 @@ it('reports a content row without a definition', async () => {
   expect(problems).toEqual([{ file, line: 2, message: '"tea" needs a pos and a definition.' }]);
 });
 
+it('reports an unknown column in the content', async () => {
+  const file = writeCsv('headword,pos,definition,exmple\ntea,noun,A drink.,Hot tea.');
+
+  const { problems } = await loadCoreDictionary(path.dirname(file));
+
+  expect(problems).toEqual([{ file, line: 1, message: expect.stringContaining('"exmple"') }]);
+});
+
 describe('after an import', () => {
   async function importTranslation() {
     await publishCsv(TEA);

@@ -32,7 +32,7 @@ export function listConflicts(rows: SourceRow[]): ContentProblem[] {
 }
 
 /** Merges rows that have the same headword, pos and definition. Cells that disagree are conflicts. */
-export function mergeDuplicateRows(rows: SourceRow[]): ParsedRows {
+export function mergeDuplicateRows(rows: SourceRow[]): Omit<ParsedRows, 'warnings'> {
   const getIdentity = ({ cells }: SourceRow): string =>
     IDENTITY_COLUMNS.map((column) => normalizeHeadword(cells[column])).join('\n');
   const groups = [...groupBy(rows, getIdentity).values()];

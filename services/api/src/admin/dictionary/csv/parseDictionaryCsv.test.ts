@@ -25,6 +25,10 @@ it('keeps a quoted newline and counts it as a line', () => {
   expect(rows).toMatchObject([{ line: 2, cells: { example: 'Tea?\nYes.' } }, { line: 4 }]);
 });
 
+it('restores a word that a spreadsheet saved as a boolean', () => {
+  expect(parseCsv('headword\nTRUE').rows[0]?.cells.headword).toBe('true');
+});
+
 it('normalizes apostrophes, IPA slashes and collocation separators', () => {
   const { rows } = parseCsv('headword,ipa,collocations\ncan’t,/kænt/,a b | c d |');
 
@@ -33,7 +37,6 @@ it('normalizes apostrophes, IPA slashes and collocation separators', () => {
 
 it.each([
   ['', 1, 'No header row'],
-  ['headword,defintion\ntea,A drink.', 1, 'Unknown column "defintion"'],
   ['headword,es,ES\ntea,té,té', 1, 'Column "es" appears twice'],
   ['headword,es\ntea,té, infusión', 2, 'Cell "infusión" has no column'],
   ['headword,pos\ntea,thing', 2, 'pos ("thing") must be one of noun'],

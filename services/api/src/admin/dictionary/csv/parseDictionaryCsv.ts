@@ -12,29 +12,26 @@ export interface SourceRow {
 export interface ParsedRows {
   rows: SourceRow[];
   problems: ContentProblem[];
-}
-
-function listHeaderErrors(columnNames: string[]): string[] {
-  return columnNames.flatMap((name, index) => {
-    if (name === '') return [];
-    if (columnNames.indexOf(name) < index) return `Column "${name}" appears twice.`;
-    if (COLUMNS.some((column) => column === name)) return [];
-    return `Unknown column "${name}". Rename or remove it: the columns are ${COLUMNS.join(', ')}.`;
-  });
+  /** Columns that were skipped because their name is unknown. */
+  warnings: ContentProblem[];
 }
 
 /** Parses and validates the `text` of one dictionary file. */
 export function parseDictionaryCsv(file: string, text: string): ParsedRows {
   const table = parseTable(text);
-  if ('message' in table) return { rows: [], problems: [{ file, ...table }] };
+  if ('message' in table) return { rows: [], problems: [{ file, ...table }], warnings: [] };
 
   const columnNames = table.header.cells.map((cell) => cell.trim().toLowerCase());
-  const problems = listHeaderErrors(columnNames).map((message) => ({
-    file,
-    line: table.header.line,
-    message,
-  }));
-  if (problems.length > 0) return { rows: [], problems };
+  const headerLocation = { file, line: table.header.line };
+  const problems = COLUMNS.filter(
+    (column) => columnNames.indexOf(column) !== columnNames.lastIndexOf(column),
+  ).map((column) => ({ ...headerLocation, message: `Column "${column}" appears twice.` }));
+  const warnings = columnNames
+    .filter((name) => name !== '' && !COLUMNS.some((column) => column === name))
+    .map((name) => ({
+      ...headerLocation,
+      message: `Skipped unknown column "${name}". The columns are ${COLUMNS.join(', ')}.`,
+    }));
 
   const rows: SourceRow[] = [];
   for (const { line, cells } of table.rows) {
@@ -60,5 +57,5 @@ export function parseDictionaryCsv(file: string, text: string): ParsedRows {
       );
     }
   }
-  return { rows, problems };
+  return { rows, problems, warnings };
 }

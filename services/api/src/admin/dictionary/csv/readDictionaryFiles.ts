@@ -6,7 +6,7 @@ import { type ParsedRows, parseDictionaryCsv } from './parseDictionaryCsv';
 function readDictionaryFile(file: string): ParsedRows {
   const problems: ContentProblem[] = [];
   const text = readTextFile(file, problems);
-  return text === null ? { rows: [], problems } : parseDictionaryCsv(file, text);
+  return text === null ? { rows: [], problems, warnings: [] } : parseDictionaryCsv(file, text);
 }
 
 /** Returns the distinct rows of `files`, in order, and every problem in them. */
@@ -15,5 +15,9 @@ export function readDictionaryFiles(files: string[]): ParsedRows {
   const { rows, problems: conflicts } = mergeDuplicateRows(
     parsedFiles.flatMap((parsedFile) => parsedFile.rows),
   );
-  return { rows, problems: [...parsedFiles.flatMap(({ problems }) => problems), ...conflicts] };
+  return {
+    rows,
+    problems: [...parsedFiles.flatMap(({ problems }) => problems), ...conflicts],
+    warnings: parsedFiles.flatMap(({ warnings }) => warnings),
+  };
 }

@@ -31,6 +31,8 @@ const optionalTextSchema = textSchema.default('');
 export const rowCellsSchema = z.object({
   headword: textSchema
     .overwrite((cell) => normalizeQuotes(cell).replace(/\s+/g, ' '))
+    // A spreadsheet saves the words "true" and "false" in capitals.
+    .overwrite((cell) => cell.replace(/^(?:TRUE|FALSE)$/, (word) => word.toLowerCase()))
     .regex(/[\p{L}\p{N}]/u, 'must contain a letter or a digit')
     .max(MAX_HEADWORD_LENGTH, `must be at most ${MAX_HEADWORD_LENGTH} characters`),
   pos: textSchema
