@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { Header, Screen } from '@/components/common';
+import { WordDetail } from '@/components/word/WordDetail';
+import type { ScreenProps } from '@/navigation/routes';
 
-// SCAFFOLD
-export function WordDetailScreen(): ReactNode {
+export function WordDetailScreen({ route }: ScreenProps<'WordDetail'>): ReactNode {
+  const { headword } = route.params;
   return (
     <Screen>
-      <TabHeader title="WordDetail" />
+      <Header />
+      <WordDetail key={headword} headword={headword} />
     </Screen>
   );
 }

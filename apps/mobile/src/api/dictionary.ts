@@ -1,0 +1,41 @@
+import {
+  type DictEntry,
+  type DictionaryResponse,
+  dictionaryResponseSchema,
+  entriesResponseSchema,
+} from '@mynah/shared';
+import type { ApiClient } from './apiClient';
+
+/** Fetches the entries that `query` is the headword or a form of; with none, spelling suggestions. */
+export function fetchMatches(
+  api: ApiClient,
+  query: string,
+  signal: AbortSignal,
+): Promise<DictionaryResponse> {
+  return api.request({ url: '/dictionary', params: { q: query }, signal, schema: dictionaryResponseSchema });
+}
+
+export async function fetchCompletions(
+  api: ApiClient,
+  query: string,
+  signal: AbortSignal,
+): Promise<DictEntry[]> {
+  const { entries } = await api.request({
+    url: '/dictionary/completions',
+    params: { q: query },
+    signal,
+    schema: entriesResponseSchema,
+  });
+  return entries;
+}
+
+/** Takes at most `MAX_LOOKUP_BATCH_SIZE` headwords, and omits the unknown ones. */
+export async function fetchEntries(api: ApiClient, headwords: readonly string[]): Promise<DictEntry[]> {
+  const { entries } = await api.request({
+    method: 'POST',
+    url: '/dictionary/lookup',
+    data: { headwords },
+    schema: entriesResponseSchema,
+  });
+  return entries;
+}

@@ -1,0 +1,73 @@
+import type { DictEntry } from '@mynah/shared';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SenseGroup } from '@/domain/dictionary/groupOtherSenses';
+import { createStylesHook } from '@/theme';
+import { AppText, Button, Chip } from '../common';
+import { CollocationChips } from './CollocationChips';
+import { SenseBody } from './SenseBody';
+
+const COLLAPSED_SENSE_COUNT = 4;
+
+interface SenseGroupViewProps {
+  entry: DictEntry;
+  group: SenseGroup;
+  /** The pronunciation in the heading. A sense shows its own only where it differs. */
+  mainIpa: string;
+}
+
+/** The numbered senses of one part of speech. */
+export function SenseGroupView({ entry, group, mainIpa }: SenseGroupViewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleSenses = isExpanded ? group.senses : group.senses.slice(0, COLLAPSED_SENSE_COUNT);
+  const hiddenCount = group.senses.length - visibleSenses.length;
+
+  return (
+    <View style={styles.group}>
+      <View accessible role="heading" style={styles.heading}>
+        <Chip variant="primary" style={styles.posChip}>
+          {t(`common.partsOfSpeech.${group.pos}`)}
+        </Chip>
+        <View style={styles.divider} />
+      </View>
+      {visibleSenses.map((sense) => (
+        <View key={sense.ordinal} style={styles.sense}>
+          <AppText variant="bodyStrong" color="textSecondary" style={styles.ordinal}>
+            {sense.ordinal}
+          </AppText>
+          <View style={styles.senseContent}>
+            {sense.ipa !== mainIpa && sense.ipa !== '' && (
+              <AppText variant="phonetic" color="textSecondary">{`/${sense.ipa}/`}</AppText>
+            )}
+            <SenseBody sense={sense} />
+            {sense.collocations.length > 0 && (
+              <CollocationChips entry={entry} collocations={sense.collocations} />
+            )}
+          </View>
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={t('dictionary.entry.showMore', { count: hiddenCount })}
+          icon="expand-more"
+          variant="text"
+          size="small"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  group: { gap: 16 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  posChip: { paddingVertical: 2 },
+  divider: { flex: 1, height: 1, backgroundColor: colors.border },
+  sense: { flexDirection: 'row', gap: 8 },
+  ordinal: { minWidth: 18 },
+  senseContent: { flex: 1, gap: 8 },
+}));

@@ -1,0 +1,39 @@
+import { sliceSpan, type Token, type WordSource } from '@mynah/shared';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '@/theme';
+import { SegmentedControl } from '../common';
+import { NameDetail } from './NameDetail';
+import { WordDetail } from './WordDetail';
+
+interface WordDetailSheetProps {
+  /** The tapped word's lemma, then the phrases that contain it. */
+  headwords: readonly string[];
+  /** The part of speech of the first headword. */
+  pos?: Token['pos'] | null;
+  source?: WordSource | null;
+}
+
+export function WordDetailSheet({ headwords, pos, source }: WordDetailSheetProps): ReactNode {
+  const [headword, setHeadword] = useState(headwords[0] ?? '');
+  const options = [...new Set(headwords)].map((value) => ({ value, label: value }));
+  const selectedPos = headword === headwords[0] ? pos : null;
+  return (
+    <>
+      {options.length > 1 && (
+        <View style={styles.tabs}>
+          <SegmentedControl options={options} value={headword} onChange={setHeadword} />
+        </View>
+      )}
+      {selectedPos === 'name' ? (
+        <NameDetail name={source ? sliceSpan(source.sentence, source) : headword} />
+      ) : (
+        <WordDetail key={headword} headword={headword} pos={selectedPos} source={source} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: GUTTER, paddingBottom: 12 },
+});
