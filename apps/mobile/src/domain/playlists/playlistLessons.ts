@@ -1,0 +1,26 @@
+import type { Course, LessonSummary, Level } from '@mynah/shared';
+import { estimateReadingMinutes } from '../duration';
+
+const MINUTE_MS = 60_000;
+
+/** Returns the lessons of `lessonIds` in order, without those that are no longer published. */
+export function findLessons(
+  lessonIds: readonly string[],
+  lessonsById: ReadonlyMap<string, LessonSummary>,
+): LessonSummary[] {
+  return lessonIds.flatMap((lessonId) => lessonsById.get(lessonId) ?? []);
+}
+
+/** Returns the total length in whole minutes. A lesson whose narration is pending counts as its reading time. */
+export function sumMinutes(lessons: readonly LessonSummary[]): number {
+  const totalMs = lessons.reduce(
+    (total, { durationMs, wordCount }) =>
+      total + (durationMs ?? estimateReadingMinutes(wordCount) * MINUTE_MS),
+    0,
+  );
+  return Math.max(1, Math.round(totalMs / MINUTE_MS));
+}
+
+export function listStarterLessons(courses: readonly Course[], level: Level): LessonSummary[] {
+  return courses.flatMap(({ lessons }) => lessons).filter((lesson) => lesson.free && lesson.level === level);
+}
