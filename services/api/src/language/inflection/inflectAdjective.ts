@@ -2,7 +2,7 @@ import { appendSuffix } from './suffixes';
 
 export type Degree = 'comparative' | 'superlative';
 
-const IRREGULAR_ADJECTIVES: ReadonlyMap<string, Record<Degree, string>> = new Map([
+export const IRREGULAR_ADJECTIVES: ReadonlyMap<string, Record<Degree, string>> = new Map([
   ['good', { comparative: 'better', superlative: 'best' }],
   ['well', { comparative: 'better', superlative: 'best' }],
   ['bad', { comparative: 'worse', superlative: 'worst' }],

@@ -13,7 +13,7 @@ spacecraft spacecraft, species species, stimulus stimuli, stomach stomachs, thie
 tooth teeth, tornado tornadoes/tornados, trout trout, veto vetoes, volcano volcanoes/volcanos, wolf wolves,
 yen yen, yuan yuan`;
 
-const IRREGULAR_PLURALS: ReadonlyMap<string, string[]> = new Map(
+export const IRREGULAR_PLURALS: ReadonlyMap<string, string[]> = new Map(
   ENTRIES.split(',').map((entry) => {
     const [singular = '', plural = ''] = entry.trim().split(' ');
     return [singular, plural.split('/')];

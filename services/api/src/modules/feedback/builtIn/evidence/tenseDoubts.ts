@@ -1,0 +1,95 @@
+import { hasTrait } from '../lexicon/types';
+import {
+  findDependent,
+  findSubject,
+  listAdjuncts,
+  listDependents,
+  listVerbChain,
+} from '../parser/dependencies';
+import { hasEarlierToken } from '../parser/tokenContext';
+import type { Word } from '../parser/types';
+import { findTimeUntilNow } from '../rules/verbs/presentPerfect';
+import {
+  findFutureTime,
+  findPastTime,
+  hasPresentTime,
+  isPerfect,
+  isPresentTense,
+  isTensedVerb,
+} from '../rules/verbs/timeReference';
+
+function isPastTense(verb: Word): boolean {
+  return (verb.form === 'past' && verb.text !== verb.lemma) || verb.text === 'could';
+}
+
+function isPresentOrFuture(verb: Word): boolean {
+  return isPresentTense(verb) || /^(?:will|can)$/.test(verb.lemma);
+}
+
+function hasAdverb(verb: Word, pattern: RegExp): boolean {
+  return listAdjuncts(verb).some(({ text }) => pattern.test(text));
+}
+
+/** Returns true for a present-tense action that nothing marks as a habit or as happening now. */
+export function isUnmarkedPresent(verb: Word): boolean {
+  const isAction =
+    !hasTrait(verb, 'stative') &&
+    (verb.wordClass === 'Verb' || verb.lemma === 'do') &&
+    !hasTrait(listVerbChain(verb).at(-1), 'stative');
+  return isPresentTense(verb) && isAction && !hasPresentTime(verb);
+}
+
+function weighTimeExpression(verb: Word): number {
+  if (!isTensedVerb(verb)) return 0;
+  const isSimplePresent =
+    isPresentTense(verb) && verb.wordClass === 'Verb' && !hasTrait(verb, 'stative', 'copular');
+  const complement = verb.wordClass === 'Verb' ? findDependent(verb, 'complement') : undefined;
+  const isStatement = (findSubject(verb)?.start ?? 0) < verb.start;
+  const conflicts = [
+    isPresentOrFuture(verb) && (findPastTime(verb) ?? (complement && findPastTime(complement))),
+    verb.form === 'past' && findFutureTime(verb),
+    !isPerfect(verb) &&
+      (isPresentTense(verb) ? findTimeUntilNow(verb) : findTimeUntilNow(verb)?.text === 'since'),
+    isSimplePresent &&
+      hasAdverb(verb, /^(?:right now|already|before|recently|so far|yet|lately|tomorrow|once)$/),
+    isSimplePresent && findFutureTime(verb),
+    isStatement && hasAdverb(verb, /^ever$/) && verb.relation !== 'relative' && verb.relation !== 'clause',
+  ];
+  return conflicts.some(Boolean) ? 1 : 0;
+}
+
+/** "When I was young, I like candy", "she said that she is tired". */
+function weighTenseSequence(verb: Word): number {
+  const subordinator = verb.parent?.wordClass === 'Subordinator' ? verb.parent : undefined;
+  const mainVerb = subordinator ? subordinator.parent : verb.parent;
+  if (!mainVerb || !isTensedVerb(verb) || !isTensedVerb(mainVerb)) return 0;
+  if (mainVerb.lemma === 'wish') return isPresentOrFuture(verb) ? 1 : 0;
+  if (isPastTense(mainVerb) && mainVerb.text !== 'could' && isPresentOrFuture(verb)) {
+    return hasPresentTime(verb) || findFutureTime(verb) ? 0 : 1;
+  }
+  const isSimultaneous = /^(?:when|while|after|before|until|as soon as)$/.test(subordinator?.text ?? '');
+  if (!isPresentOrFuture(mainVerb) || !isPastTense(verb)) return 0;
+  if (isSimultaneous || isUnmarkedPresent(mainVerb)) return 1;
+  return verb.relation === 'conjunct' && !findPastTime(verb) ? 0.6 : 0.1;
+}
+
+/** A real condition goes with "will", and an unreal one with "would". */
+function weighCondition(verb: Word): number {
+  const condition = findDependent(
+    listDependents(verb, 'adjunct').find(({ text }) => /^(?:if|unless|even if)$/.test(text)),
+    'clause',
+  );
+  const isUnreal = /^(?:would|could|might)$/.test(verb.lemma);
+  if (!condition) {
+    const isPolite =
+      /^(?:like|love|prefer|say|recommend)$/.test(listVerbChain(verb).at(-1)?.lemma ?? '') ||
+      !hasEarlierToken(verb.first, /^(?!wh|how)/);
+    return verb.lemma === 'would' && !isPolite ? 0.4 : 0;
+  }
+  if (/^(?:would|will)$/.test(condition.lemma)) return 1;
+  if (!isPastTense(condition)) return verb.lemma === 'would' || verb.form === 'past' ? 1 : 0;
+  return isUnreal && isPerfect(verb) === isPerfect(condition) ? 0 : 1;
+}
+
+/** Each returns how much a verb's tense adds to the doubt about its sentence. */
+export const TENSE_DOUBTS = [weighTimeExpression, weighTenseSequence, weighCondition];

@@ -1,0 +1,34 @@
+import { overlapsSpan } from '@mynah/shared';
+import type { Analysis } from '../analyzeSentence';
+import { joinSpans } from '../parser/dependencies';
+import type { Phrase } from '../parser/types';
+import { TENSE_DOUBTS } from './tenseDoubts';
+import { WORD_DOUBTS } from './wordDoubts';
+
+const DOUBT_LIMIT = 1;
+
+function computeOwnDoubt(analysis: Analysis, { category, parts, head, outcome }: Phrase): number {
+  // Clauses with no conjunction between them lack only punctuation, which speech does not have.
+  if (outcome.violation || (category === 'RunOn' && analysis.mode === 'write')) return DOUBT_LIMIT;
+  if (parts.length > 0) return outcome.doubt ?? 0;
+  return [...WORD_DOUBTS, ...TENSE_DOUBTS].reduce((sum, weigh) => sum + weigh(head, analysis), 0);
+}
+
+/** The clauses of a run-on are separate sentences, so their doubts do not add up. */
+function computeDoubt(analysis: Analysis, phrase: Phrase): number {
+  const partDoubts = phrase.parts.map((part) => computeDoubt(analysis, part));
+  const partDoubt =
+    phrase.category === 'RunOn' ? Math.max(...partDoubts) : partDoubts.reduce((sum, doubt) => sum + doubt, 0);
+  return computeOwnDoubt(analysis, phrase) + partDoubt;
+}
+
+/** Returns true if `phrase` is grammatical, the lexicon supports its word choices, and no rule objects to it. */
+export function isVerifiedPhrase(analysis: Analysis, phrase: Phrase): boolean {
+  const span = joinSpans(phrase.first, phrase.last);
+  const hasFinding = analysis.findingsByStage.flat().some((finding) => overlapsSpan(finding, span));
+  return !hasFinding && computeDoubt(analysis, phrase) < DOUBT_LIMIT;
+}
+
+export function isVerifiedSentence(analysis: Analysis): boolean {
+  return analysis.isComplete && analysis.fragments.every((phrase) => isVerifiedPhrase(analysis, phrase));
+}

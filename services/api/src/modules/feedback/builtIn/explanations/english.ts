@@ -1,0 +1,304 @@
+import type { Templates } from './types';
+
+export const ENGLISH_TEMPLATES: Templates = {
+  thirdPerson: {
+    explanation:
+      '“{cue}” is one person or thing, so the verb needs its -s form in the present: “{right}”, not “{wrong}”.',
+    tip: 'He, she, it: the -s must fit.',
+  },
+  agreement: {
+    explanation: 'The verb has to match “{cue}”, so it is “{right}”, not “{wrong}”.',
+    tip: 'Find the subject first and ask: one, or more than one?',
+  },
+  pastTense: {
+    explanation: '“{cue}” is a finished time, so the verb goes in the past simple: “{right}”, not “{wrong}”.',
+    tip: 'Yesterday, last and ago pull the verb into the past with them.',
+  },
+  futureTense: {
+    explanation: '“{cue}” has not come yet, but “{wrong}” is a past form. Say “{right}”.',
+    tip: 'Tomorrow and next look ahead: use will or going to.',
+  },
+  presentPerfect: {
+    explanation:
+      '“{cue}” shows something that began in the past and is still true. English uses the present perfect for that: “{right}”, not “{wrong}”.',
+    tip: 'Have is a bridge from then to now.',
+  },
+  willInCondition: {
+    explanation:
+      'After “{cue}”, English uses the present to talk about the future: “{right}”, not “{wrong}”.',
+    tip: 'Keep will out of the if part and the when part.',
+  },
+  stativeContinuous: {
+    explanation:
+      'This verb describes a state, not an action in progress, so it stays simple: “{right}”, not “{wrong}”.',
+    tip: 'Know, want and need happen in your head, so they rarely take -ing.',
+  },
+  baseForm: {
+    explanation:
+      'After “{cue}”, the verb stays in its plain form, with nothing added: “{right}”, not “{wrong}”.',
+    tip: 'The first verb does the work, so the next one can rest.',
+  },
+  participle: {
+    explanation: 'Here “{cue}” needs the past participle after it: “{right}”, not “{wrong}”.',
+    tip: 'Learn verbs in threes, like see, saw, seen. This is the third one.',
+  },
+  pastHabit: {
+    explanation: 'A habit that has ended is “used to”, so “{wrong}” becomes “{right}”.',
+    tip: "You can't hear the d in “used to”, but it is there.",
+  },
+  extraBe: {
+    explanation: '“{cue}” is already a full verb, so it needs no form of “be”: “{right}”, not “{wrong}”.',
+    tip: 'One main verb is enough: I agree, I work, it depends.',
+  },
+  continuous: {
+    explanation: 'For an action in progress, “{cue}” is followed by the -ing form: “{right}”, not “{wrong}”.',
+    tip: 'Be and -ing work as a pair.',
+  },
+  missingBe: {
+    explanation: 'English needs a form of “be” before “{cue}”: “{right}”, not just “{wrong}”.',
+    tip: 'Be works like an equals sign: my sister = very kind.',
+  },
+  purpose: {
+    explanation: 'To say why you do something, use “to” and the verb: “{right}”, not “{wrong}”.',
+    tip: 'For goes with a noun, to goes with a verb: for milk, to buy milk.',
+  },
+  gerundAfterPreposition: {
+    explanation:
+      '“{cue}” is a preposition here, and a verb after a preposition ends in -ing: “{right}”, not “{wrong}”.',
+    tip: 'A preposition opens the door, and -ing walks in.',
+  },
+  gerundAfterTo: {
+    explanation: 'In “{cue}”, “to” is a preposition, so the verb ends in -ing: “{right}”, not “{wrong}”.',
+    tip: 'If you can say “to it”, use -ing: I look forward to it.',
+  },
+  gerund: {
+    explanation: '“{cue}” is followed by the -ing form: “{right}”, not “{wrong}”.',
+    tip: 'Learn them as pairs: enjoy doing, finish doing, keep doing.',
+  },
+  infinitive: {
+    explanation: 'After “{cue}”, use “to” and the plain verb: “{right}”, not “{wrong}”.',
+    tip: 'To is the glue between two verbs: want to go, need to sleep.',
+  },
+  verbAsSubject: {
+    explanation:
+      'When an action is the subject of a sentence, the verb ends in -ing: “{right}”, not “{wrong}”.',
+    tip: 'Adding -ing turns an action into a thing.',
+  },
+  parallelVerbs: {
+    explanation: 'This verb is joined to “{cue}”, so it takes the same form: “{right}”, not “{wrong}”.',
+    tip: 'Verbs joined by “and” wear the same clothes.',
+  },
+  quantifier: {
+    explanation: 'You can count “{cue}”, so say “{right}”, not “{wrong}”.',
+    tip: 'Many is for things you count, much is for things you measure.',
+  },
+  determinerNumber: {
+    explanation: '“{cue}” is plural, but “{wrong}” goes with one thing. Say “{right}”.',
+    tip: 'A, this and that point to one. These and those point to more.',
+  },
+  singularNoun: {
+    explanation: '“{cue}” points to one at a time, so the noun is singular: “{right}”, not “{wrong}”.',
+    tip: 'A, one, each and every all mean one, so leave off the -s.',
+  },
+  pluralNoun: {
+    explanation:
+      '“{cue}” shows that there is more than one, so the noun is plural: “{right}”, not “{wrong}”.',
+    tip: 'More than one? Let the noun show it too.',
+  },
+  generalPlural: {
+    explanation: 'After “{cue}”, a countable thing in general is plural: “{right}”, not “{wrong}”.',
+    tip: 'If you like all of them, add -s.',
+  },
+  uncountable: {
+    explanation: 'English does not count “{cue}” one by one, so “{wrong}” does not fit. Say “{right}”.',
+    tip: 'Treat advice, homework and money like water: some, a little, a lot of.',
+  },
+  uncountablePlural: {
+    explanation: '“{right}” is uncountable in English, so it has no plural like “{wrong}”.',
+    tip: 'To count it, count the pieces: two pieces of advice.',
+  },
+  definiteArticle: {
+    explanation:
+      'Here “{cue}” is one that your listener can identify, so it needs “the”: “{right}”, not “{wrong}”.',
+    tip: 'If you both know which one, say “the”.',
+  },
+  indefiniteArticle: {
+    explanation:
+      '“{cue}” is one countable thing or person, so it cannot stand without a word like “a” or “an”: “{right}”, not “{wrong}”.',
+    tip: 'A single countable noun never walks alone.',
+  },
+  articleSound: {
+    explanation: 'The first sound of “{cue}” decides the article, so it is “{right}”, not “{wrong}”.',
+    tip: "Listen, don't look: “an” comes before a vowel sound.",
+  },
+  extraArticle: {
+    explanation: 'English says “{cue}” without this article, so “{wrong}” becomes “{right}”.',
+    tip: 'Most countries, languages, sports and meals travel light, with no article.',
+  },
+  possessive: {
+    explanation:
+      'To show whose “{cue}” it is, the owner takes a possessive ending: “{right}”, not “{wrong}”.',
+    tip: 'The owner holds the apostrophe.',
+  },
+  objectPronoun: {
+    explanation: 'After “{cue}”, the pronoun takes its object form: “{right}”, not “{wrong}”.',
+    tip: 'I, he and she do things. Things happen to me, him and her.',
+  },
+  subjectPronoun: {
+    explanation:
+      'This is the subject of “{cue}”, so standard English uses the subject form: “{right}”, not “{wrong}”.',
+    tip: 'Try the pronoun alone with the verb: I live, he lives.',
+  },
+  possessivePronoun: {
+    explanation:
+      'To show who something belongs to, English says “{cue}”, with “{right}” instead of “{wrong}”.',
+    tip: 'My, your and her come before a noun. Mine, yours and hers stand alone.',
+  },
+  relativePronoun: {
+    explanation:
+      'The linking word has to fit what it describes: “{cue}”, with “{right}” instead of “{wrong}”.',
+    tip: 'Who is for people, which is for things, and that is for both.',
+  },
+  missingSubject: {
+    explanation: '“{wrong}” has no subject, and an English statement needs one: “{right}”.',
+    tip: 'Every verb needs an owner. If there is none, use “it”.',
+  },
+  missingObject: {
+    explanation: '“{wrong}” needs an object, even when it is clear what you mean: “{right}”.',
+    tip: 'Like what? Enjoy what? Answer with “it”.',
+  },
+  repeatedSubject: {
+    explanation:
+      'The sentence already has its subject, so it needs no pronoun too: “{right}”, not “{wrong}”.',
+    tip: 'One verb, one subject.',
+  },
+  thereIs: {
+    explanation:
+      'To say that something exists, English uses “there is” or “there are”, so “{wrong}” becomes “{right}”.',
+    tip: 'Have is for owners. For places, say “there is” or “there are”.',
+  },
+  negation: {
+    explanation:
+      'In a negative, “not” follows a helping verb such as do, can or be: “{right}”, not “{wrong}”.',
+    tip: 'Not needs one helper in front of it. If there is none, call do.',
+  },
+  doubleNegative: {
+    explanation:
+      'Standard English uses one negative at a time: “{cue}”, with “{right}” instead of “{wrong}”.',
+    tip: 'After not, switch from no to any.',
+  },
+  questionOrder: {
+    explanation:
+      'In a question with “{cue}”, a helping verb comes before the subject: “{right}”, not “{wrong}”.',
+    tip: 'Question word, helper, subject, verb.',
+  },
+  embeddedQuestion: {
+    explanation:
+      'Here “{cue}” starts a question inside another sentence, so the words keep their normal order: “{right}”, not “{wrong}”.',
+    tip: 'A question inside a sentence stops acting like a question.',
+  },
+  adverbPosition: {
+    explanation: 'The words in “{wrong}” are right, but English puts them in another order: “{right}”.',
+    tip: 'Keep a verb next to its object. Always goes before the verb, but after be.',
+  },
+  doubleConjunction: {
+    explanation:
+      '“{cue}” already joins the two ideas, so a second linking word is not needed: “{right}”, not “{wrong}”.',
+    tip: 'One bridge is enough: although or but, because or so.',
+  },
+  repeatedWord: {
+    explanation: 'A word appears twice in “{wrong}”. Once is enough: “{right}”.',
+    tip: 'Read your sentence aloud, slowly, to catch doubles.',
+  },
+  comparison: {
+    explanation: 'The form for comparing here is “{right}”, not “{wrong}”.',
+    tip: 'Short words take -er or -est, long words take more or most, and none takes both.',
+  },
+  feelingAdjective: {
+    explanation:
+      'One word names a feeling and the other names its cause. Here you mean “{right}”, not “{wrong}”.',
+    tip: 'A boring film makes a bored person.',
+  },
+  adverbForm: {
+    explanation:
+      'This word tells us more about the verb “{cue}”, so it has to be an adverb: “{right}”, not “{wrong}”.',
+    tip: 'If it answers “how?”, add -ly. Good becomes well.',
+  },
+  adjectiveOrder: {
+    explanation: 'The word that describes “{cue}” comes before it: “{right}”, not “{wrong}”.',
+    tip: 'Paint it first, then name it: a red car.',
+  },
+  dependentPreposition: {
+    explanation:
+      'Some words choose their own preposition. English says “{cue}”, with “{right}” instead of “{wrong}”.',
+    tip: 'Learn the word and its preposition as one: “{cue}”.',
+  },
+  missingPreposition: {
+    explanation: '“{wrong}” needs a preposition before “{cue}”: “{right}”.',
+    tip: 'Say “{right}” as if it were one word.',
+  },
+  extraPreposition: {
+    explanation: 'English needs no preposition here: “{right}”, not “{wrong}”.',
+    tip: 'Say it a few times with nothing extra: “{cue}”.',
+  },
+  timePreposition: {
+    explanation: 'This kind of time takes “{right}”, not “{wrong}”: “{cue}”.',
+    tip: 'At for clock times and night, on for days, in for months, years and mornings.',
+  },
+  sinceOrFor: {
+    explanation:
+      'A length of time takes “for”, and a starting point takes “since”. Here it is “{right}”, not “{wrong}”.',
+    tip: 'For answers “how long?” Since answers “from when?”',
+  },
+  placePreposition: {
+    explanation: 'English says “{cue}”, with “{right}” instead of “{wrong}”.',
+    tip: 'In is inside, on is a surface or a screen, at is a point, and by is how you travel.',
+  },
+  collocation: {
+    explanation: 'The verb that goes with “{cue}” is “{right}”, not “{wrong}”.',
+    tip: 'Learn a noun together with its verb: make a mistake, do homework, take a photo.',
+  },
+  similarSpelling: {
+    explanation:
+      '“{wrong}” looks or sounds like “{right}”, but it has another meaning. Here you need “{cue}”.',
+    tip: 'Keep a short phrase for each twin, starting with “{cue}”.',
+  },
+  similarMeaning: {
+    explanation:
+      '“{wrong}” and “{right}” are easy to mix up, but they are used differently. Here English says “{cue}”.',
+    tip: 'Remember the whole phrase, not the translation: “{cue}”.',
+  },
+  wordForm: {
+    explanation:
+      'You chose the right word family, but after “{cue}” the form that fits is “{right}”, not “{wrong}”.',
+    tip: 'Learn the whole family: success, successful, succeed.',
+  },
+  age: {
+    explanation: 'English gives an age with “be”, a number and “years old”, so “{wrong}” becomes “{right}”.',
+    tip: 'You are your age: I am 20, or I am 20 years old.',
+  },
+  fixedPhrase: {
+    explanation: 'This phrase has a set pattern: “{cue}”. So “{wrong}” becomes “{right}”.',
+    tip: 'Say it three times as one piece: “{cue}”.',
+  },
+  irregularVerb: {
+    explanation: 'This verb is irregular, so it does not take the usual -ed: “{right}”, not “{wrong}”.',
+    tip: 'Say irregular verbs with a beat: go, went, gone.',
+  },
+  irregularPlural: {
+    explanation: 'This noun has its own plural: “{right}”, not “{wrong}”.',
+    tip: 'Count aloud: one child, two children. One person, two people.',
+  },
+  apostrophe: {
+    explanation: '“{wrong}” is a short form, so it needs an apostrophe: “{right}”.',
+    tip: 'The apostrophe marks the place of the missing letters.',
+  },
+  spelling: {
+    explanation: '“{wrong}” is close, but the spelling is “{right}”.',
+    tip: 'Look at “{right}”, cover it, write it, then check.',
+  },
+  capitalization: {
+    explanation: 'In English, “{wrong}” is always written with a capital letter: “{right}”.',
+    tip: 'I, days, months, places and languages all stand tall.',
+  },
+};

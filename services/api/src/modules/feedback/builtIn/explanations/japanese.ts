@@ -1,0 +1,298 @@
+import type { Templates } from './types';
+
+export const JAPANESE_TEMPLATES: Templates = {
+  thirdPerson: {
+    explanation:
+      '「{cue}」は三人称単数なので、現在形の動詞は -s の付く形になります。「{wrong}」ではなく「{right}」です。',
+    tip: 'he・she・it を見たら -s を思い出しましょう。',
+  },
+  agreement: {
+    explanation: '動詞の形は「{cue}」に合わせます。「{wrong}」ではなく「{right}」です。',
+    tip: 'まず主語を見つけて、一つか複数かを確かめましょう。',
+  },
+  pastTense: {
+    explanation:
+      '「{cue}」は終わった時を表すので、動詞は過去形にします。「{wrong}」ではなく「{right}」です。',
+    tip: 'yesterday・last・ago は動詞も過去へ連れていきます。',
+  },
+  futureTense: {
+    explanation: '「{cue}」はこれからのことですが、「{wrong}」は過去形です。「{right}」と言いましょう。',
+    tip: 'tomorrow や next には will か going to を使います。',
+  },
+  presentPerfect: {
+    explanation:
+      '「{cue}」は過去から今まで続いていることを表すので、現在完了形を使います。「{wrong}」ではなく「{right}」です。',
+    tip: 'have は過去と今をつなぐ橋です。',
+  },
+  willInCondition: {
+    explanation: '「{cue}」の後では、未来のことも現在形で表します。「{wrong}」ではなく「{right}」です。',
+    tip: '時や条件を表す if・when の中には will を入れません。',
+  },
+  stativeContinuous: {
+    explanation:
+      'この動詞は動作ではなく状態を表すので、進行形にしません。「{wrong}」ではなく「{right}」です。',
+    tip: '「知っている」は know だけで表せます。',
+  },
+  baseForm: {
+    explanation: '「{cue}」の後には動詞の原形をそのまま置きます。「{wrong}」ではなく「{right}」です。',
+    tip: '形を変えるのは最初の動詞だけです。',
+  },
+  participle: {
+    explanation: 'ここでは「{cue}」の後に過去分詞が必要です。「{wrong}」ではなく「{right}」です。',
+    tip: 'see・saw・seen のように三つ一組で覚えましょう。使うのは三つ目です。',
+  },
+  pastHabit: {
+    explanation: '昔の習慣は「used to」で表すので、「{wrong}」は「{right}」になります。',
+    tip: 'used to の d は聞こえなくても必要です。',
+  },
+  extraBe: {
+    explanation: '「{cue}」はそれだけで動詞なので、be 動詞は要りません。「{wrong}」ではなく「{right}」です。',
+    tip: '「〜は」がいつも am や is になるわけではありません。',
+  },
+  continuous: {
+    explanation: '進行中の動作では、「{cue}」の後を -ing 形にします。「{wrong}」ではなく「{right}」です。',
+    tip: 'be と -ing は二つで一組です。',
+  },
+  missingBe: {
+    explanation: '「{cue}」の前に be 動詞が必要です。「{wrong}」だけでなく「{right}」とします。',
+    tip: 'be はイコールの記号です：my sister = very kind。',
+  },
+  purpose: {
+    explanation: '「〜するために」は to と動詞で表します。「{wrong}」ではなく「{right}」です。',
+    tip: 'for は名詞と、to は動詞と組みます：for milk、to buy milk。',
+  },
+  gerundAfterPreposition: {
+    explanation:
+      'ここの「{cue}」は前置詞なので、後の動詞は -ing 形になります。「{wrong}」ではなく「{right}」です。',
+    tip: '前置詞がドアを開けたら、入ってくるのは -ing です。',
+  },
+  gerundAfterTo: {
+    explanation:
+      '「{cue}」の to は前置詞なので、動詞は -ing 形になります。「{wrong}」ではなく「{right}」です。',
+    tip: 'to it と言えるなら -ing です：I look forward to it。',
+  },
+  gerund: {
+    explanation: '「{cue}」の後には -ing 形が続きます。「{wrong}」ではなく「{right}」です。',
+    tip: 'enjoy doing・finish doing・keep doing と組で覚えましょう。',
+  },
+  infinitive: {
+    explanation: '「{cue}」の後には to と動詞の原形を続けます。「{wrong}」ではなく「{right}」です。',
+    tip: 'to は二つの動詞をつなぐのりです：want to go、need to sleep。',
+  },
+  verbAsSubject: {
+    explanation: '動作を主語にするときは -ing 形にします。「{wrong}」ではなく「{right}」です。',
+    tip: '-ing は「〜すること」の「こと」です。',
+  },
+  parallelVerbs: {
+    explanation:
+      'この動詞は「{cue}」と並んでいるので、同じ形にそろえます。「{wrong}」ではなく「{right}」です。',
+    tip: 'and でつながる動詞はおそろいの服を着ます。',
+  },
+  quantifier: {
+    explanation: '「{cue}」は数えられるので、「{wrong}」ではなく「{right}」を使います。',
+    tip: '数えるものは many、量るものは much です。',
+  },
+  determinerNumber: {
+    explanation: '「{cue}」は複数ですが、「{wrong}」は一つのものに使います。「{right}」と言いましょう。',
+    tip: 'a・this・that は一つ、these・those は複数を指します。',
+  },
+  singularNoun: {
+    explanation: '「{cue}」は一つを指すので、名詞は単数形です。「{wrong}」ではなく「{right}」です。',
+    tip: 'a・one・each・every の後の名詞に -s は付けません。',
+  },
+  pluralNoun: {
+    explanation:
+      '「{cue}」から二つ以上だと分かるので、名詞を複数形にします。「{wrong}」ではなく「{right}」です。日本語と違い、名詞の形も変わります。',
+    tip: '二つ以上なら、名詞にも印を付けましょう。',
+  },
+  generalPlural: {
+    explanation:
+      '「{cue}」の後で、数えられるもの全般を言うときは複数形にします。「{wrong}」ではなく「{right}」です。',
+    tip: '種類全体が好きなら -s を付けます。',
+  },
+  uncountable: {
+    explanation: '英語では「{cue}」を数えないので、「{wrong}」は合いません。「{right}」と言いましょう。',
+    tip: 'advice・homework・money は水と同じ扱いです：some、a little、a lot of。',
+  },
+  uncountablePlural: {
+    explanation: '「{right}」は数えられない名詞なので、「{wrong}」という複数形にはしません。',
+    tip: '数えたいときは piece を使います：two pieces of advice。',
+  },
+  definiteArticle: {
+    explanation:
+      'ここの「{cue}」はどれのことか相手にも分かるので、the が必要です。「{wrong}」ではなく「{right}」です。',
+    tip: 'お互いに「あれ」と分かるなら the です。',
+  },
+  indefiniteArticle: {
+    explanation:
+      '「{cue}」は数えられる名詞の単数形なので、a や an などが必要です。「{wrong}」ではなく「{right}」です。日本語にない言葉なので抜けやすいところです。',
+    tip: '数えられる名詞の単数形は一人では歩けません。',
+  },
+  articleSound: {
+    explanation: '冠詞は「{cue}」の最初の音で決まります。「{wrong}」ではなく「{right}」です。',
+    tip: 'つづりではなく音で判断します。母音の前は an です。',
+  },
+  extraArticle: {
+    explanation: '英語ではこの冠詞を付けずに「{cue}」と言います。「{wrong}」は「{right}」になります。',
+    tip: '国名・言語・スポーツ・食事には、ふつう冠詞を付けません。',
+  },
+  possessive: {
+    explanation: 'だれの「{cue}」かを示すには所有格にします。「{wrong}」ではなく「{right}」です。',
+    tip: "'s は日本語の「の」にあたります。",
+  },
+  objectPronoun: {
+    explanation: '「{cue}」の後の代名詞は目的格にします。「{wrong}」ではなく「{right}」です。',
+    tip: '「〜を」「〜に」なら me・him・her です。',
+  },
+  subjectPronoun: {
+    explanation:
+      '「{cue}」の主語なので、標準的な英語では主格を使います。「{wrong}」ではなく「{right}」です。',
+    tip: '代名詞だけを動詞の前に置いて確かめましょう：I live、he lives。',
+  },
+  possessivePronoun: {
+    explanation: '「だれの」を表すときは「{cue}」と言います。「{wrong}」ではなく「{right}」です。',
+    tip: 'my・your・her は名詞の前に、mine・yours・hers は単独で使います。',
+  },
+  relativePronoun: {
+    explanation: '関係代名詞は説明する語に合わせて「{cue}」とします。「{wrong}」ではなく「{right}」です。',
+    tip: '人には who、物には which、that はどちらにも使えます。',
+  },
+  missingSubject: {
+    explanation: '「{wrong}」に主語がありません。日本語では省けますが、英語では「{right}」のように必要です。',
+    tip: '主語が見当たらないときは it を置きます。',
+  },
+  missingObject: {
+    explanation: '何のことか明らかでも、「{wrong}」には目的語が必要です。「{right}」と言いましょう。',
+    tip: '「何を？」と自分に聞いて、it で答えましょう。',
+  },
+  repeatedSubject: {
+    explanation: '主語はすでにあるので、代名詞を重ねません。「{wrong}」ではなく「{right}」です。',
+    tip: '動詞一つに、主語は一つです。',
+  },
+  thereIs: {
+    explanation: '「〜がある」は there is か there are で表します。「{wrong}」は「{right}」になります。',
+    tip: '持ち主がいれば have、場所にあるなら there is です。',
+  },
+  negation: {
+    explanation: '否定文では、do・can・be などの後に not を置きます。「{wrong}」ではなく「{right}」です。',
+    tip: 'not の前には助動詞が一つ必要です。なければ do を呼びましょう。',
+  },
+  doubleNegative: {
+    explanation:
+      '標準的な英語では否定は一度だけで、「{cue}」と言います。「{wrong}」ではなく「{right}」です。',
+    tip: 'not の後では no を any に替えます。',
+  },
+  questionOrder: {
+    explanation:
+      '「{cue}」で尋ねるときは、主語の前に助動詞や be 動詞を置きます。「{wrong}」ではなく「{right}」です。',
+    tip: '疑問詞、助動詞、主語、動詞の順です。',
+  },
+  embeddedQuestion: {
+    explanation:
+      'ここの「{cue}」は間接疑問なので、ふつうの文の語順にします。「{wrong}」ではなく「{right}」です。',
+    tip: '文の中に入った疑問文は、主語、動詞の順に戻ります。',
+  },
+  adverbPosition: {
+    explanation: '「{wrong}」の単語は合っていますが、英語の語順は「{right}」です。',
+    tip: '動詞と目的語は離しません。always は一般動詞の前、be 動詞の後です。',
+  },
+  doubleConjunction: {
+    explanation:
+      '「{cue}」がすでに二つの内容をつないでいるので、接続詞は重ねません。「{wrong}」ではなく「{right}」です。',
+    tip: '橋は一つで十分です：although か but、because か so。',
+  },
+  repeatedWord: {
+    explanation: '「{wrong}」で同じ語が重なっています。「{right}」だけで十分です。',
+    tip: 'ゆっくり声に出して読むと重なりに気づけます。',
+  },
+  comparison: {
+    explanation: 'ここで比べるときの形は、「{wrong}」ではなく「{right}」です。',
+    tip: '短い語は -er・-est、長い語は more・most。両方は使いません。',
+  },
+  feelingAdjective: {
+    explanation: '気持ちを表す語と、その原因を表す語は別です。ここでは「{wrong}」ではなく「{right}」です。',
+    tip: 'boring な映画を見た人が bored になります。',
+  },
+  adverbForm: {
+    explanation: '動詞「{cue}」を説明する語なので副詞にします。「{wrong}」ではなく「{right}」です。',
+    tip: '「どのように？」に答えるなら -ly。good は well になります。',
+  },
+  adjectiveOrder: {
+    explanation: '形容詞は「{cue}」の前に置きます。「{wrong}」ではなく「{right}」です。',
+    tip: '「赤い車」と同じ順です：a red car。',
+  },
+  dependentPreposition: {
+    explanation:
+      '組む前置詞が決まっている語があります。英語では「{cue}」と言い、「{wrong}」ではなく「{right}」を使います。',
+    tip: '前置詞ごと覚えましょう：「{cue}」。',
+  },
+  missingPreposition: {
+    explanation: '「{wrong}」と「{cue}」の間には前置詞が必要です。「{right}」と言いましょう。',
+    tip: '「{right}」を一語のように続けて言ってみましょう。',
+  },
+  extraPreposition: {
+    explanation:
+      'ここでは前置詞は要りません。「{wrong}」ではなく「{right}」です。「に」や「について」を訳さなくてよい場合です。',
+    tip: '何も足さずに何度か言ってみましょう：「{cue}」。',
+  },
+  timePreposition: {
+    explanation: 'この時の表現には「{wrong}」ではなく「{right}」を使い、「{cue}」と言います。',
+    tip: '時刻と night は at、日や曜日は on、月・年・午前午後は in です。',
+  },
+  sinceOrFor: {
+    explanation:
+      '期間の長さには for、始まりの時点には since を使います。ここでは「{wrong}」ではなく「{right}」です。',
+    tip: '「どのくらい？」は for、「いつから？」は since です。',
+  },
+  placePreposition: {
+    explanation: '英語では「{cue}」と言い、「{wrong}」ではなく「{right}」を使います。',
+    tip: 'in は中、on は面や画面、at は地点、by は交通手段です。',
+  },
+  collocation: {
+    explanation: '「{cue}」と組む動詞は、「{wrong}」ではなく「{right}」です。直訳できない組み合わせです。',
+    tip: '名詞は動詞とセットで覚えましょう：make a mistake、do homework、take a photo。',
+  },
+  similarSpelling: {
+    explanation:
+      '「{wrong}」は「{right}」とつづりや音が似ていますが、意味が違います。ここでは「{cue}」です。',
+    tip: '似た語は短いフレーズで覚えましょう。まずは「{cue}」から。',
+  },
+  similarMeaning: {
+    explanation:
+      '「{wrong}」と「{right}」は混同しやすい語ですが、使い方が違います。ここでは「{cue}」と言います。',
+    tip: '訳ではなくフレーズごと覚えましょう：「{cue}」。',
+  },
+  wordForm: {
+    explanation:
+      '語の選び方は合っていますが、「{cue}」の後では品詞が変わります。「{wrong}」ではなく「{right}」です。',
+    tip: '家族ごと覚えましょう：success、successful、succeed。',
+  },
+  age: {
+    explanation: '年齢は be 動詞、数、years old で表します。「{wrong}」は「{right}」になります。',
+    tip: 'I am 20 か I am 20 years old のどちらかです。',
+  },
+  fixedPhrase: {
+    explanation: '「{cue}」は形の決まった表現です。「{wrong}」は「{right}」になります。',
+    tip: 'ひとかたまりで三回言ってみましょう：「{cue}」。',
+  },
+  irregularVerb: {
+    explanation: '不規則動詞なので、そのまま -ed は付けません。「{wrong}」ではなく「{right}」です。',
+    tip: 'リズムに乗せて覚えましょう：go、went、gone。',
+  },
+  irregularPlural: {
+    explanation: 'この名詞には特別な複数形があります。「{wrong}」ではなく「{right}」です。',
+    tip: '声に出して数えましょう：one child, two children。one person, two people。',
+  },
+  apostrophe: {
+    explanation: '「{wrong}」は短縮形なので、アポストロフィを入れて「{right}」と書きます。',
+    tip: 'アポストロフィは文字を省いた場所の印です。',
+  },
+  spelling: {
+    explanation: '「{wrong}」は惜しいです。正しいつづりは「{right}」です。',
+    tip: '「{right}」を見て、隠して、書いて、確かめましょう。',
+  },
+  capitalization: {
+    explanation: '英語では「{wrong}」をいつも大文字で始め、「{right}」と書きます。',
+    tip: 'I・曜日・月・地名・言語名は大文字で始めます。',
+  },
+};

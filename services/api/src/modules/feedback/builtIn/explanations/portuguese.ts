@@ -1,0 +1,307 @@
+import type { Templates } from './types';
+
+export const PORTUGUESE_TEMPLATES: Templates = {
+  thirdPerson: {
+    explanation:
+      '“{cue}” é terceira pessoa do singular, então no presente o verbo fica na forma com -s: “{right}”, e não “{wrong}”.',
+    tip: 'Com he, she e it, o -s vai junto com o verbo.',
+  },
+  agreement: {
+    explanation: 'O verbo precisa concordar com “{cue}”, por isso é “{right}”, e não “{wrong}”.',
+    tip: 'Ache o sujeito primeiro e pergunte: um ou vários? Atenção: “people” é plural.',
+  },
+  pastTense: {
+    explanation:
+      '“{cue}” é um tempo que já terminou, então o verbo vai para o passado simples: “{right}”, e não “{wrong}”.',
+    tip: 'Yesterday, last e ago levam o verbo para o passado.',
+  },
+  futureTense: {
+    explanation: '“{cue}” ainda não chegou, mas “{wrong}” está no passado. Diga “{right}”.',
+    tip: 'Tomorrow e next olham para a frente: use will ou going to.',
+  },
+  presentPerfect: {
+    explanation:
+      '“{cue}” indica algo que começou no passado e continua. Em português basta o presente, mas em inglês usamos o present perfect: “{right}”, e não “{wrong}”.',
+    tip: 'Have é uma ponte entre o passado e o agora.',
+  },
+  willInCondition: {
+    explanation:
+      'Depois de “{cue}”, o inglês usa o presente para falar do futuro: “{right}”, e não “{wrong}”. É onde o português diz “se chover”.',
+    tip: 'Deixe will fora da parte com if ou when.',
+  },
+  stativeContinuous: {
+    explanation:
+      'Este verbo descreve um estado, e não uma ação em andamento, então fica na forma simples: “{right}”, e não “{wrong}”.',
+    tip: '“Estou precisando” e “estou querendo” viram apenas I need e I want.',
+  },
+  baseForm: {
+    explanation:
+      'Depois de “{cue}”, o verbo fica na forma básica, sem acrescentar nada: “{right}”, e não “{wrong}”.',
+    tip: 'O primeiro verbo faz o trabalho e o seguinte descansa.',
+  },
+  participle: {
+    explanation: 'Aqui “{cue}” pede o particípio: “{right}”, e não “{wrong}”.',
+    tip: 'Aprenda os verbos em trios: see, saw, seen. Aqui entra o terceiro.',
+  },
+  pastHabit: {
+    explanation: 'Um hábito do passado, como “costumava”, é “used to”, então “{wrong}” vira “{right}”.',
+    tip: 'Não dá para ouvir o d de “used to”, mas ele está lá.',
+  },
+  extraBe: {
+    explanation: '“{cue}” já é um verbo completo e não precisa de “be”: “{right}”, e não “{wrong}”.',
+    tip: 'Um verbo basta: I agree é como “eu concordo”.',
+  },
+  continuous: {
+    explanation:
+      'Para uma ação em andamento, “{cue}” é seguido da forma com -ing: “{right}”, e não “{wrong}”.',
+    tip: 'Be e -ing andam juntos, como “estar” e “-ando”.',
+  },
+  missingBe: {
+    explanation: 'Falta uma forma de “be” (ser ou estar) antes de “{cue}”: “{right}”, e não só “{wrong}”.',
+    tip: 'Be funciona como um sinal de igual: my sister = very kind.',
+  },
+  purpose: {
+    explanation: 'Para dizer a finalidade, “para” é “to” e o verbo: “{right}”, e não “{wrong}”.',
+    tip: 'For vai com substantivo e to com verbo: for milk, to buy milk.',
+  },
+  gerundAfterPreposition: {
+    explanation:
+      'Aqui “{cue}” é uma preposição. Em português vem o infinitivo, mas em inglês vem a forma com -ing: “{right}”, e não “{wrong}”.',
+    tip: 'A preposição abre a porta e o -ing entra.',
+  },
+  gerundAfterTo: {
+    explanation: 'Em “{cue}”, “to” é preposição, então o verbo termina em -ing: “{right}”, e não “{wrong}”.',
+    tip: 'Se dá para dizer “to it”, use -ing: I look forward to it.',
+  },
+  gerund: {
+    explanation: '“{cue}” é seguido da forma com -ing, e não do infinitivo: “{right}” em vez de “{wrong}”.',
+    tip: 'Aprenda em pares: enjoy doing, finish doing, keep doing.',
+  },
+  infinitive: {
+    explanation: 'Depois de “{cue}” vêm “to” e o verbo na forma básica: “{right}”, e não “{wrong}”.',
+    tip: 'To é a cola entre dois verbos: want to go, need to sleep.',
+  },
+  verbAsSubject: {
+    explanation:
+      'Quando uma ação é o sujeito, o inglês usa -ing onde o português usa o infinitivo: “{right}”, e não “{wrong}”.',
+    tip: 'O -ing transforma uma ação em uma coisa.',
+  },
+  parallelVerbs: {
+    explanation: 'Este verbo está ligado a “{cue}”, então fica na mesma forma: “{right}”, e não “{wrong}”.',
+    tip: 'Verbos ligados por “and” vestem a mesma roupa.',
+  },
+  quantifier: {
+    explanation: 'Dá para contar “{cue}”, então é “{right}”, e não “{wrong}”.',
+    tip: 'Many é “muitos” e much é “muito”.',
+  },
+  determinerNumber: {
+    explanation: '“{cue}” é plural, mas “{wrong}” acompanha uma coisa só. Diga “{right}”.',
+    tip: 'A, this e that apontam para um. These e those, para vários.',
+  },
+  singularNoun: {
+    explanation:
+      '“{cue}” indica um de cada vez, então o substantivo fica no singular: “{right}”, e não “{wrong}”.',
+    tip: 'Pense em every como “cada”: cada dia, every day.',
+  },
+  pluralNoun: {
+    explanation:
+      '“{cue}” indica que há mais de um, então o substantivo vai para o plural: “{right}”, e não “{wrong}”.',
+    tip: 'Mais de um? O substantivo também precisa mostrar.',
+  },
+  generalPlural: {
+    explanation: 'Depois de “{cue}”, algo contável em geral vai para o plural: “{right}”, e não “{wrong}”.',
+    tip: '“Gosto de cachorro” é I like dogs, com -s.',
+  },
+  uncountable: {
+    explanation: 'Em inglês “{cue}” é incontável, então “{wrong}” não combina. Diga “{right}”.',
+    tip: 'Trate advice, homework e money como água: some, a little, a lot of.',
+  },
+  uncountablePlural: {
+    explanation:
+      '“{right}” é incontável em inglês, mesmo que tenha plural em português. Não se diz “{wrong}”.',
+    tip: 'Para contar, conte os pedaços: two pieces of advice.',
+  },
+  definiteArticle: {
+    explanation:
+      'Aqui “{cue}” é algo específico que quem ouve consegue identificar, então leva “the”: “{right}”, e não “{wrong}”.',
+    tip: 'Se os dois sabem qual é, diga “the”.',
+  },
+  indefiniteArticle: {
+    explanation:
+      '“{cue}” é contável e singular, então precisa de uma palavra como “a” ou “an”: “{right}”, e não “{wrong}”.',
+    tip: 'Um contável no singular nunca anda sozinho, nem com profissões: I am a teacher.',
+  },
+  articleSound: {
+    explanation: 'O primeiro som de “{cue}” decide o artigo, então é “{right}”, e não “{wrong}”.',
+    tip: 'Vá pelo ouvido: “an” vem antes de som de vogal.',
+  },
+  extraArticle: {
+    explanation:
+      'Em inglês se diz “{cue}” sem este artigo, mesmo que o português costume usá-lo. “{wrong}” vira “{right}”.',
+    tip: 'Países, idiomas, esportes e refeições costumam ir sem artigo.',
+  },
+  possessive: {
+    explanation:
+      'Para mostrar de quem é “{cue}”, o dono recebe a marca de posse: “{right}”, e não “{wrong}”.',
+    tip: 'O dono fica com o apóstrofo.',
+  },
+  objectPronoun: {
+    explanation: 'Depois de “{cue}”, o pronome fica na forma de objeto: “{right}”, e não “{wrong}”.',
+    tip: 'I, he e she fazem a ação. Me, him e her recebem.',
+  },
+  subjectPronoun: {
+    explanation:
+      'É o sujeito de “{cue}”, então o inglês padrão usa a forma de sujeito: “{right}”, e não “{wrong}”.',
+    tip: 'Teste o pronome sozinho com o verbo: I live, he lives.',
+  },
+  possessivePronoun: {
+    explanation: 'Para mostrar de quem é algo, dizemos “{cue}”, com “{right}” no lugar de “{wrong}”.',
+    tip: 'My, your e her vêm antes de substantivo. Mine, yours e hers ficam sozinhos.',
+  },
+  relativePronoun: {
+    explanation:
+      'O “que” do português muda em inglês conforme o que descreve: “{cue}”, com “{right}” no lugar de “{wrong}”.',
+    tip: 'Who é para pessoas, which para coisas e that para ambas.',
+  },
+  missingSubject: {
+    explanation: 'Falta o sujeito de “{wrong}”. Em português dá para omitir, mas em inglês não: “{right}”.',
+    tip: 'Todo verbo precisa de dono. Se não houver, use “it”.',
+  },
+  missingObject: {
+    explanation: '“{wrong}” precisa de objeto, mesmo quando o sentido está claro: “{right}”.',
+    tip: '“Gostei” é I liked it, sempre com objeto.',
+  },
+  repeatedSubject: {
+    explanation: 'A frase já tem sujeito e não precisa também de pronome: “{right}”, e não “{wrong}”.',
+    tip: 'Um verbo, um sujeito.',
+  },
+  thereIs: {
+    explanation:
+      'Quando “tem” quer dizer “existe”, o inglês usa “there is” ou “there are”, então “{wrong}” vira “{right}”.',
+    tip: 'Se dá para trocar por “há”, use there is ou there are.',
+  },
+  negation: {
+    explanation:
+      'Em inglês não basta pôr “não”: usamos “not” depois de um auxiliar como do, can ou be. Diga “{right}”, e não “{wrong}”.',
+    tip: 'Not precisa de um auxiliar na frente. Se não houver, chame o do.',
+  },
+  doubleNegative: {
+    explanation:
+      'Ao contrário de “não vi nada”, o inglês padrão nega uma vez só: “{cue}”, com “{right}” no lugar de “{wrong}”.',
+    tip: 'Depois de not, troque no por any.',
+  },
+  questionOrder: {
+    explanation:
+      'Em uma pergunta com “{cue}” a entonação não basta: o auxiliar vem antes do sujeito. Diga “{right}”, e não “{wrong}”.',
+    tip: 'Palavra interrogativa, auxiliar, sujeito, verbo.',
+  },
+  embeddedQuestion: {
+    explanation:
+      'Aqui “{cue}” abre uma pergunta indireta, então o sujeito vem antes do verbo: “{right}”, e não “{wrong}”.',
+    tip: 'Uma pergunta dentro de outra frase deixa de agir como pergunta.',
+  },
+  adverbPosition: {
+    explanation: 'As palavras de “{wrong}” estão certas, mas a ordem do inglês é menos livre: “{right}”.',
+    tip: 'Não separe o verbo do objeto. Always vem antes do verbo, mas depois de be.',
+  },
+  doubleConjunction: {
+    explanation:
+      '“{cue}” já liga as duas ideias, então o segundo conector sobra: “{right}”, e não “{wrong}”.',
+    tip: 'Uma ponte basta: although ou but, because ou so.',
+  },
+  repeatedWord: {
+    explanation: 'Em “{wrong}” uma palavra se repete. Uma vez basta: “{right}”.',
+    tip: 'Leia a frase devagar e em voz alta para notar repetições.',
+  },
+  comparison: {
+    explanation: 'A forma para comparar aqui é “{right}”, e não “{wrong}”. “Mais” nem sempre é “more”.',
+    tip: 'Palavras curtas levam -er ou -est e as longas, more ou most. Nunca os dois.',
+  },
+  feelingAdjective: {
+    explanation:
+      'Uma palavra indica o sentimento e a outra, a causa. Aqui você quer dizer “{right}”, e não “{wrong}”.',
+    tip: '“Entediado” é bored. “Entediante” é boring.',
+  },
+  adverbForm: {
+    explanation:
+      'Esta palavra descreve o verbo “{cue}”, então precisa ser um advérbio: “{right}”, e não “{wrong}”.',
+    tip: '-ly é como “-mente”. Good é “bom” e well é “bem”.',
+  },
+  adjectiveOrder: {
+    explanation: 'Ao contrário do português, o adjetivo vem antes de “{cue}”: “{right}”, e não “{wrong}”.',
+    tip: 'Primeiro pinte, depois dê o nome: a red car.',
+  },
+  dependentPreposition: {
+    explanation:
+      'A preposição nem sempre se traduz ao pé da letra. Em inglês se diz “{cue}”, com “{right}” no lugar de “{wrong}”.',
+    tip: 'Aprenda a palavra junto com a preposição: “{cue}”.',
+  },
+  missingPreposition: {
+    explanation: '“{wrong}” precisa de uma preposição antes de “{cue}”: “{right}”.',
+    tip: 'Diga “{right}” como se fosse uma palavra só.',
+  },
+  extraPreposition: {
+    explanation: 'Aqui o inglês não leva preposição: “{right}”, e não “{wrong}”.',
+    tip: 'Repita algumas vezes sem acrescentar nada: “{cue}”.',
+  },
+  timePreposition: {
+    explanation: 'Esta expressão de tempo leva “{right}”, e não “{wrong}”: “{cue}”.',
+    tip: 'At para horas e night, on para dias, in para meses, anos e partes do dia.',
+  },
+  sinceOrFor: {
+    explanation:
+      'Uma duração leva “for” e um ponto de partida leva “since”. Aqui é “{right}”, e não “{wrong}”.',
+    tip: 'For responde a “por quanto tempo?” e since, a “desde quando?”.',
+  },
+  placePreposition: {
+    explanation: 'Em inglês se diz “{cue}”, com “{right}” no lugar de “{wrong}”.',
+    tip: 'In é dentro, on é superfície ou tela, at é um ponto e by é o transporte.',
+  },
+  collocation: {
+    explanation:
+      'O verbo que acompanha “{cue}” é “{right}”, e não “{wrong}”. Essas duplas não se traduzem palavra por palavra.',
+    tip: 'Aprenda cada substantivo com seu verbo: make a mistake, do homework, take a photo.',
+  },
+  similarSpelling: {
+    explanation: '“{wrong}” se parece com “{right}”, mas tem outro sentido. Aqui você precisa de “{cue}”.',
+    tip: 'Guarde uma frase curta para cada gêmea, começando por “{cue}”.',
+  },
+  similarMeaning: {
+    explanation: 'É fácil confundir “{wrong}” e “{right}”, mas o uso é diferente. Aqui se diz “{cue}”.',
+    tip: 'Lembre a frase inteira, e não a tradução: “{cue}”.',
+  },
+  wordForm: {
+    explanation:
+      'Você acertou a família de palavras, mas depois de “{cue}” o certo é “{right}”, e não “{wrong}”.',
+    tip: 'Aprenda a família inteira: success, successful, succeed.',
+  },
+  age: {
+    explanation:
+      'Em inglês a gente não “tem” anos: usa “be”, o número e “years old”. “{wrong}” vira “{right}”.',
+    tip: 'Em inglês você é a sua idade: I am 20 ou I am 20 years old.',
+  },
+  fixedPhrase: {
+    explanation: 'Esta expressão tem uma forma fixa: “{cue}”. Por isso “{wrong}” vira “{right}”.',
+    tip: 'Repita três vezes, sem pausas: “{cue}”.',
+  },
+  irregularVerb: {
+    explanation: 'Este verbo é irregular e não leva o -ed de sempre: “{right}”, e não “{wrong}”.',
+    tip: 'Fale os irregulares com ritmo: go, went, gone.',
+  },
+  irregularPlural: {
+    explanation: 'Este substantivo tem um plural próprio: “{right}”, e não “{wrong}”.',
+    tip: 'Conte em voz alta: one child, two children. One person, two people.',
+  },
+  apostrophe: {
+    explanation: '“{wrong}” é uma contração e precisa de apóstrofo: “{right}”.',
+    tip: 'O apóstrofo marca o lugar das letras que faltam.',
+  },
+  spelling: {
+    explanation: '“{wrong}” está quase lá, mas se escreve “{right}”.',
+    tip: 'Olhe “{right}”, cubra, escreva e confira.',
+  },
+  capitalization: {
+    explanation: 'Em inglês, “{wrong}” sempre se escreve com maiúscula: “{right}”.',
+    tip: 'Ao contrário do português, levam maiúscula I, os dias, os meses e os idiomas.',
+  },
+};

@@ -1,0 +1,62 @@
+import { pluralizeNoun } from '../../../../language/inflection/pluralizeNoun';
+import { isAttestedWordPair } from '../../../../language/wordPairs';
+import { hasTrait } from '../lexicon/types';
+import { defineProduction } from '../parser/defineProduction';
+import type { Outcome, Phrase, Word } from '../parser/types';
+import { addCost, addDoubt, flagViolation } from './outcomes';
+
+function isAttestedModifier(modifier: Word, noun: Word): boolean {
+  const spellings = [noun.first.text, noun.lemma, pluralizeNoun(noun.lemma)];
+  return spellings.some((spelling) => isAttestedWordPair(modifier.last.text, spelling));
+}
+
+function checkNounModifier({ head: modifier }: Phrase, { head: noun }: Phrase): Outcome {
+  const isOwner = hasTrait(modifier, 'person') && !hasTrait(modifier, 'modifier');
+  if (isAttestedModifier(modifier, noun)) {
+    if (hasTrait(modifier, 'modifier') && modifier.form === 'base') return addCost(0.5);
+    const isUnusual = isOwner || (modifier.form === 'plural' && modifier.text !== 'sports');
+    return isUnusual ? addDoubt(1, 3) : addDoubt(0.2, 0.8);
+  }
+  if (isOwner) return flagViolation('missingPossessive', modifier, noun);
+  if (modifier.form === 'plural') return addDoubt(1, 4.5);
+  const isProductive =
+    hasTrait(modifier, 'modifier') || (hasTrait(modifier, 'food') && hasTrait(noun, 'food'));
+  return isProductive ? addDoubt(0.5, 1.5) : addDoubt(1, 3);
+}
+
+function checkAdjectiveModifier({ head: adjective }: Phrase, nominal: Phrase): Outcome | boolean {
+  if (hasTrait(adjective, 'predicative')) return false;
+  const precedesAdjective = nominal.first.tag === 'ADJ' && nominal.first !== nominal.head.first;
+  if (hasTrait(adjective, 'colour', 'nationality') && precedesAdjective) return addDoubt();
+  if (isAttestedModifier(adjective, nominal.head) || nominal.head.lemma === 'one') return true;
+  return addDoubt(hasTrait(adjective, 'general', 'colour') ? 0.2 : 0.6);
+}
+
+/** "Boiled eggs", "a growing city". */
+function checkParticipleModifier({ head: verb }: Phrase, { head: noun }: Phrase): Outcome | boolean {
+  if (verb.form !== 'gerund' && verb.form !== 'participle') return false;
+  return isAttestedModifier(verb, noun) ? addDoubt(0.2, 1.2) : addDoubt(1, 2.5);
+}
+
+/** A noun with the words that stand between it and its determiner. */
+export const NOMINAL_PRODUCTIONS = [
+  defineProduction('Name = modifier:Name *Name', (first) => first.parts.length === 0 && addCost(0.1)),
+  defineProduction('Compound = *Noun'),
+  defineProduction('Compound = modifier:Compound *Noun', checkNounModifier),
+  defineProduction('Compound = modifier:Name *Noun', ({ head: name }) =>
+    hasTrait(name, 'weekday', 'festival', 'platform', 'month') ? addCost(0.3) : addDoubt(1, 3),
+  ),
+  defineProduction('Compound = modifier:Noun and|or modifier:Noun *Noun', () => addDoubt(1, 3)),
+  defineProduction('Nominal = *Compound'),
+  defineProduction('Nominal = modifier:AdjectiveGroup *Nominal', checkAdjectiveModifier),
+  defineProduction(
+    'Nominal = modifier:AdjectiveGroup , *Nominal',
+    (adjective, nominal) => nominal.first.tag === 'ADJ' && checkAdjectiveModifier(adjective, nominal),
+  ),
+  defineProduction('Nominal = modifier:Verb *Nominal', checkParticipleModifier),
+  defineProduction('Nominal = modifier:Number *Nominal', () => addDoubt(1, 3.5)),
+  defineProduction(
+    'Nominal = *Noun of complement:Nominal',
+    ({ head: noun }) => hasTrait(noun, 'classifier') && addCost(0.4),
+  ),
+];

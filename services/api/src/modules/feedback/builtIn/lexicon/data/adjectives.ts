@@ -1,0 +1,39 @@
+export const ADJECTIVE_TRAITS = {
+  /** Never stands before a noun. */
+  predicative: `afraid alike alive alone ashamed asleep awake aware glad ok okay over unable well worth`,
+  /** Only stands before a noun. */
+  attributive: `elder entire following former latter main only other own previous same upper whole`,
+  /** Picks out one thing, so it needs "the" or a possessive. */
+  selective: `eighth fifth first following fourth last latter main next ninth only own same second seventh sixth
+    tenth third whole`,
+  /** Names a group after "the": "the rich". */
+  nominal: `elderly former homeless latter old opposite other poor rich sick unemployed young`,
+  clause: `afraid amazed amazing angry ashamed aware certain clear confident convinced disappointed essential
+    evident excited funny glad good grateful great happy important impossible interesting likely lucky natural
+    necessary nice obvious pleased positive possible proud relieved sad scared shocked sorry strange sure
+    surprised surprising thankful true undeniable unfair unlikely upset vital worried`,
+  /** "This book is easy to read": the subject is the infinitive's object. */
+  tough: `cheap comfortable convenient dangerous difficult easy exciting expensive free fun good hard heavy
+    impossible interesting nice pleasant ready safe simple tough`,
+  /** Takes an infinitive whatever the subject is: "She is ready to go." */
+  infinitive: `able afraid allowed amazed anxious ashamed bound careful certain curious delighted determined
+    disappointed due eager embarrassed excited fortunate free glad grateful happy keen likely lucky nervous
+    pleased prepared proud quick ready relieved reluctant right sad scared shocked slow sorry supposed sure
+    surprised unable unlikely unwilling welcome willing wrong`,
+  colour: `black blue brown gray green grey orange pink purple red white yellow`,
+  /** Combines with almost any noun, so a pair needs no corpus evidence. */
+  general: `amazing ancient awful bad beautiful big boring bright broken busy certain cheap clean cold
+    comfortable common cool cozy crowded cute dangerous dark delicious different difficult dirty easy empty entire
+    excellent exciting expensive extra famous fantastic favorite favourite first foreign free fresh friendly funny
+    good great happy healthy heavy hot huge important interesting kind large last little local long lovely main
+    modern new next nice noisy normal old online only ordinary other own peaceful perfect poor popular pretty
+    previous quick quiet real sad same second serious short similar simple small smart special spicy strange
+    strict sweet tall terrible third tiny traditional typical unusual useful usual warm whole wonderful wooden
+    wrong young`,
+};
+
+/** Adjectives whose "-ing" form describes a cause and whose "-ed" form describes a feeling. */
+export const FEELING_ADJECTIVES = `amazing:amazed annoying:annoyed boring:bored confusing:confused
+  depressing:depressed disappointing:disappointed embarrassing:embarrassed exciting:excited exhausting:exhausted
+  frightening:frightened frustrating:frustrated interesting:interested satisfying:satisfied scary:scared
+  shocking:shocked stressful:stressed surprising:surprised tiring:tired`;

@@ -1,0 +1,48 @@
+/** The positions that each adverb can take. An unlisted adverb in "-ly" can take any of them. */
+export const ADVERB_TRAITS = {
+  /** Before the subject. */
+  initial: `above_all actually after_all afterward afterwards again all_in_all all_of_a_sudden
+    all_things_considered also anyway as_a_matter_of_fact as_a_result as_usual at_first at_first_glance at_last
+    at_least at_present at_the_same_time back_then besides by_contrast by_the_way even_so finally first
+    first_of_all for_example for_instance for_now from_now_on furthermore hence here however in_addition
+    in_conclusion in_contrast in_fact in_general in_other_words in_particular in_short in_the_end in_the_meantime
+    indeed instead later later_on little_by_little maybe meanwhile moreover most_of_all nevertheless next no_doubt
+    nonetheless now nowadays of_course often on_average on_balance on_the_contrary on_the_one_hand
+    on_the_other_hand on_the_whole once otherwise overall perhaps personally right_now second since_then so_far
+    someday somehow sometimes soon still suddenly then there therefore these_days third thus to_be_honest
+    to_begin_with to_conclude to_start_with to_sum_up usually what_is_more`,
+  /** Between the subject and the main verb. */
+  medial: `actually almost already also always at_least barely certainly definitely even ever finally first hardly
+    hardly_ever just kind_of nearly never no_longer now often once only perhaps probably quite rarely really seldom
+    sometimes soon still then therefore usually`,
+  /** After the verb and its complements. */
+  final: `a_bit a_little a_little_bit a_lot after_all afterward afterwards again again_and_again all_day_long
+    all_night_long all_of_a_sudden all_the_time all_the_way alone aloud already altogether barefoot by_no_means day_by_day all_along all_year_round halfway this_way that_way very_little as_well any_longer any_more anymore anytime
+    anyway apart as_soon_as_possible as_usual as_well at_all at_first at_last at_least at_once at_present
+    at_the_same_time back_and_forth before best better by_far by_now by_then earlier early either enough ever
+    ever_since face_to_face fast faster fine first for_a_while for_example for_free for_good for_instance for_long
+    for_now for_sure forever from_now_on from_time_to_time full-time further hard harder in_general in_particular
+    in_the_end indeed instead just_now last late lately later later_on less little_by_little long longer loud
+    louder more more_and_more most much next now now_and_then nowadays often on_average once once_again
+    once_in_a_while once_more one_by_one online out_loud overnight overtime part-time right_away right_now
+    since_then so_far so_much someday somehow sometime sometimes soon sooner sooner_or_later step_by_step straight
+    the_best the_most then these_days though together too too_much twice until_now very_much well yet`,
+  /** Names a place or a direction; it can follow "be". */
+  place: `abroad ahead anywhere anywhere_else around away back behind close downstairs downtown east elsewhere
+    everywhere far far_away forward here home indoors inside left nearby next_door north nowhere out outdoors
+    outside overhead all_over over_here over_there overseas right somewhere somewhere_else south there upstairs west`,
+  /** Before an adjective or an adverb. */
+  degree: `a_bit a_little a_little_bit absolutely all almost completely definitely entirely equally especially
+    exactly extremely fairly highly incredibly just kind_of least less more more_and_more most nearly particularly
+    perfectly pretty quite rather really relatively slightly so somewhat super surprisingly terribly that too
+    totally truly very`,
+  /** Before a comparative. */
+  comparativeDegree: `a_bit a_little a_little_bit a_lot any even far much no significantly slightly so_much way`,
+  /** Before a noun phrase or a preposition. */
+  focus: `almost at_least especially even exactly just mainly mostly nearly only particularly`,
+  /** Before a number. */
+  approximator: `about almost approximately around at_least exactly just less_than more_than nearly only over
+    roughly under up_to`,
+  frequency: `always never often rarely seldom sometimes usually`,
+  comparative: `better earlier faster further harder later less longer louder more sooner`,
+};

@@ -1,0 +1,91 @@
+/** A noun that is in neither `uncountable` nor `mass` gets its countability from corpus frequencies. */
+export const NOUN_TRAITS = {
+  /** Takes neither "a" nor a plural ending in everyday English. */
+  uncountable: `access accommodation advice agriculture anger applause assistance attention badminton baggage
+    beef biology bread camping cash chaos chemistry chess clothing commerce confidence courage darkness dust
+    economics electricity employment engineering entertainment equality equipment evidence feedback fiction
+    fishing fitness flour fun furniture garbage gardening garlic gasoline geography gold golf gossip gratitude
+    guidance gymnastics happiness hardware harm health healthcare hiking hockey homework honesty honey housework
+    humanity humor humour hunger importance independence information insurance intelligence jazz jealousy
+    jewellery jewelry jogging judo karaoke karate knowledge laughter laundry leisure lightning literature
+    loneliness luck luggage machinery magic mail mankind marketing math mathematics maths milk money mud music
+    news nightlife nonsense obesity overtime oxygen parking patience peace permission petrol photography physics
+    poetry politics pollution pork poverty progress psychology publicity relaxation research rice rubbish rugby
+    sadness safety scenery seafood shopping sightseeing skiing slang soccer software spinach stuff sunlight
+    sunshine sushi swimming teamwork tennis thunder tofu toothpaste tourism traffic training transport
+    transportation trash underwear unemployment violence warming warmth wealth weather wheat wifi wi-fi wildlife
+    wisdom wool yoga`,
+  /** Can be counted, and can also stand without a determiner. */
+  mass: `ability action activity addiction adventure advertising age agreement aid air alcohol ambition analysis
+    anxiety appearance approval architecture art authority autumn spring summer winter bacon balance ballet bamboo baseball basketball beauty
+    beer behavior behaviour belief birth blood breakfast breath brick broccoli brunch business butter cabbage cake
+    cancer candy capacity capital care cereal chance change character charity cheese chicken childhood chocolate
+    choice cinema class climate cloth coal coffee cold college color colour comedy comfort communication company
+    competition concentration concern conflict construction consumption contact content control conversation
+    cooking corn corruption cotton cream creativity credit crime criticism cuisine culture curiosity curry damage
+    dance danger data death debate debt delivery demand democracy depression design desire dessert detail
+    development difficulty dinner discipline discussion disease doubt drama economy education effort email emotion
+    energy error exercise experience exploration expression failure faith fame family fashion fat fear fire fish
+    flavor flavour flu fog food football force freedom friendship fruit fuel gas gender glass grammar grass
+    ground growth guitar hair ham heat help history hope ice ice_cream illness imagination improvement income
+    industry inflation influence injury ink innovation inspiration interest investment iron jam joy juice justice
+    kindness labor labour land language law leather life light litter loss love lunch makeup management marriage
+    material meaning meat medicine memory metal motivation movement nature noise oil opportunity pain paint paper
+    passion pasta pay payment pepper performance perfume personality philosophy piano pie pizza plastic pleasure
+    popcorn potential power practice preparation pressure pride prison privacy production profit proof property
+    protection punishment quality rain reading reality religion rent respect responsibility rest risk rock
+    romance salad salmon salt sand sauce school science security sense service sex shade shampoo shelter shrimp
+    silence silk silver skill skin sleep smoke snow soap society soda soil soup space speech speed sport staff
+    status steak steel stone strength stress study style success sugar support talent taste tax tea technology
+    television theater theatre thought time toast trade tradition travel treatment trouble trust truth tuna tv
+    understanding university use value variety vocabulary volleyball war waste water weight wind wine wood work
+    writing yogurt youth`,
+  /** Plural without a singular, or without a plural ending. */
+  pluralOnly: `belongings cattle clothes congratulations earnings goods groceries headphones jeans outskirts
+    pajamas pants police pyjamas savings scissors shorts sunglasses surroundings thanks trousers`,
+  /** Takes a singular or, as in British English, a plural verb. */
+  collective: `army audience band choir class club committee community council couple crew crowd data family
+    generation government group half jury majority management media minority orchestra pair percent population
+    public rest staff statistics team youth`,
+  /** "A number of people are": the verb may agree with the noun after "of". */
+  quantity: `bunch couple dozen group handful kind lot majority number pair part percent percentage proportion
+    quarter range series sort third type variety`,
+  /** Followed by "of" and a noun with no article: "this kind of job". */
+  classifier: `brand change choice form kind lack level piece place point sense slice sort source style type way`,
+  duration: `age century day decade hour minute moment month night second semester term time week weekend while
+    year`,
+  /** Forms an adverbial with "every", "this", "last" or "next". */
+  period: `afternoon autumn century day evening fall holiday hour month morning night season semester spring
+    summer term time week weekday weekend winter year`,
+  unit: `block cent centimeter centimetre degree dollar euro foot inch kilo kilogram kilometer kilometre km meter
+    metre mile percent pound size step yen`,
+  /** An occasion that "during", "before" and "after" can refer to. */
+  event: `birthday breakfast class college concert dinner exam film game lesson lunch meal meeting movie party
+    rain school storm test trip university vacation wedding work`,
+  relative: `aunt boss boyfriend brother cousin dad daughter family father girlfriend grandfather grandma
+    grandmother grandpa hometown husband mom mother mum sister son uncle wife`,
+  /** There is one of it, so it takes "the". */
+  unique: `air atmosphere beginning countryside earth end environment future government internet middle moon
+    ocean past planet sea sky sun truth weather world`,
+  infinitive: `ability age attempt chance choice courage decision desire dream duty effort energy excuse failure
+    freedom goal idea intention money motivation need obligation offer opportunity option patience permission
+    place plan power pressure promise reason responsibility right strength tendency time urge way wish`,
+  clause: `argument belief chance claim conclusion doubt evidence fact fear feeling hope idea impression message
+    news opinion possibility proof reason risk rumor rumour sign statement theory thought view`,
+  /** Heads a relative clause that has no gap: "the day we met". */
+  circumstance: `day minute moment morning night place reason summer time way week year`,
+  /** Modifies other nouns freely: "a school trip". */
+  modifier: `airport art baby bank baseball basketball bathroom beach bedroom birthday book bus business car chess
+    childhood city class coffee college company computer country customer dance dream evening family fashion film
+    food football garden government guitar health high_school history holiday home hospital hotel internet job
+    kitchen language leather library math maths metal morning mountain movie music neighborhood night office paper
+    phone piano plastic pet police restaurant safety sales school science soccer space sport sports spring street
+    student summer tennis traffic train travel tv university video village water wedding weekend winter work yoga`,
+};
+
+/** Words from learners' languages and recent coinages that English dictionaries lack. All may be uncounted. */
+export const LOANWORDS = `acai anime ao_dai app arepa asado baijiu banh banh_mi baozi bento bibimbap boba
+  brigadeiro bulgogi bun_cha cafe café caipirinha ceviche churrasco churro cosplay coxinha dim_sum e-book emoji
+  empanada feijoada gyoza hanami hanbok hotpot jiaozi k-drama k-pop kimbap kimchi kpop mahjong manga matcha miso
+  mochi mooncake onigiri onsen paella pho podcast ramen reggaeton sashimi selfie smartphone soba soju takoyaki
+  tamale tapa tempura tteokbokki udon vlog wifi youtuber`;

@@ -1,0 +1,78 @@
+import type { Correction, Span } from '@mynah/shared';
+import { createCorrection } from '../editing/createCorrection';
+import type { MistakeKind } from '../explanations/examples';
+import type { ViolationKind } from '../grammar/outcomes';
+import { hasTrait } from '../lexicon/types';
+import { quoteSpan } from '../parser/dependencies';
+import type { ParsedSentence, Violation, Word } from '../parser/types';
+import { matchPatterns } from '../patterns/matchPatterns';
+import { parsePatterns } from '../patterns/parsePatterns';
+
+/** A reading that costs more is a sign that the parse went wrong. */
+const MAX_RELIABLE_WORD_COST = 2.6;
+
+export interface Finding extends Correction {
+  kind: MistakeKind;
+  /** The learner's words that call for the change, such as the subject of a verb. */
+  cue: string;
+}
+
+export type Rule = (sentence: ParsedSentence) => Finding[];
+
+/** What a rule proposes. `replacement` may be empty, and `span` may be part of a contraction. */
+export interface Edit {
+  kind: MistakeKind;
+  span: Span;
+  replacement: string;
+  cue?: Span;
+}
+
+function createFindings(sentence: ParsedSentence, edit: Edit | null): Finding[] {
+  if (!edit) return [];
+  const { kind, span, replacement, cue = span } = edit;
+  return [{ ...createCorrection(sentence, span, replacement), kind, cue: quoteSpan(sentence, cue) }];
+}
+
+/** Returns false if the parse is doubtful around the violation, which is then likelier the grammar's fault. */
+function isReliable({ words, fragments }: ParsedSentence, { word, trigger }: Violation): boolean {
+  const firstIndex = Math.min(word.first.index, trigger.first.index) - 1;
+  const lastIndex = Math.max(word.last.index, trigger.last.index) + 1;
+  const hasDoubtfulWord = words
+    .filter(({ first, last }) => last.index >= firstIndex && first.index <= lastIndex)
+    .some(
+      (nearby) =>
+        nearby.cost > MAX_RELIABLE_WORD_COST || (hasTrait(nearby, 'unknown') && nearby.wordClass !== 'Name'),
+    );
+  const hasBreak = fragments
+    .slice(1)
+    .some(({ first }) => first.index >= firstIndex && first.index <= lastIndex + 1);
+  return !hasDoubtfulWord && !hasBreak;
+}
+
+/** Defines a rule that inspects each word of the parse. */
+export function defineWordRule(proposeEdit: (word: Word, sentence: ParsedSentence) => Edit | null): Rule {
+  return (sentence) =>
+    sentence.words.flatMap((word) => createFindings(sentence, proposeEdit(word, sentence)));
+}
+
+/** Defines a rule that repairs one kind of broken grammatical constraint. */
+export function defineViolationRule(
+  kind: ViolationKind,
+  proposeEdit: (violation: Violation, sentence: ParsedSentence) => Edit | null,
+): Rule {
+  return (sentence) =>
+    sentence.violations
+      .filter((violation) => violation.kind === kind && isReliable(sentence, violation))
+      .flatMap((violation) => createFindings(sentence, proposeEdit(violation, sentence)));
+}
+
+/** Defines a rule from rewrite patterns, one a line. Its cue is the corrected phrase. */
+export function definePatternRule(kind: MistakeKind, lines: string): Rule {
+  const patterns = parsePatterns(lines);
+  return (sentence) =>
+    matchPatterns(sentence, patterns).map((match) => ({
+      ...createCorrection(sentence, match, match.replacement),
+      kind,
+      cue: match.rewrittenText,
+    }));
+}

@@ -1,0 +1,32 @@
+import { hasTrait } from '../../lexicon/types';
+import { findReading } from '../../lexicon/getReadings';
+import { quoteSpan } from '../../parser/dependencies';
+import { defineViolationRule } from '../defineRule';
+
+/** "My sister name is Lan". */
+export const missingPossessive = defineViolationRule(
+  'missingPossessive',
+  ({ word: owner, trigger: noun }, sentence) => {
+    const isFamiliar =
+      hasTrait(owner, 'relative') ||
+      /^(?:friend|best friend|parent|grandparent|neighbou?r|teacher|person)$/.test(owner.lemma);
+    const mayBeVerb =
+      (findReading(noun.text, 'Verb')?.cost ?? Infinity) < 1 &&
+      noun.relation !== 'subject' &&
+      noun.relation !== 'object';
+    if (
+      !isFamiliar ||
+      mayBeVerb ||
+      !sentence.isComplete ||
+      !(hasTrait(owner.previous, 'possessive') || owner.text === 'people')
+    )
+      return null;
+    return {
+      kind: 'possessive',
+      span: owner,
+      replacement:
+        quoteSpan(sentence, owner) + (owner.form === 'plural' && owner.text.endsWith('s') ? "'" : "'s"),
+      cue: noun,
+    };
+  },
+);

@@ -1,0 +1,61 @@
+import { definePatternRule } from '../defineRule';
+
+/** "Depend of", "interested on", "married with". */
+export const dependentPreposition = definePatternRule(
+  'dependentPreposition',
+  `
+  @depend [of|from|in|to|about] !part|large|some|a|course|time => on
+  @rely|@concentrate [of|to|at] => on
+  @focus|focused [at|to|in] <Object> !on => on
+  based [of|from] => on
+  @be|@become|very|really|not|so|more interested [on|about|for|of|at|with] <Object>|<Gerund> !first|all|least => in
+  @be not|n't? very|so|really|quite? good|bad [in|on] <Gerund>|<Name.language>|math|maths|sports|football|soccer|cooking => at
+  afraid|scared [from|with|about|to] <Object.animal>|the|heights|<Gerund> => of
+  proud [about|for|with|on|from] my|me|him|her|them|you|it|myself|our|his => of
+  @be|@get married|engaged [with] a|an|him|her|my|his|<Name> !child|baby|son|daughter|kid => to
+  famous [of|about|by|with] its|their|his|her => for
+  responsible [of|about] <Object>|<Gerund> => for
+  @be very|quite|so? similar [with|as|of] <Object> => to
+  @be very|quite|so? different [of] <Object> => from
+  @be full [with] people|cars|tourists|books|flowers|water|trees => of
+  @be|@get very|so|really? angry [to|on] me|him|her|us|them|my => with
+  @be very|so|really|always? kind|polite|rude [with] me|him|her|us|them|everyone => to
+  in love [of|to] him|her|me|you|a|<Name> => with
+  keen [in|of|at] <Object>|<Gerund> => on
+  satisfied [of|about|from] <Object> => with
+  addicted|allergic [of|with|in|on] => to
+  related [with] => to
+  aware [about] => of
+  @consist [from|on] => of
+  @suffer [of] => from
+  @participate [to|at|on] <Object.event>|this|it => in
+  @take part [to|at|on|of] <Object.event> => in
+  @take care [about|for] <Object> => of
+  @pay <Determiner>? attention [on|at|for|in] !class|school|lessons|all|a => to
+  @spend <Object> [for|in] clothes|food|books|games|shopping|rent|things|it|them => on
+  @spend <Determiner>? money [for] <Object> !<Noun> => on
+  @arrive [to] <Name.place> => in
+  @arrive [to] the|my|our city|country|town|village !<Noun> => in
+  @arrive late|early? [to] the|my|our <Nominal.artifact> => at
+  @arrive [to] school|work $|at|late|early|on|by => at
+  @listen [at] music|me|him|her|them => to
+  @laugh [of|on] me|him|her|us|them => at
+  @dream [with] <Gerund>|you|him|her => about
+  @think [in] you|him|her|them|<Gerund> => about
+  @believe [on] => in
+  @agree|@disagree [to] you|him|them|me => with
+  @wait [to] me|him|them|us => for
+  @look [to] me|him|her $ => at
+  @go|@come|@travel|@move [in|at] <Name.place> $|last|next|with|for|by|every|and|to|<Number> => to
+  @go [at] school|work|bed|church => to
+  @go [at] the|a <Nominal.artifact>|<Nominal.place>|beach|park|party => to
+  welcome [in] my|our|<Name.place> !home|house => to
+  @have a|an|no <AdjectiveGroup>? effect|impact|influence [for|to|in|at] <Object> !<Noun> => on
+  @have <AdjectiveGroup> @effect|@impact|@influence [for|to|in|at] <Object> !<Noun> => on
+  the|main|a @reason [of] this|that|it|them|these|such|my => for
+  a|the|best|good|no @solution [of|for] this|the|these|that <Adjective>? @problem => to
+  an|the|no @answer [of|for|on] this|the|that|your|my @question => to
+  @graduate [at|of|in] university|college $|in|last|and => from
+  @be <Adverb.degree>? good|bad [to] my|your|our|the? health => for
+  `,
+);

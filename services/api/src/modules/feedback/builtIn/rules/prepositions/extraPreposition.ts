@@ -1,0 +1,34 @@
+import { definePatternRule } from '../defineRule';
+
+/** "Discuss about", "go to home", "in last year". */
+export const extraPreposition = definePatternRule(
+  'extraPreposition',
+  `
+  @discuss [about] !<Number>|half =>
+  @go|@come|@get|@return|@arrive|@walk|@drive back? [to] home $|<Preposition>|and|early|late|yesterday|every|last|because|when =>
+  @go|@come|@get|@travel|@move|@study|@live|@work back? [to|in|at] abroad|overseas|downstairs|upstairs !<Noun> =>
+  @go|@come|@travel|@move back? [to] there|here|outside|somewhere|anywhere|everywhere !<Noun> =>
+  @go [to|for] shopping|swimming|fishing|camping|hiking|jogging|skiing|sightseeing $|<Preposition>|and|every|last|yesterday|together =>
+  @enter [to|in|into] the|my|a|our room|house|classroom|building|university|kitchen|store|shop|office =>
+  @call|@phone|@visit|@ask|@tell|@help|@answer|@thank [to] me|him|us|them !that =>
+  i|we|he|she|they|to|will|always|often @call|@phone|@visit|@ask|@tell|@help|@love [to] my|his|her|our|their <Nominal.person> =>
+  @help [to] people|children|students =>
+  i|we|he|she|they|to|will|please|can @contact [with] =>
+  to|will|he|she|i @marry [with] him|her|me|a|my|<Name> =>
+  @attend [to|at|in] a|the|my? <Nominal.event>|school|classes =>
+  @reach [to|at] the|my|our|school|home <Nominal.artifact>|top|$ =>
+  despite [of] =>
+  can|will|may|not|n't|it|they|to|that|which <Adverb>? @influence|@affect [on|to] !what =>
+  @affect [on|to] <Object> =>
+  i|we|they|he|she @lack [of] =>
+  i|we|they|can|will|may|people|to|often @face [with] =>
+  @resist|@obey [to] <Object> =>
+  [in|on|at] last|next week|month|year|weekend|summer|night|<Name.weekday> !'s|'|<Noun> =>
+  <Noun>|<Name>|^ [in|on|at] yesterday|tomorrow !'s|' =>
+  <Noun>|<Name>|^ [in|on|at] every day|morning|evening|night|weekend|<Name.weekday> !of|<Noun> =>
+  <Noun>|<Name>|^ [in|at] this morning|afternoon|evening|weekend !'s|<Noun> =>
+  !the most|some|many|all [of] people|students|children|countries|men|women|parents|teenagers !'s|' =>
+  near [from|of] my|the|our|here =>
+  @play [to|at] football|soccer|tennis|basketball|volleyball !<Noun> =>
+  `,
+);

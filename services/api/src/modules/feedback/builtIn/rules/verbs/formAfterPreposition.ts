@@ -1,0 +1,42 @@
+import { inflectVerb } from '../../../../../language/inflection/inflectVerb';
+import { selectsPreposition } from '../../grammar/prepositionEvidence';
+import { findReading } from '../../lexicon/getReadings';
+import { hasTrait } from '../../lexicon/types';
+import { findDependent, joinSpans } from '../../parser/dependencies';
+import { definePatternRule, defineViolationRule } from '../defineRule';
+
+/** "Before go to bed", "I went there for buy milk". */
+export const formAfterPreposition = defineViolationRule(
+  'verbAfterPreposition',
+  ({ word: verb, trigger: preposition }) => {
+    const mayBeNoun =
+      (findReading(verb.text, 'Noun')?.cost ?? Infinity) < 1 && !findDependent(verb, 'object');
+    if (mayBeNoun || preposition.next !== verb) return null;
+    const host = preposition.parent;
+    const isPurpose =
+      preposition.text === 'for' &&
+      host !== undefined &&
+      host.wordClass !== 'Interjection' &&
+      (!selectsPreposition(host, 'for') ||
+        hasTrait(host, 'motion', 'infinitive') ||
+        /^(?:study|work|save)$/.test(host.lemma)) &&
+      host.lemma !== 'sorry';
+    if (isPurpose)
+      return { kind: 'purpose', span: joinSpans(preposition, verb), replacement: `to ${verb.text}` };
+    return {
+      kind: 'gerundAfterPreposition',
+      span: verb,
+      replacement: inflectVerb(verb.lemma, 'gerund'),
+      cue: preposition,
+    };
+  },
+);
+
+/** The "to" of these phrases is a preposition. */
+export const gerundAfterTo = definePatternRule(
+  'gerundAfterTo',
+  `
+  @look forward to [<Verb.base>|be] !$ => $4:gerund
+  i|we|you|he|she|they @be|@get not|n't|already? used to [<Verb.base>|be] => $6:gerund
+  `,
+);

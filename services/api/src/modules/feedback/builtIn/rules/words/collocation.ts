@@ -1,0 +1,72 @@
+import { conjugateLike } from '../../editing/conjugate';
+import { indexWordLists } from '../../lexicon/wordList';
+import { findDependent } from '../../parser/dependencies';
+import { matchesText } from '../../parser/tokenContext';
+import { defineWordRule } from '../defineRule';
+
+/** Each key is "wrong verb > right verb", and its value lists the objects. */
+const VERB_CHANGES_BY_OBJECT = indexWordLists({
+  'do>make': `appointment choice complaint decision difference effort error excuse friend mistake money noise
+    phone_call progress promise reservation suggestion`,
+  'do>have': 'party picnic',
+  'do>take': 'nap photo selfie',
+  'do>ask': 'question',
+  'do>commit': 'crime',
+  'make>do': 'chore exercise harm homework housework laundry research shopping sport yoga',
+  'make>take': 'nap photo selfie shower walk',
+  'make>have': 'party picnic',
+  'make>ask': 'question',
+  'make>commit': 'crime',
+  'make>pay': 'attention',
+  'put>pay': 'attention',
+  'play>do': 'judo karate yoga gymnastics',
+  'practice>do': 'sport',
+  'say>tell': 'joke lie story truth',
+  'speak>tell': 'joke lie story',
+  'talk>tell': 'joke story',
+  'drink>take': 'pill',
+  'eat>take': 'medicine pill',
+  'see>have': 'nightmare',
+  'see>watch': 'tv television',
+  'look>watch': 'film movie tv television',
+  'lose>miss': 'bus flight train',
+  'win>earn': 'salary',
+  'write>do': 'homework',
+  'take>have': 'fun',
+  'open>turn on': 'air_conditioner light radio television tv',
+  'close>turn off': 'air_conditioner light radio television tv',
+});
+
+/** "Do a mistake", "make my homework", "open the light". */
+export const collocation = defineWordRule((verb) => {
+  const object = verb.wordClass === 'Verb' ? findDependent(verb, 'object') : undefined;
+  const change =
+    object && VERB_CHANGES_BY_OBJECT.get(object.lemma)?.find((key) => key.startsWith(`${verb.lemma}>`));
+  // "Make homework fun", "see the TV", "lose my train of thought" and "do question 3" are right.
+  if (
+    !object ||
+    !change ||
+    findDependent(verb, 'complement') ||
+    findDependent(verb, 'particle') ||
+    findDependent(verb, 'recipient')
+  )
+    return null;
+  if (
+    matchesText(object.next, /^(?:of|\d+)$/) ||
+    ['Adjective', 'Noun', 'Verb'].includes(object.next?.wordClass ?? '')
+  )
+    return null;
+  if (
+    ((verb.lemma === 'see' && object.lemma !== 'nightmare') ||
+      (verb.lemma === 'do' && /^(?:question|crime)$/.test(object.lemma))) &&
+    matchesText(findDependent(object, 'determiner'), verb.lemma === 'see' ? /./ : /^th/)
+  )
+    return null;
+  const [lemma = '', ...particles] = change.slice(change.indexOf('>') + 1).split(' ');
+  return {
+    kind: 'collocation',
+    span: verb,
+    replacement: [conjugateLike(lemma, verb), ...particles].join(' '),
+    cue: object,
+  };
+});

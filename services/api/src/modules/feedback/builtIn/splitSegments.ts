@@ -1,0 +1,33 @@
+import { findSentenceSpans, findWordSpans, sliceSpan, type Span } from '@mynah/shared';
+import type { SentenceAnalyzer } from './analyzeSentence';
+import { shiftSpan } from './editing/mapSpans';
+import { findDependent, findFirstWord } from './parser/dependencies';
+import type { ParsedSentence } from './parser/types';
+
+/** Parsing time grows with the cube of this. */
+const MAX_SEGMENT_WORD_COUNT = 30;
+/** A clause that starts this near the end of a truncated text may be misread. */
+const MIN_TRAILING_TOKEN_COUNT = 4;
+
+/** Returns the offset at which the last coordinated or run-on clause starts, with its conjunction. */
+function findLastClauseOffset({ words, tokens }: ParsedSentence): number | undefined {
+  const firstWord = words
+    .filter((word) => (word.relation === 'conjunct' || !word.parent) && findDependent(word, 'subject'))
+    .map(findFirstWord)
+    .findLast(({ first }) => first.index > 1 && tokens.length - first.index >= MIN_TRAILING_TOKEN_COUNT);
+  return (firstWord?.previous?.wordClass === 'Conjunction' ? firstWord.previous : firstWord)?.start;
+}
+
+function splitLongSentence(input: string, span: Span, analyze: SentenceAnalyzer): Span[] {
+  const text = sliceSpan(input, span);
+  const firstExcessWord = findWordSpans(text)[MAX_SEGMENT_WORD_COUNT];
+  if (!firstExcessWord) return [span];
+  const offset = findLastClauseOffset(analyze(text.slice(0, firstExcessWord.start))) ?? firstExcessWord.start;
+  const segment = shiftSpan({ start: 0, end: text.slice(0, offset).trimEnd().length }, span.start);
+  return [segment, ...splitLongSentence(input, { start: span.start + offset, end: span.end }, analyze)];
+}
+
+/** Splits an answer into sentences, and a long one, such as an unpunctuated transcript, between its clauses. */
+export function splitSegments(input: string, analyze: SentenceAnalyzer): Span[] {
+  return findSentenceSpans(input).flatMap((span) => splitLongSentence(input, span, analyze));
+}

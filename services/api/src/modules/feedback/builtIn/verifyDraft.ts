@@ -1,0 +1,86 @@
+import { containsSpan, type Correction, sliceSpan, type Span } from '@mynah/shared';
+import type { ConfirmedError, DraftFeedback, FeedbackTask, Verification } from '../types';
+import type { Analysis, SentenceAnalyzer } from './analyzeSentence';
+import { shiftSpan } from './editing/mapSpans';
+import { isUnmarkedPresent } from './evidence/tenseDoubts';
+import { isVerifiedSentence } from './evidence/verifyPhrase';
+import { isPhraseUsedWell } from './isPhraseUsedWell';
+import { findPastTime, hasPresentTime } from './rules/verbs/timeReference';
+import { splitSegments } from './splitSegments';
+import { verifySegment } from './verifySegment';
+
+interface SegmentResult {
+  analysis: Analysis;
+  isVerified: boolean;
+  confirmedErrors: ConfirmedError[];
+  /** The confirmed corrections, with offsets into the segment. */
+  corrections: Correction[];
+}
+
+function checkSegment(
+  input: string,
+  segment: Span,
+  { errors }: DraftFeedback,
+  analyze: SentenceAnalyzer,
+): SegmentResult {
+  const corrections = errors
+    .map((error, index) => ({ ...error, index }))
+    .filter((error) => containsSpan(segment, error))
+    .map((error) => shiftSpan(error, -segment.start));
+  const { contexts, analysis, isVerified } = verifySegment(sliceSpan(input, segment), corrections, analyze);
+  const confirmedErrors = corrections.flatMap(({ index }, correctionIndex) => {
+    const context = contexts[correctionIndex];
+    return context ? [{ index, context: shiftSpan(context, segment.start) }] : [];
+  });
+  return {
+    analysis,
+    isVerified,
+    confirmedErrors,
+    corrections: corrections.filter((_, index) => contexts[index]),
+  };
+}
+
+/** "Yesterday I went out. I buy a hat." Each sentence is right alone, but the story may have lost its tense. */
+function mayLosePastTense(segments: SegmentResult[]): boolean {
+  let isPastStory = false;
+  for (const word of segments.flatMap(({ analysis }) => analysis.words)) {
+    if (findPastTime(word)) isPastStory = true;
+    else if (hasPresentTime(word)) isPastStory = false;
+    else if (isPastStory && isUnmarkedPresent(word)) return true;
+  }
+  return false;
+}
+
+function selectVerdict(
+  isVerified: boolean,
+  errorCount: number,
+  phraseCount: number,
+): Verification['verdict'] {
+  if (isVerified) return errorCount > 0 ? 'incorrect' : 'correct';
+  return errorCount + phraseCount > 0 ? 'partial' : 'unsure';
+}
+
+export function verifyDraft(
+  { input }: FeedbackTask,
+  draft: DraftFeedback,
+  analyze: SentenceAnalyzer,
+): Verification {
+  const segments = splitSegments(input, analyze).map((segment) =>
+    checkSegment(input, segment, draft, analyze),
+  );
+  const confirmedErrors = segments.flatMap((segment) => segment.confirmedErrors);
+  const confirmedPhrases = draft.phrasesUsed.filter((phrase) =>
+    segments.some(({ analysis, corrections }) => isPhraseUsedWell(phrase, analysis, corrections)),
+  );
+  const isVerified =
+    segments.length > 0 && segments.every((segment) => segment.isVerified) && !mayLosePastTense(segments);
+  const { upgrade } = draft;
+  return {
+    verdict: selectVerdict(isVerified, confirmedErrors.length, confirmedPhrases.length),
+    confirmedErrors,
+    confirmedPhrases,
+    isUpgradeConfirmed:
+      upgrade !== null &&
+      [upgrade.original, upgrade.improved].every((text) => isVerifiedSentence(analyze(text))),
+  };
+}
