@@ -6,13 +6,22 @@ import {
 } from '@mynah/shared';
 import type { ApiClient } from './apiClient';
 
+/** Short, because on a poor connection a search falls back to the stored entries. */
+const SEARCH_TIMEOUT_MS = 6000;
+
 /** Fetches the entries that `query` is the headword or a form of; with none, spelling suggestions. */
 export function fetchMatches(
   api: ApiClient,
   query: string,
   signal: AbortSignal,
 ): Promise<DictionaryResponse> {
-  return api.request({ url: '/dictionary', params: { q: query }, signal, schema: dictionaryResponseSchema });
+  return api.request({
+    url: '/dictionary',
+    params: { q: query },
+    signal,
+    timeout: SEARCH_TIMEOUT_MS,
+    schema: dictionaryResponseSchema,
+  });
 }
 
 export async function fetchCompletions(
@@ -24,6 +33,7 @@ export async function fetchCompletions(
     url: '/dictionary/completions',
     params: { q: query },
     signal,
+    timeout: SEARCH_TIMEOUT_MS,
     schema: entriesResponseSchema,
   });
   return entries;

@@ -1,3 +1,4 @@
+import { isCompleteMp4 } from '@/domain/downloads/mediaFormats';
 import type { FileStore } from '@/services/FileStore';
 import type { EntryRepository } from './entryRepository';
 
@@ -8,8 +9,6 @@ interface EntryAudioFiles {
   /** Rejects, and keeps nothing, unless `url` serves audio. Does nothing if the entry is not stored. */
   downloadAudio(headword: string, url: string): Promise<void>;
 }
-
-const isMp4 = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(4, 8)) === 'ftyp';
 
 export function createEntryAudioFiles(
   fileStore: FileStore,
@@ -27,7 +26,7 @@ export function createEntryAudioFiles(
       if (path === null) return;
       await fileStore.downloadFile(url, path, { signal });
       // A captive portal answers with status 200 and its login page.
-      if (isMp4(await fileStore.readBytes(path))) return;
+      if (isCompleteMp4(await fileStore.readBytes(path))) return;
       fileStore.deleteFile(path);
       throw new Error(`The download at path "${path}" is not MP4 audio`);
     },

@@ -1,5 +1,6 @@
 import type { Card, WordCard } from '@mynah/shared';
 import { isCardDue } from '@/domain/review/isCardDue';
+import { compareTimestamps } from '@/domain/saved/compareTimestamps';
 import type { CoreRuntime } from './coreRuntime';
 
 const BATCH_SIZE = 25;
@@ -50,7 +51,7 @@ export function startSavedWordDownloads(
     const now = services.clock.getNow();
     const latestFirst = cards
       .filter((card): card is WordCard => card.type === 'word' && !card.deleted)
-      .sort((first, second) => Number(first.due < second.due) - Number(first.due > second.due));
+      .sort((first, second) => compareTimestamps(second.due, first.due));
     for (const card of latestFirst) (isCardDue(card, now) ? dueCards : laterCards).push(card);
     scheduleBatch(0);
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '@/hooks/useRuntime';
 import { FONTS } from '@/theme';
+import { ClipButton } from '../audio/ClipButton';
 import { AppText } from '../common';
 import { Headword } from './Headword';
 
@@ -33,6 +34,11 @@ export function EntryHeading({ entry, sense }: EntryHeadingProps): ReactNode {
           </AppText>
         )}
       </View>
+      <ClipButton
+        clip={{ url: dictionaryStore.getAudioUrl(entry) }}
+        label={t('dictionary.entry.listen', { headword: entry.headword })}
+        size={48}
+      />
     </View>
   );
 }

@@ -1,0 +1,43 @@
+import type { DictEntry } from '@mynah/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, IconButton } from '@/components/common';
+import { ActionRow } from '@/components/word/ActionRow';
+import { WordSummary } from '@/components/word/WordSummary';
+import { useCardActions } from '@/hooks/useCardActions';
+import { useWordCard } from '@/hooks/useCards';
+import { useOpenWord } from '@/hooks/useOpenWord';
+
+interface EntryRowProps {
+  headword: string;
+  entry?: DictEntry;
+  note?: string;
+}
+
+/** A word with its short meaning and a one-tap save. */
+export function EntryRow({ headword, entry, note }: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const openWord = useOpenWord();
+  const card = useWordCard(headword);
+  const { saveWord, deleteCard } = useCardActions();
+  return (
+    <ActionRow
+      onPress={() => openWord(headword)}
+      action={
+        <IconButton
+          icon={card ? 'bookmark' : 'bookmark-border'}
+          label={t(card ? 'dictionary.save.unsaveHeadword' : 'dictionary.save.saveHeadword', { headword })}
+          color={card ? 'accent' : 'textSecondary'}
+          onPress={() => (card ? deleteCard(card) : saveWord({ headword }))}
+        />
+      }
+    >
+      <WordSummary headword={headword} sense={entry?.senses[0]} />
+      {note !== undefined && (
+        <AppText variant="caption" color="accent">
+          {note}
+        </AppText>
+      )}
+    </ActionRow>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Skeleton, SkeletonBlock } from '@/components/common';
+import { styles } from './styles';
+
+const HEADWORD_WIDTHS = ['32%', '44%', '26%', '38%'] as const;
+
+export function EntryRowsSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {HEADWORD_WIDTHS.map((width) => (
+        <View key={width} style={styles.skeletonRow}>
+          <SkeletonBlock height={18} width={width} />
+          <SkeletonBlock height={12} width="80%" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
