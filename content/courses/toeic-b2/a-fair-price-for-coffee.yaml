@@ -44,6 +44,7 @@ sentences:
   - text: I wouldn't need to borrow at all.
     speaker: Valeria
   - text: I could lower the price by three percent and still be better off.
+    lemmas: { lower: lower }
     speaker: Valeria
   - text: Make it four, and I'll offer you a three-year contract.
     speaker: Henrik

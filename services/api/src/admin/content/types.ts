@@ -1,4 +1,4 @@
-import type { CourseRow, LessonRow } from '../../db/schema/catalog';
+import type { LessonRow } from '../../db/schema/catalog';
 import type { DailyReadRow, WeekRow } from '../../db/schema/dailyRead';
 import type { HeadwordIndex } from '../../language/headwordIndex';
 import type { NarrationScript } from '../../modules/speech/types';
