@@ -7,7 +7,13 @@ import type { ReadonlyStore } from './persistedStore';
 import { type Clip, type ClipOptions, type ClipResult, createClips } from './playback/clips';
 import { createLessonSource } from './playback/lessonSource';
 import { createNarration } from './playback/narration';
-import { NO_PLAYLIST, NO_READING, type PlaybackState, type RepeatMode } from './playback/playbackState';
+import {
+  isPlaybackActive,
+  NO_PLAYLIST,
+  NO_READING,
+  type PlaybackState,
+  type RepeatMode,
+} from './playback/playbackState';
 import { openPositions } from './playback/positions';
 import { createQueue, type QueueResult } from './playback/queue';
 import type { PlaylistStore } from './playlistStore';
@@ -99,8 +105,10 @@ export async function openPlaybackStore(
 
   function stopLockedLesson(): void {
     const { reading, playlistId, status } = store.getState();
-    if (!reading?.isPaid || entitlementStore.getAccess({ free: false }) === 'granted') return;
-    if (playlistId !== null && status === 'playing') queue.skipCurrentLesson('locked');
+    const access = entitlementStore.getAccess({ free: !reading?.isPaid });
+    // A renewal that is not confirmed yet must not cut a subscriber off in mid-sentence.
+    if (access === 'granted' || (access === 'needsConnection' && isPlaybackActive(status))) return;
+    if (playlistId !== null && isPlaybackActive(status)) queue.skipCurrentLesson('locked');
     else stopPlayback();
   }
 

@@ -12,7 +12,7 @@ const APPEARANCES = {
   loading: { icon: 'pause', labelKey: 'player.pause' },
   playing: { icon: 'pause', labelKey: 'player.pause' },
   ended: { icon: 'replay', labelKey: 'player.playAgain' },
-  failed: { icon: 'refresh', labelKey: 'common.retry' },
+  failed: { icon: 'play-arrow', labelKey: 'player.play' },
 } as const;
 
 interface PlayButtonProps extends Pick<ComponentProps<typeof IconButton>, 'variant' | 'size'> {

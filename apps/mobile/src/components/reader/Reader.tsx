@@ -12,7 +12,7 @@ import { isPlaybackActive } from '@/stores/playback/playbackState';
 import { GUTTER, SHADOWS, type Tone } from '@/theme';
 import { Button } from '../common';
 import { SentenceRow } from './SentenceRow';
-import { useAutoScroll } from './useAutoScroll';
+import { useSentenceScroll } from './useSentenceScroll';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { useOpenWordDetail } from './useOpenWordDetail';
 import { useSegments } from './useSegments';
@@ -61,7 +61,7 @@ function ReaderBody({
     isPlaybackActive(status) || (status !== 'ended' && positionMs > 0) ? sentenceIndex : null,
   );
   const scrollRef = useRef<ScrollView>(null);
-  const autoScroll = useAutoScroll(scrollRef, currentIndex);
+  const sentenceScroll = useSentenceScroll(scrollRef, currentIndex);
 
   const lastIndex = sentences.length - 1;
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
@@ -72,9 +72,9 @@ function ReaderBody({
   }, [hasReachedEnd]);
 
   function handleScroll(offset: number): void {
-    autoScroll.handleScroll(offset);
+    sentenceScroll.handleScroll(offset);
     onScrollOffsetChange?.(offset);
-    if (autoScroll.hasReachedRow(lastIndex, offset)) setHasReachedEnd(true);
+    if (sentenceScroll.hasReachedRow(lastIndex, offset)) setHasReachedEnd(true);
   }
 
   const handleWordPress = useCallback(
@@ -101,9 +101,9 @@ function ReaderBody({
         testID="reader"
         contentContainerStyle={styles.content}
         scrollEventThrottle={16}
-        onLayout={({ nativeEvent }) => autoScroll.setViewportHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => sentenceScroll.setViewportHeight(nativeEvent.layout.height)}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
-        onScrollBeginDrag={autoScroll.stopFollowing}
+        onScrollBeginDrag={sentenceScroll.stopFollowing}
       >
         {header}
         {sentences.map((sentence, index) => (
@@ -117,17 +117,17 @@ function ReaderBody({
             isScreenReaderEnabled={isScreenReaderEnabled}
             onWordPress={handleWordPress}
             onPlay={reading.audioUrl === null ? null : playFromSentence}
-            onLayout={autoScroll.setRowLayout}
+            onLayout={sentenceScroll.setRowLayout}
           />
         ))}
         {footer}
       </ScrollView>
-      {isPlaying && !autoScroll.isFollowing && (
+      {isPlaying && !sentenceScroll.isFollowing && (
         <Button
           label={t('reader.backToSentence')}
           icon="my-location"
           size="small"
-          onPress={autoScroll.startFollowing}
+          onPress={sentenceScroll.startFollowing}
           style={styles.backButton}
         />
       )}

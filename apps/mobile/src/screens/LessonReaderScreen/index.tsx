@@ -1,11 +1,60 @@
+import type { Lesson } from '@mynah/shared';
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { useTranslation } from 'react-i18next';
+import { BottomBar, Header, IconButton, Screen } from '@/components/common';
+import { DownloadButton } from '@/components/lesson/DownloadButton';
+import { LessonGate } from '@/components/lesson/LessonGate';
+import { AddToPlaylistSheet } from '@/components/playlist/AddToPlaylistSheet';
+import { Reader } from '@/components/reader/Reader';
+import { TextSizeSheet } from '@/components/reader/TextSizeSheet';
+import { useSheet } from '@/hooks/useSheet';
+import type { ScreenProps } from '@/navigation/routes';
+import { LessonIntro } from './LessonIntro';
+import { LessonSkeleton } from './LessonSkeleton';
+import { PhraseList } from './PhraseList';
+import { PlaybackControls } from './PlaybackControls';
+import { StepButtons } from './StepButtons';
+import { styles } from './styles';
+import { useLessonReader } from './useLessonReader';
 
-// SCAFFOLD
-export function LessonReaderScreen(): ReactNode {
+export function LessonReaderScreen({ route }: ScreenProps<'LessonReader'>): ReactNode {
+  return (
+    <LessonGate lessonId={route.params.lessonId} skeleton={<LessonSkeleton />}>
+      {(lesson) => <LessonReader lesson={lesson} />}
+    </LessonGate>
+  );
+}
+
+function LessonReader({ lesson }: { lesson: Lesson }): ReactNode {
+  const { t } = useTranslation();
+  const { openSheet } = useSheet();
+  const { reading, completedSteps, hasLookUpHint, recordRead, openStep } = useLessonReader(lesson);
+
   return (
     <Screen>
-      <TabHeader title="LessonReader" />
+      <Header>
+        <IconButton
+          icon="text-fields"
+          label={t('reader.textSize.title')}
+          onPress={() => openSheet(<TextSizeSheet />)}
+        />
+        <IconButton
+          icon="playlist-add"
+          label={t('playlists.addTo')}
+          onPress={() => openSheet(<AddToPlaylistSheet lessonIds={[lesson.id]} />)}
+        />
+        <DownloadButton lesson={lesson} />
+      </Header>
+      <Reader
+        reading={reading}
+        header={<LessonIntro lesson={lesson} subtitle={reading.subtitle} hasLookUpHint={hasLookUpHint} />}
+        footer={<PhraseList lesson={lesson} />}
+        onReachEnd={recordRead}
+      />
+      <BottomBar isRaised style={styles.bottomBar}>
+        <PlaybackControls reading={reading} />
+        <StepButtons completedSteps={completedSteps} onStepPress={openStep} />
+      </BottomBar>
     </Screen>
   );
 }

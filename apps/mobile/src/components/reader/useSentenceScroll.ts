@@ -5,7 +5,7 @@ import { usePlayback } from '@/hooks/usePlayback';
 
 const MIN_TOP_MARGIN = 8;
 
-interface AutoScroll {
+interface SentenceScroll {
   /** False after the learner scrolls, until they ask to go back or give a playback command. */
   isFollowing: boolean;
   stopFollowing(): void;
@@ -24,10 +24,10 @@ function getFollowOffset(row: LayoutRectangle, viewportHeight: number): number {
 }
 
 /** Keeps the sentence at `currentIndex` near the top. Null follows none. */
-export function useAutoScroll(
+export function useSentenceScroll(
   scrollRef: RefObject<ScrollView | null>,
   currentIndex: number | null,
-): AutoScroll {
+): SentenceScroll {
   const isMotionReduced = useReducedMotion();
   const commandCount = usePlayback((state) => state.commandCount);
   const [stoppedAtCommandCount, setStoppedAtCommandCount] = useState<number | null>(null);

@@ -1,0 +1,46 @@
+import type { Lesson } from '@mynah/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import type { LessonStep } from '@/domain/lessonSteps';
+import type { Reading } from '@/domain/reading/Reading';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { createLessonReading } from '@/stores/playback/lessonSource';
+
+const STEP_ROUTES = { shadow: 'Shadowing', speak: 'Speaking', write: 'Writing' } as const;
+
+export type PracticeStep = keyof typeof STEP_ROUTES;
+
+interface LessonReaderState {
+  reading: Reading;
+  completedSteps: readonly LessonStep[];
+  hasLookUpHint: boolean;
+  recordRead(): void;
+  openStep(step: PracticeStep): void;
+}
+
+export function useLessonReader(lesson: Lesson): LessonReaderState {
+  const navigation = useNavigation();
+  const { cardStore, playbackStore, progressStore } = useRuntime();
+  const runAction = useRunAction();
+  const lessonId = lesson.id;
+  // Decided once, so that the text does not move when the first word is saved.
+  const [hasLookUpHint] = useState(() => cardStore.listCards().length === 0);
+
+  useEffect(
+    () => runAction(() => progressStore.recordLessonOpened(lessonId)),
+    [lessonId, progressStore, runAction],
+  );
+
+  return {
+    reading: useMemo(() => createLessonReading(lesson), [lesson]),
+    completedSteps: useStore(progressStore, (progress) => progress.stepsByLessonId[lessonId]) ?? [],
+    hasLookUpHint,
+    recordRead: () => runAction(() => progressStore.recordStep(lessonId, 'read')),
+    openStep(step) {
+      playbackStore.pauseAll();
+      navigation.navigate(STEP_ROUTES[step], { lessonId });
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { GUTTER, RADII } from '@/theme';
+
+export const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { gap: 0, paddingTop: 0 },
+  skeleton: { paddingHorizontal: GUTTER },
+
+  nowPlaying: { gap: 12 },
+  // Spare height goes to the cover until it is about square, and then to the sentence.
+  cover: { flexGrow: 100, minHeight: 96, maxHeight: 320, borderRadius: RADII.hero },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  sentenceArea: { flexGrow: 1, flexShrink: 1 },
+  sentenceStack: { flexDirection: 'row' },
+  longestSentence: { width: '100%', opacity: 0 },
+  currentSentence: { width: '100%', marginLeft: '-100%' },
+
+  scrubber: { marginTop: -12, marginBottom: -10 },
+  times: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'none' },
+  controls: { gap: 4 },
+
+  sectionHeader: { marginTop: 8 },
+});
