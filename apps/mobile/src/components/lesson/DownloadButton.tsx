@@ -1,8 +1,10 @@
 import type { LessonSummary } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useDownloadText } from '@/hooks/useDownloadText';
+import { useSheet } from '@/hooks/useSheet';
 import { createStylesHook, MIN_TARGET_SIZE, RADII } from '@/theme';
 import { Touchable } from '../common';
+import { MenuSheet } from '../overlay/MenuSheet';
 import { DownloadGlyph } from './DownloadGlyph';
 import { useDownloadControl } from './useDownloadControl';
 
@@ -20,13 +22,22 @@ export function GroupDownloadButton({
   size = MIN_TARGET_SIZE,
 }: GroupDownloadButtonProps): ReactNode {
   const styles = useStyles();
-  const { state, action } = useDownloadControl(lessons);
+  const { state, actions } = useDownloadControl(lessons);
   const { describeStatus } = useDownloadText();
+  const { openSheet } = useSheet();
+  const [mainAction] = actions;
+
+  /** After a failure, the menu gives the reason before offering a retry. */
+  function handlePress(): void {
+    if (state?.status === 'failed') openSheet(<MenuSheet title={describeStatus(state)} items={actions} />);
+    else mainAction.onPress();
+  }
+
   return (
     <Touchable
-      aria-label={action.title}
+      aria-label={mainAction.title}
       aria-valuetext={state && describeStatus(state)}
-      onPress={() => action.onPress()}
+      onPress={handlePress}
       style={[styles.button, variant === 'neutral' && styles.neutral, { width: size, height: size }]}
     >
       <DownloadGlyph state={state} />

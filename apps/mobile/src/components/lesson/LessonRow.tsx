@@ -14,6 +14,11 @@ import { AppText, Icon, ProgressBar, StepBar } from '../common';
 import { LessonThumbnail, type ThumbnailBadge } from './LessonThumbnail';
 import { MediaRow, type MediaRowProps } from './MediaRow';
 
+export interface LessonNote {
+  text: string;
+  color: ColorName;
+}
+
 interface LessonRowProps extends Omit<MediaRowProps, 'picture' | 'title' | 'titleColor' | 'children'> {
   lesson: LessonSummary;
   /** `study` shows the reading time and the steps done; `audio` shows the recording's length. */
@@ -21,7 +26,7 @@ interface LessonRowProps extends Omit<MediaRowProps, 'picture' | 'title' | 'titl
   /** Replaces the line that gives the length and the download state. */
   caption?: string;
   /** A further line, such as why the lesson was skipped. */
-  note?: { text: string; color: ColorName };
+  note?: LessonNote;
   /** Marks the lesson that the player holds. */
   isCurrent?: boolean;
 }

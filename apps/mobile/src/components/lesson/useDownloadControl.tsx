@@ -3,19 +3,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { combineDownloadStates, type DownloadFailure, type DownloadState } from '@/domain/downloads/Download';
+import { combineDownloadStates, type DownloadState } from '@/domain/downloads/Download';
 import { useAccess } from '@/hooks/useAccess';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheet } from '@/hooks/useSheet';
 import { showToast } from '@/interaction/toast';
-import { type MenuItem, MenuSheet } from '../overlay/MenuSheet';
+import type { IconName } from '../common';
+import type { MenuItem } from '../overlay/MenuSheet';
 import { RemoveDownloadsSheet } from './RemoveDownloadsSheet';
+
+type DownloadAction = MenuItem & { icon: IconName };
 
 interface DownloadControl {
   state: DownloadState | undefined;
-  /** The one action that fits `state`: download, cancel, explain the failure, or remove. */
-  action: MenuItem;
+  /** What fits `state`: download, cancel or remove; after a failure, retry and cancel. */
+  actions: [DownloadAction, ...DownloadAction[]];
 }
 
 /** Treats `lessons` as one download. Locked lessons are left out, unless there are no others. */
@@ -42,7 +45,7 @@ export function useDownloadControl(lessons: readonly LessonSummary[]): DownloadC
       else if (lockedCount > 0) showToast(t('downloads.lockedSkipped', { count: lockedCount }));
     });
 
-  const cancelAction: MenuItem = {
+  const cancelAction: DownloadAction = {
     title: t('downloads.cancel'),
     icon: 'close',
     onPress: () =>
@@ -51,34 +54,26 @@ export function useDownloadControl(lessons: readonly LessonSummary[]): DownloadC
       ),
   };
 
-  function explainFailure(failure: DownloadFailure): void {
-    const retryAction: MenuItem = { title: t('common.retry'), icon: 'refresh', onPress: startDownloads };
-    openSheet(<MenuSheet title={t(`downloads.failures.${failure}`)} items={[retryAction, cancelAction]} />);
-  }
-
-  function selectAction(): MenuItem {
+  function listActions(): DownloadControl['actions'] {
     switch (state?.status) {
       case undefined:
-        return { title: t('downloads.download'), icon: 'download', onPress: startDownloads };
+        return [{ title: t('downloads.download'), icon: 'download', onPress: startDownloads }];
       case 'waiting':
       case 'downloading':
-        return cancelAction;
-      case 'failed':
-        return {
-          title: t('downloads.status.failed'),
-          icon: 'error-outline',
-          tone: 'error',
-          onPress: () => explainFailure(state.failure),
-        };
-      case 'downloaded':
-        return {
-          title: t('downloads.remove'),
-          icon: 'delete-outline',
-          onPress: () =>
-            openSheet(<RemoveDownloadsSheet lessonIds={lessonIds} byteCount={state.byteCount} />),
-        };
+        return [cancelAction];
+      case 'failed': {
+        const subtitle = t(`downloads.failures.${state.failure}`);
+        return [
+          { title: t('downloads.retry'), subtitle, icon: 'refresh', onPress: startDownloads },
+          cancelAction,
+        ];
+      }
+      case 'downloaded': {
+        const sheet = <RemoveDownloadsSheet lessonIds={lessonIds} byteCount={state.byteCount} />;
+        return [{ title: t('downloads.remove'), icon: 'delete-outline', onPress: () => openSheet(sheet) }];
+      }
     }
   }
 
-  return { state, action: selectAction() };
+  return { state, actions: listActions() };
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Playlist } from '@/domain/playlists/Playlist';
+import { hasLessons, type Playlist } from '@/domain/playlists/Playlist';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheet } from '@/hooks/useSheet';
@@ -23,9 +23,6 @@ export function AddToPlaylistSheet({ lessonIds }: { lessonIds: readonly string[]
   const playlists = useStore(playlistStore);
   const [isCreating, setIsCreating] = useState(playlists.length === 0);
 
-  const hasLessons = (playlist: Playlist): boolean =>
-    lessonIds.every((id) => playlist.lessonIds.includes(id));
-
   async function createPlaylist(name: string): Promise<void> {
     await playlistStore.createPlaylist(name, lessonIds);
     playHaptic();
@@ -37,7 +34,9 @@ export function AddToPlaylistSheet({ lessonIds }: { lessonIds: readonly string[]
     closeSheet();
     playHaptic();
     showToast(
-      t(hasLessons(playlist) ? 'playlists.alreadyAdded' : 'playlists.added', { name: playlist.name }),
+      t(hasLessons(playlist, lessonIds) ? 'playlists.alreadyAdded' : 'playlists.added', {
+        name: playlist.name,
+      }),
     );
   }
 
@@ -54,8 +53,8 @@ export function AddToPlaylistSheet({ lessonIds }: { lessonIds: readonly string[]
           <PlaylistRow
             key={playlist.id}
             playlist={playlist}
-            aria-selected={hasLessons(playlist)}
-            indicator={<MembershipIcon isMember={hasLessons(playlist)} />}
+            aria-selected={hasLessons(playlist, lessonIds)}
+            indicator={<MembershipIcon isMember={hasLessons(playlist, lessonIds)} />}
             onPress={() => runAction(() => addToPlaylist(playlist))}
           />
         ))}

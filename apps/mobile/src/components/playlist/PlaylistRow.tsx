@@ -8,7 +8,7 @@ import { MediaRow, type MediaRowProps, THUMBNAIL_SIZE } from '../lesson/MediaRow
 import { CoverMosaic } from './CoverMosaic';
 
 interface PlaylistRowProps extends Omit<MediaRowProps, 'picture' | 'title' | 'children'> {
-  playlist: Playlist;
+  playlist: Pick<Playlist, 'name' | 'lessonIds'>;
 }
 
 export function PlaylistRow({ playlist, ...props }: PlaylistRowProps): ReactNode {

@@ -38,3 +38,13 @@ export function combineDownloadStates(
   }
   return findState('waiting') ?? findState('failed');
 }
+
+export function groupDownloads(
+  downloads: readonly Download[],
+): Record<'failed' | 'pending' | 'downloaded', Download[]> {
+  return {
+    failed: downloads.filter(({ status }) => status === 'failed'),
+    pending: downloads.filter(({ status }) => status === 'waiting' || status === 'downloading'),
+    downloaded: downloads.filter(({ status }) => status === 'downloaded'),
+  };
+}

@@ -11,3 +11,7 @@ export const playlistNameSchema = z
 
 export const playlistSchema = z.object({ id: z.string(), name: z.string(), lessonIds: z.array(z.string()) });
 export type Playlist = z.infer<typeof playlistSchema>;
+
+export function hasLessons(playlist: Playlist, lessonIds: readonly string[]): boolean {
+  return lessonIds.every((lessonId) => playlist.lessonIds.includes(lessonId));
+}

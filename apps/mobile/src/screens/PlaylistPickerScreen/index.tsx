@@ -1,11 +1,50 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { CourseBrowser } from '@/components/catalog/CourseBrowser';
+import { AppText, BottomBar, Button, Header, Screen, Skeleton, SkeletonBlock } from '@/components/common';
+import { MediaRowSkeleton } from '@/components/lesson/MediaRowSkeleton';
+import { MissingPlaylistState } from '@/components/playlist/MissingPlaylistState';
+import { findLessons } from '@/domain/playlists/playlistLessons';
+import { useDescribeLessons } from '@/hooks/useDescribeLessons';
+import { useLessonLookup } from '@/hooks/useLessonLookup';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { ScreenProps } from '@/navigation/routes';
+import { CourseChecklist } from './CourseChecklist';
 
-// SCAFFOLD
-export function PlaylistPickerScreen(): ReactNode {
+/** Each tap is stored at once, so leaving by any route loses nothing. */
+export function PlaylistPickerScreen({ navigation, route }: ScreenProps<'PlaylistPicker'>): ReactNode {
+  const { t } = useTranslation();
+  const lessonsById = useLessonLookup();
+  const describeLessons = useDescribeLessons();
+  const playlist = useStore(useRuntime().playlistStore, (playlists) =>
+    playlists.find(({ id }) => id === route.params.playlistId),
+  );
+
   return (
     <Screen>
-      <TabHeader title="PlaylistPicker" />
+      <Header title={t('playlists.addLessons')} dismissal="close" />
+      {playlist ? (
+        <>
+          <CourseBrowser
+            renderCourse={(course) => <CourseChecklist course={course} playlist={playlist} />}
+            skeleton={
+              <Skeleton>
+                <SkeletonBlock height={22} width="55%" />
+                <MediaRowSkeleton rowCount={3} />
+              </Skeleton>
+            }
+          />
+          <BottomBar isRaised>
+            <AppText aria-live="polite" variant="label" color="textSecondary" align="center">
+              {describeLessons(findLessons(playlist.lessonIds, lessonsById))}
+            </AppText>
+            <Button label={t('common.done')} onPress={navigation.goBack} />
+          </BottomBar>
+        </>
+      ) : (
+        <MissingPlaylistState />
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { MiniPlayer } from '@/components/audio/MiniPlayer';
+import { Header, Screen, StateView } from '@/components/common';
+import { MissingPlaylistState } from '@/components/playlist/MissingPlaylistState';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { ScreenProps } from '@/navigation/routes';
+import { PlaylistBody } from './PlaylistBody';
+import { PlaylistMenuButton } from './PlaylistMenuButton';
 
-// SCAFFOLD
-export function PlaylistScreen(): ReactNode {
+export function PlaylistScreen({ navigation, route }: ScreenProps<'Playlist'>): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { playlistId } = route.params;
+  const playlist = useStore(useRuntime().playlistStore, (playlists) =>
+    playlists.find(({ id }) => id === playlistId),
+  );
+  const openPicker = (): void => navigation.navigate('PlaylistPicker', { playlistId });
+
+  function renderBody(): ReactNode {
+    // After a deletion, the screen is unfocused while it slides away.
+    if (!playlist) return isFocused && <MissingPlaylistState />;
+    if (playlist.lessonIds.length > 0) return <PlaylistBody playlist={playlist} onAddLessons={openPicker} />;
+    return (
+      <StateView
+        illustration="emptyPlaylist"
+        title={t('playlists.empty.title')}
+        message={t('playlists.empty.message')}
+        action={{ label: t('playlists.addLessons'), icon: 'add', onPress: openPicker }}
+      />
+    );
+  }
+
   return (
     <Screen>
-      <TabHeader title="Playlist" />
+      <Header title={playlist?.lessonIds.length === 0 ? playlist.name : undefined}>
+        {playlist && <PlaylistMenuButton playlist={playlist} />}
+      </Header>
+      {renderBody()}
+      <View style={{ marginTop: 'auto', paddingBottom: insets.bottom }}>
+        <MiniPlayer />
+      </View>
     </Screen>
   );
 }

@@ -1,0 +1,18 @@
+import { createStylesHook, RADII } from '@/theme';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  cover: { width: '100%', aspectRatio: 2.1, borderRadius: RADII.card },
+  levelBadge: {
+    position: 'absolute',
+    top: 12,
+    left: 12,
+    maxWidth: '90%',
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADII.card,
+    backgroundColor: colors.onImage,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', marginTop: 4, marginRight: -10 },
+  title: { flex: 1, paddingVertical: 8 },
+  description: { marginTop: -6, marginBottom: 8, pointerEvents: 'none' },
+}));

@@ -1,0 +1,77 @@
+import type { LessonSummary } from '@mynah/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText, Button, IconButton, Notice } from '@/components/common';
+import { GroupDownloadButton } from '@/components/lesson/DownloadButton';
+import { CoverMosaic } from '@/components/playlist/CoverMosaic';
+import type { Playlist } from '@/domain/playlists/Playlist';
+import { useAccess } from '@/hooks/useAccess';
+import { useDescribeLessons } from '@/hooks/useDescribeLessons';
+import { useIsOnline } from '@/hooks/useDevice';
+import { usePlaylistPlayback } from '@/hooks/usePlaylistPlayback';
+import { useRuntime } from '@/hooks/useRuntime';
+import { BUTTON_HEIGHT } from '@/theme';
+import { useStyles } from './styles';
+
+interface PlaylistHeroProps {
+  playlist: Playlist;
+  lessons: readonly LessonSummary[];
+  onAddLessons(): void;
+}
+
+export function PlaylistHero({ playlist, lessons, onAddLessons }: PlaylistHeroProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { downloadStore } = useRuntime();
+  const isOnline = useIsOnline();
+  const getAccess = useAccess();
+  const describeLessons = useDescribeLessons();
+  const { currentLessonId, isPlaying, togglePlayback } = usePlaylistPlayback(playlist.id);
+  const offlineLessonCount = useStore(
+    downloadStore,
+    () =>
+      lessons.filter((lesson) => downloadStore.isDownloaded(lesson.id) && getAccess(lesson) === 'granted')
+        .length,
+  );
+  const startLabel = t(currentLessonId === null ? 'playlists.play' : 'playlists.resume');
+
+  return (
+    <View style={styles.hero}>
+      <CoverMosaic lessons={lessons} style={styles.mosaic} />
+      <View>
+        <AppText role="heading" variant="title">
+          {playlist.name}
+        </AppText>
+        <AppText color="textSecondary">{describeLessons(lessons)}</AppText>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          icon={isPlaying ? 'pause' : 'play-arrow'}
+          label={isPlaying ? t('playlists.pause') : startLabel}
+          disabled={lessons.length === 0}
+          onPress={togglePlayback}
+          style={styles.playButton}
+        />
+        {lessons.length > 0 && (
+          <GroupDownloadButton lessons={lessons} variant="neutral" size={BUTTON_HEIGHT} />
+        )}
+        <IconButton
+          icon="add"
+          label={t('playlists.addLessons')}
+          variant="neutral"
+          color="textPrimary"
+          size={BUTTON_HEIGHT}
+          onPress={onAddLessons}
+        />
+      </View>
+      {!isOnline && offlineLessonCount < lessons.length && (
+        <Notice
+          icon="cloud-off"
+          message={t('playlists.offlineNotice', { playable: offlineLessonCount, total: lessons.length })}
+        />
+      )}
+    </View>
+  );
+}
