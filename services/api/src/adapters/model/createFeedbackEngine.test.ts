@@ -36,6 +36,7 @@ const RULING = {
   isSuggestionCorrect: true,
   isTeachingCorrect: true,
   isSentenceCorrectAfterFixes: true,
+  contextQuote: '',
 };
 const VERIFICATION = {
   isEnglish: true,
@@ -143,13 +144,17 @@ describe('rulings', () => {
     },
   );
 
-  it('limits the context to the error when its sentence is not confirmed', async () => {
-    const feedback = await runWithVerification({
-      errors: [{ ...RULING, isSentenceCorrectAfterFixes: false }],
-    });
+  it.each([
+    ["She don't like", { start: 15, end: 29 }],
+    ['absent words', { start: 19, end: 24 }],
+  ])(
+    'in an unconfirmed sentence, narrows the context quoted as "%s" to %j',
+    async (contextQuote, context) => {
+      const ruling = { ...RULING, isSentenceCorrectAfterFixes: false, contextQuote };
 
-    expect(feedback).toMatchObject({ errors: [{ context: { start: 19, end: 24 } }], isPartial: true });
-  });
+      expect(await runWithVerification({ errors: [ruling] })).toMatchObject({ errors: [{ context }] });
+    },
+  );
 
   it.each([
     ['is unsure', { verdict: 'unsure' }],

@@ -10,7 +10,7 @@ const UNAVOIDABLE_WORDS = new Set('a an and be he her his i in it of she the to 
  * Finds `word` in any form, also in a compound ("time" in "part-time") or, for a phrase, with words inside it.
  * Returns one item an occurrence: the spans of its contiguous parts.
  */
-function findOccurrences(text: string, { headword, forms }: StoryWord): Span[][] {
+export function findOccurrences(text: string, { headword, forms }: StoryWord): Span[][] {
   const formsPattern = new RegExp(
     `(?<!\\w)(?:${[headword, ...forms].map(escapeRegExp).join('|')})(?!\\w)`,
     'gi',

@@ -1,4 +1,4 @@
-import { containsSpan, findSentenceSpans, sliceSpan } from '@mynah/shared';
+import { containsSpan, findSentenceSpans, sliceSpan, type Span } from '@mynah/shared';
 import type {
   ConfirmedError,
   DraftError,
@@ -8,6 +8,7 @@ import type {
 import { GenerationError } from '../../../modules/generation/generationError';
 import type { ChatModel } from '../chatModel';
 import { describeTask } from './describeTask';
+import { findQuoteSpans } from './locateQuote';
 import { VERIFIER_PROMPT, type VerifierOutput } from './verifierPrompt';
 
 type Ruling = VerifierOutput['errors'][number];
@@ -25,6 +26,13 @@ function isConfirmed(ruling: Ruling): boolean {
   return ruling.isMistake && ruling.isSuggestionCorrect && ruling.isTeachingCorrect;
 }
 
+function getVerifiedContext(input: string, { start, end }: Span, ruling: Ruling): Span {
+  const spans = ruling.isSentenceCorrectAfterFixes
+    ? findSentenceSpans(input)
+    : findQuoteSpans(input, ruling.contextQuote);
+  return spans.find((span) => containsSpan(span, { start, end })) ?? { start, end };
+}
+
 function listConfirmedErrors(
   input: string,
   errors: readonly DraftError[],
@@ -33,10 +41,7 @@ function listConfirmedErrors(
   return errors.flatMap((error, index) => {
     const [ruling, duplicateRuling] = rulings.filter((candidate) => candidate.index === index);
     if (!ruling || duplicateRuling) throw new GenerationError(`Error ${index} must have exactly one ruling`);
-    if (!isConfirmed(ruling)) return [];
-    const sentence = findSentenceSpans(input).find((span) => containsSpan(span, error));
-    const isSentenceVerified = sentence && ruling.isSentenceCorrectAfterFixes;
-    return [{ index, context: isSentenceVerified ? sentence : { start: error.start, end: error.end } }];
+    return isConfirmed(ruling) ? [{ index, context: getVerifiedContext(input, error, ruling) }] : [];
   });
 }
 

@@ -19,7 +19,7 @@ it.each([0, 2, 1.5, -1])('throws for occurrence %d of a quote that occurs once',
 });
 
 it('throws for a blank quote', () => {
-  expect(() => locateQuote('He go.', ' ', 1)).toThrow(/blank/);
+  expect(() => locateQuote('He go.', ' ', 1)).toThrow(/absent/);
 });
 
 it.each([

@@ -13,6 +13,7 @@ const outputSchema = z.object({
       isSuggestionCorrect: z.boolean(),
       isTeachingCorrect: z.boolean(),
       isSentenceCorrectAfterFixes: z.boolean(),
+      contextQuote: z.string(),
     }),
   ),
   phrases: z.array(z.object({ phrase: z.string(), isUsedWell: z.boolean() })),
@@ -43,6 +44,7 @@ errors: one ruling for each proposed error. An error is confirmed only if the fi
 - isSuggestionCorrect: the suggestion fixes it, keeps the learner's meaning and changes no more than it must.
 - isTeachingCorrect: the explanation and tip are true, concern this mistake and are in explanationLanguage, and the example is correct English that shows the same point. None of them judges the learner or is offensive.
 - isSentenceCorrectAfterFixes: the whole sentence that holds this error is correct once the confirmed errors, and only those, are fixed. The learner will drill that sentence.
+- contextQuote: empty if that sentence is correct. Otherwise the longest clause or phrase around the error that is correct once fixed, copied exactly from answer, with the mistake still in it.
 
 phrases: one ruling for each of targetPhrases. phrase is copied exactly; isUsedWell is false if it is absent from answer.
 

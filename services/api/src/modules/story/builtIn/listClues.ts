@@ -1,6 +1,6 @@
 import { applyCorrections, countWords, normalizeQuotes, type Sense } from '@mynah/shared';
 import { lowerFirst, shuffle, upperFirst } from 'es-toolkit';
-import { findBlankSpans } from '../occurrences';
+import { findBlankSpans, findOccurrences } from '../occurrences';
 import type { Passage, StoryWord } from '../types';
 import { embedPassage } from './passages';
 
@@ -32,7 +32,9 @@ function formatMeaning(word: StoryWord, definition: string): string {
   const plainDefinition = normalizeQuotes(definition).replace(/\s*\([^)]*\)|"/g, '');
   const firstClause = plainDefinition.split(';').find((clause) => countWords(clause) > 0) ?? definition;
   const meaning = upperFirst(firstClause.replace(/[\s.,:]+$/, '').trim());
-  const ellipses = findBlankSpans(meaning, word).map((span) => ({ ...span, suggestion: '…' }));
+  const ellipses = findOccurrences(meaning, word)
+    .flat()
+    .map((span) => ({ ...span, suggestion: '…' }));
   return addFinalPeriod(applyCorrections(meaning, ellipses));
 }
 
