@@ -9,20 +9,24 @@ import {
   entitlementCheckSchema,
   grantsAccess,
 } from '@/domain/access/decideAccess';
-import type { PurchaseOutcome, ValidateReceipt } from '@/services/Purchases';
+import type { ValidateReceipt } from '@/services/Purchases';
 import { StorageWriteError } from '@/storage/errors';
 import type { CoreRuntime } from './coreRuntime';
 import { openPersistedStore, type ReadonlyStore } from './persistedStore';
 
 export type PurchaseAction = 'startTrial' | 'subscribe' | 'restore';
 
+/** `unconfirmed`: the store took the order, but it could not be validated or stored. */
+export type PurchaseResult =
+  'unlocked' | 'pending' | 'cancelled' | 'failed' | 'unconfirmed' | 'nothingToRestore' | 'restoreFailed';
+
 /** The state is null for a learner who has no subscription, present or past. */
 export interface EntitlementStore extends ReadonlyStore<EntitlementCheck | null> {
   getAccess(lesson: { free: boolean }): Access;
   /** Submits the store's purchase again and stores the API's answer. Never rejects: a failure changes nothing. */
   refreshEntitlement(): Promise<void>;
-  /** Rejects when the store's answer cannot be validated or stored. */
-  runPurchaseAction(action: PurchaseAction): Promise<PurchaseOutcome>;
+  /** Never rejects. */
+  runPurchaseAction(action: PurchaseAction): Promise<PurchaseResult>;
 }
 
 export async function openEntitlementStore(core: CoreRuntime): Promise<EntitlementStore> {
@@ -79,6 +83,17 @@ export async function openEntitlementStore(core: CoreRuntime): Promise<Entitleme
 
   const refreshEntitlement = (): Promise<void> => checkEntitlement().catch(reportUnexpectedError);
 
+  async function runPurchaseAction(action: PurchaseAction): Promise<PurchaseResult> {
+    const outcome = await purchases[action](validateReceipt).catch((error: unknown) => {
+      reportUnexpectedError(error);
+      return 'unconfirmed' as const;
+    });
+    if (outcome === 'pending' || outcome === 'cancelled') return outcome;
+    if (outcome !== 'completed') return action === 'restore' ? 'restoreFailed' : outcome;
+    if (getAccess({ free: false }) === 'granted') return 'unlocked';
+    return action === 'restore' ? 'nothingToRestore' : 'failed';
+  }
+
   addCleanup(
     subscribeToServerTime(httpClient, (serverTimeMs) => {
       clockOffsetMs = serverTimeMs - clock.getNow().getTime();
@@ -102,10 +117,5 @@ export async function openEntitlementStore(core: CoreRuntime): Promise<Entitleme
   saveLatestTime();
   void refreshEntitlement();
 
-  return {
-    ...store,
-    getAccess,
-    refreshEntitlement,
-    runPurchaseAction: (action) => purchases[action](validateReceipt),
-  };
+  return { ...store, getAccess, refreshEntitlement, runPurchaseAction };
 }

@@ -1,11 +1,25 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { useTranslation } from 'react-i18next';
+import { Header, Screen, ScrollBody } from '@/components/common';
+import { AppSection } from './AppSection';
+import { LearningSection } from './LearningSection';
+import { PrivacySection } from './PrivacySection';
+import { styles } from './styles';
+import { SubscriptionCard } from './SubscriptionCard';
+import { SubscriptionSection } from './SubscriptionSection';
 
-// SCAFFOLD
 export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <TabHeader title="Settings" />
+      <Header title={t('settings.title')} />
+      <ScrollBody hasBottomInset contentContainerStyle={styles.body}>
+        <SubscriptionCard />
+        <LearningSection />
+        <AppSection />
+        <SubscriptionSection />
+        <PrivacySection />
+      </ScrollBody>
     </Screen>
   );
 }

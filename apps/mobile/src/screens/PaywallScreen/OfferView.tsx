@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, BottomBar, Button, Illustration, Notice, ScrollBody } from '@/components/common';
+import { useCourses } from '@/hooks/queries/useCourses';
+import type { PurchaseControls } from '@/hooks/usePurchaseAction';
+import type { PurchaseResult } from '@/stores/entitlementStore';
+import { BenefitList, FreeFeatureList } from './FeatureLists';
+import { PurchaseActions, PurchaseButton } from './PurchaseActions';
+import { useStyles } from './styles';
+import { TrialTimeline } from './TrialTimeline';
+import { useOffer } from './useOffer';
+
+const LEGAL_PAGES = ['terms', 'privacy'] as const;
+
+interface OfferViewProps {
+  lessonId: string | undefined;
+  controls: PurchaseControls;
+  result: PurchaseResult | null;
+}
+
+export function OfferView({ lessonId, controls, result }: OfferViewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const offer = useOffer();
+  const terms = offer.data;
+  const { data: courses = [] } = useCourses();
+  const lesson = courses.flatMap((course) => course.lessons).find(({ id }) => id === lessonId);
+
+  return (
+    <>
+      <ScrollBody contentContainerStyle={styles.body}>
+        <Illustration name="paywall" style={styles.illustration} />
+        <View style={styles.titles}>
+          <AppText variant="label" color="primary">
+            {t('paywall.name')}
+          </AppText>
+          <AppText role="heading" variant="title">
+            {t('paywall.title')}
+          </AppText>
+          {lesson && (
+            <AppText color="textSecondary">{t('paywall.lessonIncluded', { title: lesson.title })}</AppText>
+          )}
+        </View>
+        <BenefitList />
+        {terms?.isTrialEligible === true && <TrialTimeline {...terms} />}
+        {terms?.isTrialEligible === false && <Notice icon="info-outline" message={t('paywall.trialUsed')} />}
+        <FreeFeatureList />
+        {terms && (
+          <AppText variant="caption" color="textSecondary">
+            {t('paywall.renewalTerms', { price: terms.price, store: terms.store })}
+          </AppText>
+        )}
+        <View style={styles.links}>
+          {terms && (
+            <PurchaseButton
+              action="restore"
+              controls={controls}
+              variant="text"
+              size="small"
+              style={styles.link}
+            />
+          )}
+          {LEGAL_PAGES.map((page) => (
+            <Button
+              key={page}
+              role="link"
+              label={t(`paywall.${page}`)}
+              variant="text"
+              size="small"
+              onPress={() => navigation.navigate('Legal', { page })}
+              style={styles.link}
+            />
+          ))}
+        </View>
+      </ScrollBody>
+      <BottomBar isRaised>
+        <PurchaseActions offer={offer} controls={controls} result={result} />
+      </BottomBar>
+    </>
+  );
+}

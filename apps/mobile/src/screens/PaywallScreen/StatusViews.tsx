@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StateView } from '@/components/common';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSubscription } from '@/hooks/useSubscription';
+import { showToast } from '@/interaction/toast';
+
+interface SubscribedViewProps {
+  continueLabel: string;
+  onContinue(): void;
+}
+
+export function SubscribedView({ continueLabel, onContinue }: SubscribedViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { title, detail, openManagementPage } = useSubscription();
+  return (
+    <StateView
+      illustration="paywall"
+      title={t('paywall.status.open')}
+      message={`${title}\n${detail}`}
+      action={{ label: continueLabel, onPress: onContinue }}
+      secondaryAction={{ label: t('paywall.manage'), onPress: openManagementPage }}
+    />
+  );
+}
+
+interface UnconfirmedViewProps {
+  title: string;
+  message: string;
+}
+
+/** For a learner who has paid, or may have: it offers a new check, and no purchase. */
+export function UnconfirmedView({ title, message }: UnconfirmedViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { entitlementStore } = useRuntime();
+  const refresh = useMutation({
+    mutationFn: entitlementStore.refreshEntitlement,
+    onSuccess() {
+      if (entitlementStore.getAccess({ free: false }) !== 'granted') showToast(t('paywall.stillUnconfirmed'));
+    },
+  });
+  return (
+    <StateView
+      illustration="offline"
+      title={title}
+      message={message}
+      action={{ label: t('common.retry'), isBusy: refresh.isPending, onPress: refresh.mutate }}
+    />
+  );
+}
