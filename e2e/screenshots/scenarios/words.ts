@@ -4,6 +4,8 @@ import { stallRequests, stubRefusal } from '../../harness/apiStubs';
 import type { AppSession } from '../../harness/openApp';
 import type { Scenario } from '../Scenario';
 
+type CaptureScreen = Parameters<Scenario['run']>[1];
+
 /** The sample cards, with the last mistake fixed. */
 const CARDS = createSampleCards(new Date()).map((card, index, cards): Card =>
   index === cards.length - 1 ? { ...card, state: 'fixed' } : card,
@@ -19,8 +21,10 @@ async function openEntry(app: AppSession, headword: string): Promise<void> {
   await app.page.getByLabel(app.t('dictionary.entry.listen', { headword })).waitFor();
 }
 
-function scrollToCredit(app: AppSession, source: 'core' | 'wordnet'): Promise<void> {
-  return app.page.getByText(app.t(`dictionary.entry.credits.${source}`)).scrollIntoViewIfNeeded();
+async function captureEntry(app: AppSession, headword: string, captureScreen: CaptureScreen): Promise<void> {
+  await openEntry(app, headword);
+  await captureScreen(`entry-${headword}`);
+  await app.pressControl(app.t('common.back'));
 }
 
 export const SCENARIOS: Scenario[] = [
@@ -44,20 +48,12 @@ export const SCENARIOS: Scenario[] = [
       await app.waitForText(app.t('dictionary.search.noResultsMessage'));
       await captureScreen('no-results');
 
-      for (const [headword, source] of [
-        ['habit', 'core'],
-        ['run', 'core'],
-        ['serendipity', 'wordnet'],
-        ['pitch', 'wordnet'],
-      ] as const) {
-        await openEntry(app, headword);
-        await captureScreen(`entry-${headword}`);
-        if (headword === 'run') {
-          await scrollToCredit(app, source);
-          await captureScreen('entry-run-end');
-        }
-        await app.pressControl(app.t('common.back'));
-      }
+      for (const headword of ['habit', 'serendipity']) await captureEntry(app, headword, captureScreen);
+      await openEntry(app, 'run');
+      await captureScreen('entry-long');
+      await app.page.getByText(app.t('dictionary.entry.credits.core')).scrollIntoViewIfNeeded();
+      await captureScreen('entry-long-scrolled');
+      await app.pressControl(app.t('common.back'));
       await app.pressControl(app.t('dictionary.search.clear'));
       await captureScreen('recent');
 
@@ -65,6 +61,7 @@ export const SCENARIOS: Scenario[] = [
       await typeQuery(app, 'ran');
       await app.waitForText(app.t('dictionary.search.unreachable'));
       await captureScreen('unreachable');
+      await app.page.unrouteAll();
       await app.page.context().setOffline(true);
       await typeQuery(app, 'garden');
       await app.waitForText(app.t('errors.offlineTitle'));
@@ -74,6 +71,34 @@ export const SCENARIOS: Scenario[] = [
       await app.openPath('/words/garden');
       await app.waitForText('garden');
       await captureScreen('entry-loading');
+    },
+  },
+  {
+    name: 'sheet',
+    async run(app, captureScreen) {
+      await app.openPath('/lessons/a-slow-morning');
+      await app.pressText('habit');
+      await app.waitForText(app.t('dictionary.entry.collocations'));
+      await captureScreen('sheet-word');
+      await app.pressControl(app.t('common.close'));
+      await app.pressText('take');
+      await app.pressControl('take', 'tab');
+      await app.waitForText(app.t('dictionary.entry.moreMeanings'));
+      await captureScreen('sheet-long-entry');
+      await app.pressControl('take my time', 'tab');
+      await app.waitForText(app.t('dictionary.entry.credits.core'));
+      await app.pressControl(app.t('dictionary.save.phrase'));
+      await captureScreen('sheet-saved-phrase');
+      await app.pressControl(app.t('common.close'));
+      await app.page.context().setOffline(true);
+      await app.pressText('window');
+      await app.waitForText(app.t('errors.offlineTitle'));
+      await captureScreen('sheet-offline');
+      await app.page.context().setOffline(false);
+      await app.openPath('/lessons/the-cat-with-two-names');
+      await app.pressText('Mina');
+      await app.waitForText(app.t('dictionary.entry.nameTitle'));
+      await captureScreen('sheet-name');
     },
   },
   {

@@ -30,5 +30,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  content: { flex: 1, justifyContent: 'center', gap: 2, minHeight: 68, paddingVertical: 11 },
+  content: { flex: 1, justifyContent: 'center', gap: 2, minHeight: 60, paddingVertical: 11 },
 }));

@@ -11,10 +11,11 @@ import { Headword } from './Headword';
 interface EntryHeadingProps {
   entry: DictEntry;
   sense: Sense;
+  audioVariant: 'tonal' | 'card';
 }
 
 /** The headword and its audio, with the pronunciation and part of speech of `sense`. */
-export function EntryHeading({ entry, sense }: EntryHeadingProps): ReactNode {
+export function EntryHeading({ entry, sense, audioVariant }: EntryHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { dictionaryStore } = useRuntime();
   const posName = t(`common.partsOfSpeech.${sense.pos}`);
@@ -37,6 +38,7 @@ export function EntryHeading({ entry, sense }: EntryHeadingProps): ReactNode {
       <ClipButton
         clip={{ url: dictionaryStore.getAudioUrl(entry) }}
         label={t('dictionary.entry.listen', { headword: entry.headword })}
+        variant={audioVariant}
         size={48}
       />
     </View>

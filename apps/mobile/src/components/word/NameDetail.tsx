@@ -4,13 +4,11 @@ import { useSheet } from '@/hooks/useSheet';
 import { Button, ListGroup, ListRow } from '../common';
 import { SheetContent } from '../overlay/SheetContent';
 import { Headword } from './Headword';
-import { usePausePlayback } from './wordDetailEffects';
 
 /** What the sheet shows for a proper name, which has no dictionary entry. */
 export function NameDetail({ name }: { name: string }): ReactNode {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
-  usePausePlayback();
   return (
     <SheetContent footer={<Button label={t('common.done')} variant="tonal" onPress={closeSheet} />}>
       <Headword text={name} />

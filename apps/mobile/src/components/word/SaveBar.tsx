@@ -33,8 +33,13 @@ function SavedStatus({ card }: { card: WordCard }): ReactNode {
   );
 }
 
+interface SaveBarProps {
+  draft: WordDraft;
+  variant: 'primary' | 'tonal';
+}
+
 /** Saves `draft` as a card. Once it is saved, shows when it is due and offers to unsave it. */
-export function SaveBar({ draft }: { draft: WordDraft }): ReactNode {
+export function SaveBar({ draft, variant }: SaveBarProps): ReactNode {
   const { t } = useTranslation();
   const { saveWord } = useCardActions();
   const card = useWordCard(draft.headword);
@@ -46,6 +51,7 @@ export function SaveBar({ draft }: { draft: WordDraft }): ReactNode {
         <Button
           label={t(draft.headword.includes(' ') ? 'dictionary.save.phrase' : 'dictionary.save.word')}
           icon="bookmark-border"
+          variant={variant}
           onPress={() => saveWord(draft)}
         />
       )}

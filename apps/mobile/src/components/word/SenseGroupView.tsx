@@ -1,14 +1,12 @@
 import type { DictEntry } from '@mynah/shared';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SenseGroup } from '@/domain/dictionary/groupOtherSenses';
 import { createStylesHook } from '@/theme';
-import { AppText, Button, Chip } from '../common';
+import { AppText, Chip } from '../common';
 import { CollocationChips } from './CollocationChips';
 import { SenseBody } from './SenseBody';
-
-const COLLAPSED_SENSE_COUNT = 4;
 
 interface SenseGroupViewProps {
   entry: DictEntry;
@@ -21,10 +19,6 @@ interface SenseGroupViewProps {
 export function SenseGroupView({ entry, group, mainIpa }: SenseGroupViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleSenses = isExpanded ? group.senses : group.senses.slice(0, COLLAPSED_SENSE_COUNT);
-  const hiddenCount = group.senses.length - visibleSenses.length;
-
   return (
     <View style={styles.group}>
       <View accessible role="heading" style={styles.heading}>
@@ -33,7 +27,7 @@ export function SenseGroupView({ entry, group, mainIpa }: SenseGroupViewProps): 
         </Chip>
         <View style={styles.divider} />
       </View>
-      {visibleSenses.map((sense) => (
+      {group.senses.map((sense) => (
         <View key={sense.ordinal} style={styles.sense}>
           <AppText variant="bodyStrong" color="textSecondary" style={styles.ordinal}>
             {sense.ordinal}
@@ -49,15 +43,6 @@ export function SenseGroupView({ entry, group, mainIpa }: SenseGroupViewProps): 
           </View>
         </View>
       ))}
-      {hiddenCount > 0 && (
-        <Button
-          label={t('dictionary.entry.showMore', { count: hiddenCount })}
-          icon="expand-more"
-          variant="text"
-          size="small"
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
     </View>
   );
 }

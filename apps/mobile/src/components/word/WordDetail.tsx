@@ -1,66 +1,88 @@
-import type { PartOfSpeech, WordSource } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { expandSourceSpan } from '@/domain/dictionary/expandSourceSpan';
-import { useEntry } from '@/hooks/queries/useEntry';
-import { useWordCard } from '@/hooks/useCards';
-import { ErrorState, StateView } from '../common';
-import { SheetContent } from '../overlay/SheetContent';
-import { EntryContent } from './EntryContent';
+import { type ScrollViewProps, View } from 'react-native';
+import { selectSense } from '@/domain/dictionary/selectSense';
+import type { WordDraft } from '@/domain/review/createCard';
+import { createStylesHook, GUTTER, RADII } from '@/theme';
+import { BottomBar, ErrorState, ScrollBody, StateView } from '../common';
+import { EntryHeading } from './EntryHeading';
+import { EntrySections } from './EntrySections';
 import { EntrySkeleton } from './EntrySkeleton';
 import { Headword } from './Headword';
 import { SaveBar } from './SaveBar';
-import { usePausePlayback, useRecordLookup } from './wordDetailEffects';
+import { SenseBody } from './SenseBody';
+import { useWordDetail } from './useWordDetail';
 
-interface WordDetailProps {
-  headword: string;
-  /** The tapped word's part of speech and sentence. They default to those of the saved card. */
-  pos?: PartOfSpeech | null;
-  source?: WordSource | null;
+interface WordDetailProps extends WordDraft, Pick<ScrollViewProps, 'onScroll'> {
+  /** Sets the first sense on a tinted card, for which a sheet has no room. */
+  isFullScreen?: boolean;
+  /** Shown below the entry. */
+  children?: ReactNode;
 }
 
 /** A dictionary entry that scrolls above a pinned Save button. It fills a sheet or a screen. */
-export function WordDetail(props: WordDetailProps): ReactNode {
+export function WordDetail({
+  isFullScreen = false,
+  onScroll,
+  children,
+  ...word
+}: WordDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { data: entry, error, refetch } = useEntry(props.headword);
-  const headword = entry?.headword ?? props.headword;
-  const card = useWordCard(headword);
-  const pos = props.pos ?? card?.pos ?? null;
-  const source = props.source ?? card?.source ?? null;
-  usePausePlayback();
-  useRecordLookup(entry?.headword);
+  const styles = useStyles();
+  const { data: entry, error, refetch, draft, isSaveAvailable } = useWordDetail(word);
+  const { headword, pos, source } = draft;
+  const mainSense = entry && selectSense(entry, pos);
 
-  if (entry) {
-    const entrySource = source && expandSourceSpan(source, entry);
-    return (
-      <SheetContent footer={<SaveBar draft={{ headword, pos, source: entrySource }} />}>
-        <EntryContent entry={entry} pos={pos} source={entrySource} />
-      </SheetContent>
-    );
-  }
-
-  // A word from a text can be saved without its entry, which is downloaded later.
-  const hasSaveBar = card !== undefined || (source !== null && entry !== null);
   return (
-    <SheetContent footer={hasSaveBar && <SaveBar draft={{ headword, pos, source }} />}>
-      <Headword text={headword} />
-      {error && (
-        <ErrorState
-          error={error}
-          onRetry={refetch}
-          offlineMessage={t('dictionary.entry.needsConnection', { headword })}
-          isInline
-        />
+    <>
+      <ScrollBody
+        hasBottomInset={!isSaveAvailable}
+        alwaysBounceVertical={isFullScreen}
+        onScroll={onScroll}
+        scrollEventThrottle={32}
+        contentContainerStyle={isSaveAvailable && styles.bodyAboveBar}
+      >
+        <View style={[styles.mainSense, isFullScreen && styles.tintedCard]}>
+          {mainSense ? (
+            <>
+              <EntryHeading entry={entry} sense={mainSense} audioVariant={isFullScreen ? 'card' : 'tonal'} />
+              <SenseBody sense={mainSense} isMain />
+            </>
+          ) : (
+            <Headword text={headword} />
+          )}
+        </View>
+        {mainSense && <EntrySections entry={entry} mainSense={mainSense} source={source} />}
+        {entry && children}
+        {!error && entry === undefined && <EntrySkeleton />}
+        {!error && entry === null && (
+          <StateView
+            illustration="notFound"
+            title={t('dictionary.entry.notFoundTitle')}
+            message={t('dictionary.entry.notFoundMessage', { headword })}
+            isInline
+          />
+        )}
+        {error && (
+          <ErrorState
+            error={error}
+            onRetry={refetch}
+            offlineMessage={t('dictionary.entry.needsConnection', { headword })}
+            isInline
+          />
+        )}
+      </ScrollBody>
+      {isSaveAvailable && (
+        <BottomBar isRaised>
+          <SaveBar draft={draft} variant={error ? 'tonal' : 'primary'} />
+        </BottomBar>
       )}
-      {!error && entry === null && (
-        <StateView
-          illustration="notFound"
-          title={t('dictionary.entry.notFoundTitle')}
-          message={t('dictionary.entry.notFoundMessage', { headword })}
-          isInline
-        />
-      )}
-      {!error && entry === undefined && <EntrySkeleton />}
-    </SheetContent>
+    </>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bodyAboveBar: { paddingBottom: 12 },
+  mainSense: { gap: 10 },
+  tintedCard: { padding: GUTTER, borderRadius: RADII.hero, backgroundColor: colors.primaryContainer },
+}));

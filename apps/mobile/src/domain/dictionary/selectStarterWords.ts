@@ -23,19 +23,19 @@ const STARTER_WORD_SETS: Record<Level, readonly (readonly string[])[]> = {
   ],
   B2: [
     ['evidence', 'reliable', 'overcome', 'take for granted'],
-    ['impact', 'flexible', 'negotiate', 'come up with'],
-    ['priority', 'genuine', 'persuade', 'stick to'],
-    ['assumption', 'consistent', 'adapt', 'in the long run'],
+    ['impact', 'efficient', 'negotiate', 'come up with'],
+    ['priority', 'relevant', 'persuade', 'stick to'],
+    ['assumption', 'realistic', 'adapt', 'in the long run'],
   ],
   C1: [
-    ['incentive', 'deliberate', 'anticipate', 'jump to conclusions'],
-    ['perspective', 'modest', 'acknowledge', 'at the expense of'],
-    ['constraint', 'substantial', 'justify', 'account for'],
+    ['incentive', 'impartial', 'overlook', 'jump to conclusions'],
+    ['perspective', 'modest', 'undertake', 'at the expense of'],
+    ['merit', 'underlying', 'justify', 'account for'],
   ],
   C2: [
     ['scrutiny', 'plausible', 'concede', 'give rise to'],
-    ['hindsight', 'legitimate', 'conceal', 'by no means'],
-    ['premise', 'profound', 'sustain', 'for the sake of'],
+    ['hindsight', 'scrupulous', 'supersede', 'by no means'],
+    ['premise', 'profound', 'conceive', 'for the sake of'],
   ],
 };
 

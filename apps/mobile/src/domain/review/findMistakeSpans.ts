@@ -48,7 +48,7 @@ function findDifferingTokens(wrong: string, correct: string): MistakeSpans {
 
 function listOuterPunctuation(sentence: string, span: Span): { leading: string[]; trailing: string[] } {
   const [, leading = '', trailing = ''] =
-    /^(\p{P}*)\P{P}(?:.*\P{P})?(\p{P}*)$/su.exec(sentence.slice(span.start, span.end)) ?? [];
+    /^(\p{P}*)[^\p{P}\s](?:.*[^\p{P}\s])?(\p{P}*)$/su.exec(sentence.slice(span.start, span.end)) ?? [];
   return { leading: leading.split(''), trailing: trailing.split('') };
 }
 

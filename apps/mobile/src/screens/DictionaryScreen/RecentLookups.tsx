@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@/components/common';
+import { EntryRow } from '@/components/word/EntryRow';
 import { useEntries } from '@/hooks/queries/useEntries';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { showToast } from '@/interaction/toast';
-import { EntryRow } from './EntryRow';
 
 export function RecentLookups({ headwords }: { headwords: readonly string[] }): ReactNode {
   const { t } = useTranslation();

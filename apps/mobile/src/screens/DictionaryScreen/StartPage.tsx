@@ -28,7 +28,7 @@ export function StartPage(): ReactNode {
           <AppText color="textSecondary">{t('dictionary.start.message')}</AppText>
         </View>
       )}
-      <StarterWords />
+      <StarterWords excludedHeadwords={recentHeadwords} />
     </View>
   );
 }

@@ -2,19 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@/components/common';
+import { EntryRow } from '@/components/word/EntryRow';
 import { selectStarterWords } from '@/domain/dictionary/selectStarterWords';
 import { useEntries } from '@/hooks/queries/useEntries';
 import { useNow } from '@/hooks/useDevice';
 import { useProfile } from '@/hooks/useProfile';
-import { EntryRow } from './EntryRow';
 import { EntryRowsSkeleton } from './EntryRowsSkeleton';
 
 /** A few words at the learner's level. Offline, only those that are stored. */
-export function StarterWords(): ReactNode {
+export function StarterWords({ excludedHeadwords }: { excludedHeadwords: readonly string[] }): ReactNode {
   const { t } = useTranslation();
   const headwords = selectStarterWords(useProfile().level, useNow());
   const { entries, isLoading } = useEntries(headwords);
-  const availableEntries = headwords.flatMap((headword) => entries.get(headword) ?? []);
+  const availableEntries = headwords
+    .filter((headword) => !excludedHeadwords.includes(headword))
+    .flatMap((headword) => entries.get(headword) ?? []);
   if (availableEntries.length === 0 && !isLoading) return null;
   return (
     <View>

@@ -7,8 +7,10 @@ import { SpanText } from '@/components/word/SpanText';
 import { WordSummary } from '@/components/word/WordSummary';
 import { selectSense } from '@/domain/dictionary/selectSense';
 import { findMistakeSpans } from '@/domain/review/findMistakeSpans';
+import { isCardDue } from '@/domain/review/isCardDue';
 import { useEntries } from '@/hooks/queries/useEntries';
 import { useCardActions } from '@/hooks/useCardActions';
+import { useNow } from '@/hooks/useDevice';
 import { useOpenWord } from '@/hooks/useOpenWord';
 import { useSheet } from '@/hooks/useSheet';
 import { DueLabel } from './DueLabel';
@@ -34,6 +36,8 @@ export function CardRow({ card }: { card: Card }): ReactNode {
   const { openSheet } = useSheet();
   const openWord = useOpenWord();
   const { deleteCard } = useCardActions();
+  // The section heading already says that a card is due.
+  const isDue = isCardDue(card, useNow());
   const openCard = (): void =>
     card.type === 'word' ? openWord(card.headword) : openSheet(<SavedMistakeSheet card={card} />);
   return (
@@ -49,7 +53,7 @@ export function CardRow({ card }: { card: Card }): ReactNode {
       }
     >
       {card.type === 'word' ? <WordCardSummary card={card} /> : <MistakeCardSummary card={card} />}
-      <DueLabel card={card} />
+      {!isDue && <DueLabel card={card} />}
     </ActionRow>
   );
 }

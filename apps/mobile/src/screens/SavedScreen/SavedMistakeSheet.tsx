@@ -1,6 +1,7 @@
 import type { MistakeCard } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText, Button, Notice, Panel } from '@/components/common';
 import { SheetContent } from '@/components/overlay/SheetContent';
 import { LabelledBlock } from '@/components/word/LabelledBlock';
@@ -23,12 +24,16 @@ export function SavedMistakeSheet({ card }: { card: MistakeCard }): ReactNode {
   return (
     <SheetContent
       footer={
-        <Button
-          label={t('saved.mistake.delete')}
-          icon="delete-outline"
-          variant="destructive"
-          onPress={deleteMistake}
-        />
+        <View style={styles.actions}>
+          <Button
+            label={t('common.delete')}
+            icon="delete-outline"
+            variant="destructive"
+            onPress={deleteMistake}
+            style={styles.action}
+          />
+          <Button label={t('common.done')} onPress={closeSheet} style={styles.action} />
+        </View>
       }
     >
       <Panel style={styles.sentences}>

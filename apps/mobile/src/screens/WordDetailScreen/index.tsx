@@ -1,14 +1,26 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Header, Screen } from '@/components/common';
 import { WordDetail } from '@/components/word/WordDetail';
 import type { ScreenProps } from '@/navigation/routes';
+import { NearbyWords } from './NearbyWords';
+
+/** The scroll offset at which the headword has left the screen, and moves into the header. */
+const TITLE_SCROLL_OFFSET = 60;
 
 export function WordDetailScreen({ route }: ScreenProps<'WordDetail'>): ReactNode {
   const { headword } = route.params;
+  const [hasTitle, setHasTitle] = useState(false);
   return (
     <Screen>
-      <Header />
-      <WordDetail key={headword} headword={headword} />
+      <Header title={hasTitle ? headword : undefined} />
+      <WordDetail
+        key={headword}
+        headword={headword}
+        isFullScreen
+        onScroll={({ nativeEvent }) => setHasTitle(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)}
+      >
+        <NearbyWords headword={headword} />
+      </WordDetail>
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import type { DictEntry } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, IconButton } from '@/components/common';
-import { ActionRow } from '@/components/word/ActionRow';
-import { WordSummary } from '@/components/word/WordSummary';
 import { useCardActions } from '@/hooks/useCardActions';
 import { useWordCard } from '@/hooks/useCards';
 import { useOpenWord } from '@/hooks/useOpenWord';
+import { useTheme } from '@/theme';
+import { AppText, IconButton } from '../common';
+import { ActionRow } from './ActionRow';
+import { WordSummary } from './WordSummary';
 
 interface EntryRowProps {
   headword: string;
@@ -17,6 +18,7 @@ interface EntryRowProps {
 /** A word with its short meaning and a one-tap save. */
 export function EntryRow({ headword, entry, note }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const openWord = useOpenWord();
   const card = useWordCard(headword);
   const { saveWord, deleteCard } = useCardActions();
@@ -28,6 +30,7 @@ export function EntryRow({ headword, entry, note }: EntryRowProps): ReactNode {
           icon={card ? 'bookmark' : 'bookmark-border'}
           label={t(card ? 'dictionary.save.unsaveHeadword' : 'dictionary.save.saveHeadword', { headword })}
           color={card ? 'accent' : 'textSecondary'}
+          style={card && { backgroundColor: colors.accentContainer }}
           onPress={() => (card ? deleteCard(card) : saveWord({ headword }))}
         />
       }

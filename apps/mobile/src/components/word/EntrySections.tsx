@@ -1,34 +1,25 @@
-import type { DictEntry, PartOfSpeech, WordSource } from '@mynah/shared';
+import type { DictEntry, Sense, WordSource } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { groupOtherSenses } from '@/domain/dictionary/groupOtherSenses';
-import { selectSense } from '@/domain/dictionary/selectSense';
 import { AppText } from '../common';
 import { CollocationChips } from './CollocationChips';
-import { EntryHeading } from './EntryHeading';
 import { LabelledBlock } from './LabelledBlock';
-import { SenseBody } from './SenseBody';
 import { SenseGroupView } from './SenseGroupView';
 import { SpanText } from './SpanText';
 
-interface EntryContentProps {
+interface EntrySectionsProps {
   entry: DictEntry;
-  /** Selects the sense that comes first. */
-  pos: PartOfSpeech | null;
+  mainSense: Sense;
   source: WordSource | null;
 }
 
-export function EntryContent({ entry, pos, source }: EntryContentProps): ReactNode {
+/** What follows the first sense: its collocations, the source sentence, the other senses and the credit. */
+export function EntrySections({ entry, mainSense, source }: EntrySectionsProps): ReactNode {
   const { t } = useTranslation();
-  const mainSense = selectSense(entry, pos);
   const otherGroups = groupOtherSenses(entry, mainSense);
   return (
     <>
-      <View style={styles.mainSense}>
-        <EntryHeading entry={entry} sense={mainSense} />
-        <SenseBody sense={mainSense} isMain />
-      </View>
       {mainSense.collocations.length > 0 && (
         <LabelledBlock label={t('dictionary.entry.collocations')}>
           <CollocationChips entry={entry} collocations={mainSense.collocations} />
@@ -40,22 +31,16 @@ export function EntryContent({ entry, pos, source }: EntryContentProps): ReactNo
         </LabelledBlock>
       )}
       {otherGroups.length > 0 && (
-        <AppText role="heading" variant="section" style={styles.moreMeanings}>
+        <AppText role="heading" variant="section" style={{ marginTop: 8 }}>
           {t('dictionary.entry.moreMeanings')}
         </AppText>
       )}
       {otherGroups.map((group) => (
         <SenseGroupView key={group.pos} entry={entry} group={group} mainIpa={mainSense.ipa} />
       ))}
-      <AppText variant="caption" color="textSecondary" style={styles.credit}>
+      <AppText variant="caption" color="textSecondary">
         {t(`dictionary.entry.credits.${entry.source}`)}
       </AppText>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  mainSense: { gap: 10 },
-  moreMeanings: { marginTop: 8 },
-  credit: { marginTop: 'auto' },
-});
