@@ -93,14 +93,19 @@ describe('a problem in a lesson', () => {
     ['pick up]', 'my son]', '8: The phrase "my son" has no core dictionary entry'],
     [' when ___', '', '11: frames: Must contain a blank (___)'],
     [SENTENCE, 'Mina: I picked my son up.', '7: sentences: Must be a sentence, or have the field "text"'],
-    [SENTENCE, 'I picked #4 up.', '7: Quote a value that contains " #"'],
+    ['A slow morning', 'Room #4', '1: Quote a value that contains " #"'],
+    [SENTENCE, 'I picked # up.', '7: Quote a value that contains " #"'],
     [SENTENCE, `{ text: ${SENTENCE}, speaker: Omar }`, '7: The speaker "Omar" is not listed under speakers'],
     [SENTENCE, `{ text: ${SENTENCE}, lemmas: { sun: son } }`, '7: lemmas: "sun" is not a word of this sentence'],
-    ['free: true', 'free: true\nfree: false', '4: Invalid YAML: Map keys must be unique'],
+    ['free: true', 'free: true\nfree: false', '4: Invalid YAML at "free: false": Map keys must be unique'],
   ])('is located when "%s" becomes "%s"', async (original, replacement, expectedProblem) => {
     const problems = await listContentProblems({ [LESSON_PATH]: LESSON_YAML.replace(original, replacement) });
 
     expect(problems).toEqual([expect.stringContaining(`a-slow-morning.yaml:${expectedProblem}`)]);
+  });
+
+  it('names an empty file', async () => {
+    expect(await listContentProblems({ [LESSON_PATH]: '' })).toEqual(['a-slow-morning.yaml:1: The file is empty']);
   });
 
   it('names an encoding other than UTF-8', async () => {

@@ -37,7 +37,7 @@ export function parseCues(source: string): ParsedCues {
     } else if (text.trim() === '') {
       openCue = null;
     } else if (openCue) {
-      openCue.text = `${openCue.text} ${text.replace(/<[^>]*>|\{[^}]*\}|&\w+;/g, '').trim()}`.trim();
+      openCue.text = `${openCue.text} ${text.replace(/<[^>]*>|\{[^}]*\}|&#?\w+;/g, '').trim()}`.trim();
     }
   }
   return { cues, malformedLines };

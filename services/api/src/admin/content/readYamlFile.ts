@@ -1,5 +1,5 @@
 import { normalizeQuotes } from '@mynah/shared';
-import { type Document, isMap, isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
+import { type Document, isMap, isNode, isPair, isScalar, LineCounter, parseDocument, type Scalar, visit } from 'yaml';
 import type { z } from 'zod';
 import type { ContentProblem } from '../contentProblem';
 import { readTextFile } from './readTextFile';
@@ -14,6 +14,7 @@ export interface YamlFile {
   reportProblem: ReportProblem;
 }
 
+const MAX_EXCERPT_LENGTH = 30;
 const TYPE_NAMES: Record<string, string> = { array: 'a list', object: 'a mapping', record: 'a mapping' };
 
 /**
@@ -23,6 +24,13 @@ const TYPE_NAMES: Record<string, string> = { array: 'a list', object: 'a mapping
 function straightenLine(line: string): string {
   const straightLine = normalizeQuotes(line);
   return straightLine === line || parseDocument(straightLine).errors.length === 0 ? straightLine : line;
+}
+
+/** YAML would silently cut "Room #4" to "Room", and the sentence "Press # to go on." to "Press". */
+function isCutByComment({ type, value, comment }: Scalar, ancestors: readonly unknown[]): boolean {
+  if (type !== 'PLAIN' || !comment) return false;
+  const isInSentences = ancestors.some((node) => isPair(node) && String(node.key) === 'sentences');
+  return /^\d/.test(comment) || (isInSentences && !/[.!?]\W*$/.test(String(value)));
 }
 
 function findOffset(document: Document, fieldPath: FieldPath): number {
@@ -47,12 +55,17 @@ export function readYamlFile(file: string, problems: ContentProblem[]): YamlFile
   };
 
   const initialProblemCount = problems.length;
-  for (const { pos, message } of document.errors) reportAt(pos[0], `Invalid YAML: ${message}`);
+  // One tab causes further errors on the lines after it, which would bury the cause.
+  const tabErrors = document.errors.filter(({ code }) => code === 'TAB_AS_INDENT');
+  for (const { pos, message } of tabErrors.length > 0 ? tabErrors : document.errors) {
+    const [excerpt] = source.slice(pos[0], pos[0] + MAX_EXCERPT_LENGTH).split('\n');
+    reportAt(pos[0], `Invalid YAML at "${excerpt}": ${message}`);
+  }
+  if (text.trim() === '') reportAt(0, 'The file is empty');
   visit(document, {
     Alias: (_key, { range }) => reportAt(range?.[0] ?? 0, 'Quote a value that starts with "*"'),
-    Scalar(_key, { comment, range }) {
-      // YAML would silently cut "Room #4 is free." to "Room".
-      if (/^\w/.test(comment ?? '')) reportAt(range?.[0] ?? 0, 'Quote a value that contains " #"');
+    Scalar(_key, scalar, ancestors) {
+      if (isCutByComment(scalar, ancestors)) reportAt(scalar.range?.[0] ?? 0, 'Quote a value that contains " #"');
     },
   });
   if (problems.length > initialProblemCount) return null;
