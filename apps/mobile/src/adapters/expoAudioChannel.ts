@@ -11,11 +11,11 @@ type ChannelState = ChannelStatus['state'];
 /** Reads the player's properties, because a queued status event can predate the latest command. */
 function readState(player: AudioPlayer, shouldPlay: boolean): ChannelState {
   if (player.playing) return 'playing';
-  if (!shouldPlay) return 'paused';
   // iOS can report the stop at the end of a source before `didJustFinish`.
-  if (player.duration > 0 && player.currentTime >= player.duration - END_TOLERANCE_SECONDS) return 'ended';
+  const isAtEnd = player.duration > 0 && player.currentTime >= player.duration - END_TOLERANCE_SECONDS;
+  if (shouldPlay && isAtEnd) return 'ended';
   // Android's `paused` is also true while buffering; iOS's `isBuffering` can also be true while paused.
-  const isWaitingForData = Platform.OS === 'android' ? player.isBuffering : !player.paused;
+  const isWaitingForData = Platform.OS === 'android' ? shouldPlay && player.isBuffering : !player.paused;
   return isWaitingForData ? 'buffering' : 'paused';
 }
 
@@ -70,20 +70,26 @@ export function createExpoAudioChannel(player: AudioPlayer): AudioChannel {
     publishState(nextState);
   }
 
-  player.addListener('playbackStatusUpdate', (status) => {
-    if (status.error) {
-      publishState('failed');
-    } else if (!isSourceLoaded) {
-      isSourceLoaded = player.isLoaded;
-      if (isSourceLoaded && pendingSeek) void runSeek(pendingSeek);
-    } else if (pendingSeek) {
-      // The status holds the position from before the seek.
-    } else if (state === 'playing' && status.playing && !status.isBuffering) {
+  function handleSourceLoaded(): void {
+    isSourceLoaded = true;
+    if (pendingSeek) void runSeek(pendingSeek);
+    else if (shouldPlay()) startPlayer();
+  }
+
+  function handleStatus(status: AudioStatus): void {
+    if (state === 'playing' && status.playing && !status.isBuffering) {
       positionMs = Math.round(status.currentTime * 1000);
       publishState('playing');
     } else {
       handleStateChange(status);
     }
+  }
+
+  // Until a load or a seek completes, a status may describe the previous source or position.
+  player.addListener('playbackStatusUpdate', (status) => {
+    if (status.error) publishState('failed');
+    else if (!isSourceLoaded && player.isLoaded) handleSourceLoaded();
+    else if (isSourceLoaded && !pendingSeek) handleStatus(status);
   });
 
   return {

@@ -16,10 +16,8 @@ import {
 } from './playback/playbackState';
 import { openPositions } from './playback/positions';
 import { createQueue, type QueueResult } from './playback/queue';
+import { createReconnection } from './playback/reconnection';
 import type { PlaylistStore } from './playlistStore';
-
-/** A connection that returns within this time resumes failed playback. Any later, the sound would be a surprise. */
-const RECONNECT_TIMEOUT_MS = 2 * 60_000;
 
 /** Owns all sound, and plays one at a time. A command that takes a `reading` makes it the current one. */
 export interface PlaybackStore extends ReadonlyStore<PlaybackState> {
@@ -51,14 +49,13 @@ export async function openPlaybackStore(
   { downloadStore, entitlementStore, playlistStore }: PlaybackDependencies,
 ): Promise<PlaybackStore> {
   const { deviceStore, preferenceStore, addCleanup } = core;
-  const { audioPlayer, clock } = core.services;
+  const { audioPlayer } = core.services;
   const store = createStore<PlaybackState>(() => ({
     ...NO_READING,
     ...NO_PLAYLIST,
     repeatMode: 'off',
     commandCount: 0,
   }));
-  let reconnectDeadlineMs = 0;
 
   const positions = await openPositions(core.storage);
   const lessonSource = createLessonSource({ deviceStore, downloadStore, entitlementStore });
@@ -67,15 +64,17 @@ export async function openPlaybackStore(
     store,
     lessonSource,
     onEnd() {
+      reconnection.startWaiting();
       if (store.getState().playlistId !== null) void queue.playNextLesson();
       else if (store.getState().repeatMode === 'all') narration.play();
     },
     onFailure(reason) {
-      reconnectDeadlineMs = clock.getNow().getTime() + RECONNECT_TIMEOUT_MS;
+      reconnection.startWaiting();
       queue.skipCurrentLesson(reason);
     },
   });
   const queue = createQueue({ store, narration, lessonSource, positions, playlistStore });
+  const reconnection = createReconnection(core, { store, narration, queue });
 
   function makeCurrent(reading: Reading): void {
     store.setState(({ commandCount }) => ({ commandCount: commandCount + 1 }));
@@ -91,16 +90,15 @@ export async function openPlaybackStore(
   }
 
   function pauseAll(): void {
-    reconnectDeadlineMs = 0;
+    reconnection.stopWaiting();
     narration.pause();
     clips.stopClip();
   }
 
   function stopPlayback(): void {
     pauseAll();
-    narration.clearReading();
+    narration.stop();
     store.setState({ ...NO_PLAYLIST, repeatMode: 'off' });
-    audioPlayer.hideLockScreenControls();
   }
 
   function stopLockedLesson(): void {
@@ -116,25 +114,23 @@ export async function openPlaybackStore(
     if (reading) positions.setResumeIndex(reading, positionMs === reading.durationMs ? 0 : sentenceIndex);
   }
 
-  function resumeAfterReconnect(): void {
-    if (store.getState().status === 'failed' && clock.getNow().getTime() < reconnectDeadlineMs)
-      narration.play();
+  function handlePlaybackStart({ status }: PlaybackState, previous: PlaybackState): void {
+    if (status !== 'playing' || previous.status === 'playing') return;
+    // The lock screen can start the narration while a clip is playing.
+    clips.stopClip();
+    queue.clearCurrentSkipReason();
   }
 
   const applyRate = (): void => audioPlayer.narration.setRate(preferenceStore.getState().playbackRate);
   applyRate();
   addCleanup(preferenceStore.subscribe(applyRate));
   addCleanup(store.subscribe(savePosition));
+  addCleanup(store.subscribe(handlePlaybackStart));
   addCleanup(playlistStore.subscribe(queue.refreshUpcomingLessons));
   addCleanup(entitlementStore.subscribe(stopLockedLesson));
   // Access also ends with time, and player events are the only ones that arrive in the background.
   addCleanup(audioPlayer.narration.subscribe(stopLockedLesson));
   addCleanup(deviceStore.subscribe(stopLockedLesson));
-  addCleanup(
-    deviceStore.subscribe(
-      (state, previous) => state.isOnline && !previous.isOnline && resumeAfterReconnect(),
-    ),
-  );
   addCleanup(stopPlayback);
 
   return {

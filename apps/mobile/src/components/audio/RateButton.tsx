@@ -22,7 +22,10 @@ export function RateButton(): ReactNode {
     openSheet(
       <OptionSheet
         title={t('player.speed.title')}
-        options={PLAYBACK_RATES.map((value) => ({ value, title: t('player.speed.value', { rate: value }) }))}
+        options={PLAYBACK_RATES.map((value) => ({
+          value,
+          title: t(value === 1 ? 'player.speed.normal' : 'player.speed.value', { rate: value }),
+        }))}
         value={rate}
         onChange={(playbackRate) => runAction(() => preferenceStore.setPreferences({ playbackRate }))}
       />,

@@ -1,6 +1,7 @@
 import type { Lesson } from '@mynah/shared';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BottomBar, Header, IconButton, Screen } from '@/components/common';
 import { DownloadButton } from '@/components/lesson/DownloadButton';
 import { LessonGate } from '@/components/lesson/LessonGate';
@@ -9,6 +10,7 @@ import { Reader } from '@/components/reader/Reader';
 import { TextSizeSheet } from '@/components/reader/TextSizeSheet';
 import { useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/routes';
+import { useTheme } from '@/theme';
 import { LessonIntro } from './LessonIntro';
 import { LessonSkeleton } from './LessonSkeleton';
 import { PhraseList } from './PhraseList';
@@ -27,7 +29,9 @@ export function LessonReaderScreen({ route }: ScreenProps<'LessonReader'>): Reac
 
 function LessonReader({ lesson }: { lesson: Lesson }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { openSheet } = useSheet();
+  const [isScrolled, setIsScrolled] = useState(false);
   const { reading, completedSteps, hasLookUpHint, recordRead, openStep } = useLessonReader(lesson);
 
   return (
@@ -45,11 +49,13 @@ function LessonReader({ lesson }: { lesson: Lesson }): ReactNode {
         />
         <DownloadButton lesson={lesson} />
       </Header>
+      <View style={[styles.headerDivider, isScrolled && { backgroundColor: colors.border }]} />
       <Reader
         reading={reading}
         header={<LessonIntro lesson={lesson} subtitle={reading.subtitle} hasLookUpHint={hasLookUpHint} />}
         footer={<PhraseList lesson={lesson} />}
         onReachEnd={recordRead}
+        onScrollOffsetChange={(offset) => setIsScrolled(offset > 0)}
       />
       <BottomBar isRaised style={styles.bottomBar}>
         <PlaybackControls reading={reading} />

@@ -12,6 +12,7 @@ import { findLessons } from '@/domain/playlists/playlistLessons';
 import { useAccess } from '@/hooks/useAccess';
 import { useLessonLookup } from '@/hooks/useLessonLookup';
 import { usePlayback } from '@/hooks/usePlayback';
+import { usePlayPlaylist } from '@/hooks/usePlaylistPlayback';
 import { useRuntime } from '@/hooks/useRuntime';
 import { styles } from './styles';
 
@@ -24,7 +25,8 @@ interface UpNextProps {
 export function UpNext({ playlist, autoScroll }: UpNextProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { playbackStore, playlistStore } = useRuntime();
+  const { playlistStore } = useRuntime();
+  const playPlaylist = usePlayPlaylist();
   const getAccess = useAccess();
   const lessonsById = useLessonLookup();
   const upcomingLessonIds = usePlayback((state) => state.upcomingLessonIds);
@@ -43,7 +45,7 @@ export function UpNext({ playlist, autoScroll }: UpNextProps): ReactNode {
 
   function playLesson(lesson: LessonSummary): void {
     if (getAccess(lesson) === 'locked') navigation.navigate('Paywall');
-    else void playbackStore.playPlaylist(playlist.id, lesson.id);
+    else playPlaylist(playlist.id, lesson.id);
   }
 
   function renderLesson(lesson: LessonSummary, dragHandle?: ReactNode): ReactNode {
@@ -53,7 +55,7 @@ export function UpNext({ playlist, autoScroll }: UpNextProps): ReactNode {
         key={lesson.id}
         lesson={lesson}
         variant="audio"
-        note={skipReason && { text: t(`player.skipped.${skipReason}`), color: 'accent' }}
+        note={skipReason && { text: t(`playlists.row.skipped.${skipReason}`), color: 'accent' }}
         accessory={dragHandle}
         onPress={() => playLesson(lesson)}
       />
@@ -85,7 +87,7 @@ export function UpNext({ playlist, autoScroll }: UpNextProps): ReactNode {
       />
       {skippedLessons.length > 0 && (
         <View style={styles.sectionHeader}>
-          <SectionHeader title={t('player.skipped.title')} />
+          <SectionHeader title={t('player.skipped')} />
           {skippedLessons.map((lesson) => renderLesson(lesson))}
         </View>
       )}

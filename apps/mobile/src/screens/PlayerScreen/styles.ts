@@ -16,8 +16,8 @@ export const styles = StyleSheet.create({
   currentSentence: { width: '100%', marginLeft: '-100%' },
 
   scrubber: { marginTop: -12, marginBottom: -10 },
-  times: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'none' },
-  controls: { gap: 4 },
+  times: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -8, pointerEvents: 'none' },
+  controls: { gap: 8 },
 
   sectionHeader: { marginTop: 8 },
 });

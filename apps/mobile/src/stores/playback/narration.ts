@@ -13,7 +13,10 @@ const SEEK_END_MARGIN_MS = 250;
 export interface Narration {
   /** Makes `reading` current, paused at the start of a sentence. */
   selectReading(reading: Reading, sentenceIndex: number): void;
+  /** Keeps the lock screen's controls: Android cannot show them again from the background. */
   clearReading(): void;
+  /** Clears the reading and hides the lock screen's controls. */
+  stop(): void;
   play(): void;
   pause(): void;
   seekTo(positionMs: number): void;
@@ -56,6 +59,12 @@ export function createNarration(
     const sentenceIndex = Math.min(requestedIndex, reading.sentences.length - 1);
     const positionMs = getSentenceStartMs(reading.sentences, sentenceIndex);
     store.setState({ reading, status: 'paused', sentenceIndex, positionMs });
+  }
+
+  function clearReading(): void {
+    stopChannel();
+    isLoaded = false;
+    store.setState(NO_READING);
   }
 
   function seekTo(targetMs: number): void {
@@ -149,6 +158,7 @@ export function createNarration(
 
   return {
     selectReading,
+    clearReading,
     play,
     seekTo,
     beginLoading,
@@ -158,10 +168,9 @@ export function createNarration(
       if (isPlaybackActive(store.getState().status)) store.setState({ status: 'paused' });
     },
 
-    clearReading() {
-      stopChannel();
-      isLoaded = false;
-      store.setState(NO_READING);
+    stop() {
+      clearReading();
+      audioPlayer.hideLockScreenControls();
     },
   };
 }

@@ -3,19 +3,26 @@ import type { Reading } from '@/domain/reading/Reading';
 import type { PlaylistStore } from '../playlistStore';
 import type { LessonSource } from './lessonSource';
 import type { Narration } from './narration';
-import { isPlaybackActive, NO_PLAYLIST, type PlaybackStateStore, type SkipReason } from './playbackState';
+import {
+  isPlaybackActive,
+  NO_PLAYLIST,
+  type PlaybackStateStore,
+  type PlaybackStatus,
+  type SkipReason,
+} from './playbackState';
 import type { Positions } from './positions';
 
 /** `unplayable`: every lesson was skipped. `cancelled`: a later command superseded this one. */
 export type QueueResult = 'started' | 'unplayable' | 'cancelled';
 
 /** Chooses which lesson of a playlist plays. It uses no timer, because Android pauses those in the background. */
-interface Queue {
+export interface Queue {
   playPlaylist(playlistId: string, startLessonId?: string): Promise<QueueResult>;
   playNextLesson(): Promise<QueueResult>;
   playPreviousLesson(): Promise<QueueResult>;
   /** Marks the current lesson as skipped, and continues with the next one that is not. */
   skipCurrentLesson(reason: SkipReason): void;
+  clearCurrentSkipReason(): void;
   /** Brings the upcoming lessons up to date with the stored playlist, without touching playback. */
   refreshUpcomingLessons(): void;
 }
@@ -65,6 +72,17 @@ export function createQueue({
     if (nextLessonId) lessonSource.prefetchLesson(nextLessonId);
   }
 
+  function restoreStatus(status: PlaybackStatus): void {
+    if (!store.getState().reading) {
+      narration.stop();
+    } else if (isPlaybackActive(status)) {
+      narration.pause();
+      narration.play();
+    } else {
+      store.setState({ status });
+    }
+  }
+
   /** Plays the first playable of `lessonIds`. If there is none, the current lesson is left as it was. */
   async function playFirstPlayable(
     lessonIds: readonly string[],
@@ -83,9 +101,7 @@ export function createQueue({
         return 'started';
       }
     }
-    const wasActive = isPlaybackActive(previousStatus);
-    store.setState({ status: wasActive ? 'paused' : previousStatus });
-    if (wasActive) narration.play();
+    restoreStatus(previousStatus);
     return 'unplayable';
   }
 
@@ -113,6 +129,11 @@ export function createQueue({
           .filter((lessonId) => lessonId !== currentLessonId)
           .reverse(),
       );
+    },
+
+    clearCurrentSkipReason() {
+      const { reading, skipReasons } = store.getState();
+      if (reading && skipReasons[reading.id]) setSkipReason(reading.id, undefined);
     },
 
     skipCurrentLesson(reason) {
