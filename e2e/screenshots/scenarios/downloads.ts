@@ -1,4 +1,5 @@
-import { stallRequests, stubRefusal } from '../../harness/apiStubs';
+import { NO_ENTITLEMENT } from '@mynah/shared';
+import { stallRequests, stubRefusal, stubResponse } from '../../harness/apiStubs';
 import type { Scenario } from '../Scenario';
 
 const lessonIds = [
@@ -42,6 +43,31 @@ export const SCENARIOS: Scenario[] = [
       await captureScreen('waiting-for-connection');
       await app.pressControl(app.t('downloads.sections.downloaded.action'));
       await captureScreen('confirm-removal');
+
+      await app.page.context().setOffline(false);
+      await stubResponse(app, '/purchases', { ...NO_ENTITLEMENT, status: 'expired' });
+      await app.openPath('/downloads');
+      await app.waitForText(app.t('downloads.lockedNotice'));
+      await captureScreen('locked');
+    },
+  },
+  {
+    name: 'unconfirmed-access',
+    state: {
+      values: {
+        entitlement: {
+          entitlement: { ...NO_ENTITLEMENT, status: 'active' },
+          checkedAtMs: 0,
+          latestTimeMs: 0,
+          clockOffsetMs: 0,
+        },
+      },
+    },
+    async run(app, captureScreen) {
+      await stubRefusal(app, '/entitlement', 'service_unavailable');
+      await app.openPath('/lessons/the-last-tram-home');
+      await app.waitForText(app.t('lesson.needsConnection.title'));
+      await captureScreen('needs-connection');
     },
   },
 ];

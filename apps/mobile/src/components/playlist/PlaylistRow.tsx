@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Playlist } from '@/domain/playlists/Playlist';
-import { findLessons } from '@/domain/playlists/playlistLessons';
-import { useDescribeLessons } from '@/hooks/useDescribeLessons';
-import { useLessonLookup } from '@/hooks/useLessonLookup';
+import { usePlaylistLessons } from '@/hooks/usePlaylistLessons';
 import { AppText } from '../common';
 import { MediaRow, type MediaRowProps, THUMBNAIL_SIZE } from '../lesson/MediaRow';
 import { CoverMosaic } from './CoverMosaic';
@@ -12,8 +10,7 @@ interface PlaylistRowProps extends Omit<MediaRowProps, 'picture' | 'title' | 'ch
 }
 
 export function PlaylistRow({ playlist, ...props }: PlaylistRowProps): ReactNode {
-  const lessons = findLessons(playlist.lessonIds, useLessonLookup());
-  const describeLessons = useDescribeLessons();
+  const { lessons, description } = usePlaylistLessons(playlist.lessonIds);
   return (
     <MediaRow
       picture={<CoverMosaic lessons={lessons} style={THUMBNAIL_SIZE} />}
@@ -21,7 +18,7 @@ export function PlaylistRow({ playlist, ...props }: PlaylistRowProps): ReactNode
       {...props}
     >
       <AppText variant="caption" color="textSecondary">
-        {describeLessons(lessons)}
+        {description}
       </AppText>
     </MediaRow>
   );

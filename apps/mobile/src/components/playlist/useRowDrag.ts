@@ -7,6 +7,8 @@ import { playHaptic } from '@/interaction/haptics';
 import type { AutoScroll } from './useAutoScroll';
 
 const AUTO_SCROLL_INTERVAL_MS = 16;
+/** Merely touching the handle of a row at the viewport's edge must not scroll the list. */
+const AUTO_SCROLL_MIN_DISTANCE = 12;
 
 interface RowDragOptions {
   keys: readonly string[];
@@ -49,6 +51,7 @@ export function useRowDrag({ keys, rowHeights, onMove, autoScroll }: RowDragOpti
 
   const scrollAtEdge = useEffectEvent(() => {
     const { fromIndex, offset, pointerDistance } = gestureRef.current;
+    if (Math.abs(pointerDistance) < AUTO_SCROLL_MIN_DISTANCE) return;
     const top = listTopRef.current + offset;
     gestureRef.current.scrollDistance +=
       autoScroll?.scrollAtEdge(top, top + (rowHeights[fromIndex] ?? 0)) ?? 0;

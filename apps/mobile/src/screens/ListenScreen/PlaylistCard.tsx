@@ -6,9 +6,7 @@ import { useStore } from 'zustand';
 import { AppText, Icon, IconButton, Touchable } from '@/components/common';
 import { CoverMosaic } from '@/components/playlist/CoverMosaic';
 import type { Playlist } from '@/domain/playlists/Playlist';
-import { findLessons } from '@/domain/playlists/playlistLessons';
-import { useDescribeLessons } from '@/hooks/useDescribeLessons';
-import { useLessonLookup } from '@/hooks/useLessonLookup';
+import { usePlaylistLessons } from '@/hooks/usePlaylistLessons';
 import { usePlaylistPlayback } from '@/hooks/usePlaylistPlayback';
 import { useRuntime } from '@/hooks/useRuntime';
 import { styles } from './styles';
@@ -18,8 +16,7 @@ export function PlaylistCard({ playlist, isWide }: { playlist: Playlist; isWide:
   const navigation = useNavigation();
   const { downloadStore } = useRuntime();
   const { id: playlistId, name } = playlist;
-  const lessons = findLessons(playlist.lessonIds, useLessonLookup());
-  const description = useDescribeLessons()(lessons);
+  const { lessons, description } = usePlaylistLessons(playlist.lessonIds);
   const { isPlaying, togglePlayback } = usePlaylistPlayback(playlistId);
   const isDownloaded = useStore(
     downloadStore,
@@ -51,7 +48,7 @@ export function PlaylistCard({ playlist, isWide }: { playlist: Playlist; isWide:
           </AppText>
         </View>
       </Touchable>
-      {lessons.length > 0 && (
+      {playlist.lessonIds.length > 0 && (
         <View style={[styles.pictureOverlay, pictureShape]}>
           <IconButton
             icon={isPlaying ? 'pause' : 'play-arrow'}

@@ -5,9 +5,7 @@ import { CourseBrowser } from '@/components/catalog/CourseBrowser';
 import { AppText, BottomBar, Button, Header, Screen, Skeleton, SkeletonBlock } from '@/components/common';
 import { MediaRowSkeleton } from '@/components/lesson/MediaRowSkeleton';
 import { MissingPlaylistState } from '@/components/playlist/MissingPlaylistState';
-import { findLessons } from '@/domain/playlists/playlistLessons';
-import { useDescribeLessons } from '@/hooks/useDescribeLessons';
-import { useLessonLookup } from '@/hooks/useLessonLookup';
+import { usePlaylistLessons } from '@/hooks/usePlaylistLessons';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
 import { CourseChecklist } from './CourseChecklist';
@@ -15,11 +13,10 @@ import { CourseChecklist } from './CourseChecklist';
 /** Each tap is stored at once, so leaving by any route loses nothing. */
 export function PlaylistPickerScreen({ navigation, route }: ScreenProps<'PlaylistPicker'>): ReactNode {
   const { t } = useTranslation();
-  const lessonsById = useLessonLookup();
-  const describeLessons = useDescribeLessons();
   const playlist = useStore(useRuntime().playlistStore, (playlists) =>
     playlists.find(({ id }) => id === route.params.playlistId),
   );
+  const { description } = usePlaylistLessons(playlist?.lessonIds ?? []);
 
   return (
     <Screen>
@@ -37,7 +34,7 @@ export function PlaylistPickerScreen({ navigation, route }: ScreenProps<'Playlis
           />
           <BottomBar isRaised>
             <AppText aria-live="polite" variant="label" color="textSecondary" align="center">
-              {describeLessons(findLessons(playlist.lessonIds, lessonsById))}
+              {description}
             </AppText>
             <Button label={t('common.done')} onPress={navigation.goBack} />
           </BottomBar>

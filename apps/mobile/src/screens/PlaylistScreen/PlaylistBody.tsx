@@ -5,7 +5,6 @@ import { MediaRowSkeleton } from '@/components/lesson/MediaRowSkeleton';
 import { ReorderableList } from '@/components/playlist/ReorderableList';
 import { useAutoScroll } from '@/components/playlist/useAutoScroll';
 import type { Playlist } from '@/domain/playlists/Playlist';
-import { findLessons } from '@/domain/playlists/playlistLessons';
 import { useCourses } from '@/hooks/queries/useCourses';
 import { useLessonLookup } from '@/hooks/useLessonLookup';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -28,7 +27,6 @@ export function PlaylistBody({ playlist, onAddLessons }: PlaylistBodyProps): Rea
   const autoScroll = useAutoScroll();
   const { data: courses, error, refetch } = useCourses();
   const lessonsById = useLessonLookup();
-  const lessons = findLessons(playlist.lessonIds, lessonsById);
 
   async function removeLesson(lessonId: string): Promise<void> {
     const index = playlist.lessonIds.indexOf(lessonId);
@@ -46,7 +44,7 @@ export function PlaylistBody({ playlist, onAddLessons }: PlaylistBodyProps): Rea
     return <PlaylistLessonRow playlistId={playlist.id} lesson={lesson} {...rowProps} />;
   }
 
-  if (!courses && lessons.length === 0) {
+  if (!courses && !playlist.lessonIds.some((lessonId) => lessonsById.has(lessonId))) {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     return (
       <ScrollBody>
@@ -62,7 +60,7 @@ export function PlaylistBody({ playlist, onAddLessons }: PlaylistBodyProps): Rea
 
   return (
     <ScrollBody key="lessons" {...autoScroll.scrollViewProps}>
-      <PlaylistHero playlist={playlist} lessons={lessons} onAddLessons={onAddLessons} />
+      <PlaylistHero playlist={playlist} onAddLessons={onAddLessons} />
       <ReorderableList
         items={playlist.lessonIds}
         getKey={(lessonId) => lessonId}

@@ -1,4 +1,3 @@
-import type { LessonSummary } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +7,8 @@ import { GroupDownloadButton } from '@/components/lesson/DownloadButton';
 import { CoverMosaic } from '@/components/playlist/CoverMosaic';
 import type { Playlist } from '@/domain/playlists/Playlist';
 import { useAccess } from '@/hooks/useAccess';
-import { useDescribeLessons } from '@/hooks/useDescribeLessons';
 import { useIsOnline } from '@/hooks/useDevice';
+import { usePlaylistLessons } from '@/hooks/usePlaylistLessons';
 import { usePlaylistPlayback } from '@/hooks/usePlaylistPlayback';
 import { useRuntime } from '@/hooks/useRuntime';
 import { BUTTON_HEIGHT } from '@/theme';
@@ -17,17 +16,16 @@ import { useStyles } from './styles';
 
 interface PlaylistHeroProps {
   playlist: Playlist;
-  lessons: readonly LessonSummary[];
   onAddLessons(): void;
 }
 
-export function PlaylistHero({ playlist, lessons, onAddLessons }: PlaylistHeroProps): ReactNode {
+export function PlaylistHero({ playlist, onAddLessons }: PlaylistHeroProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { downloadStore } = useRuntime();
   const isOnline = useIsOnline();
   const getAccess = useAccess();
-  const describeLessons = useDescribeLessons();
+  const { lessons, description } = usePlaylistLessons(playlist.lessonIds);
   const { currentLessonId, isPlaying, togglePlayback } = usePlaylistPlayback(playlist.id);
   const offlineLessonCount = useStore(
     downloadStore,
@@ -44,7 +42,7 @@ export function PlaylistHero({ playlist, lessons, onAddLessons }: PlaylistHeroPr
         <AppText role="heading" variant="title">
           {playlist.name}
         </AppText>
-        <AppText color="textSecondary">{describeLessons(lessons)}</AppText>
+        <AppText color="textSecondary">{description}</AppText>
       </View>
       <View style={styles.actions}>
         <Button

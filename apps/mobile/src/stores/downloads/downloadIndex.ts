@@ -42,6 +42,9 @@ export async function openDownloadIndex({ storage, services }: CoreRuntime): Pro
   const findFilePaths = (lessonId: string): FilePaths | null =>
     store.getState().find(({ lesson }) => lesson.id === lessonId)?.filePaths ?? null;
 
+  const hasFiles = (filePaths: FilePaths): boolean =>
+    Object.values(filePaths).every((path) => fileStore.hasFile(path));
+
   // Parsing reduces a whole `Lesson` to its summary.
   const createRecord = (lesson: LessonSummary, filePaths: FilePaths | null): DownloadRecord =>
     recordSchema.parse({ lesson, filePaths, updatedAt: clock.getNow().toISOString() });
@@ -49,7 +52,8 @@ export async function openDownloadIndex({ storage, services }: CoreRuntime): Pro
   /** Deletes what interrupted downloads and replaced versions left. At launch, no player is using it. */
   function deleteUnreferencedFiles(lessonId: string): void {
     const directory = getLessonDirectory(lessonId);
-    const referencedPaths = Object.values(findFilePaths(lessonId) ?? {});
+    const filePaths = findFilePaths(lessonId);
+    const referencedPaths = filePaths && hasFiles(filePaths) ? Object.values(filePaths) : [];
     for (const fileName of fileStore.listDirectory(directory)) {
       const path = `${directory}/${fileName}`;
       if (!referencedPaths.includes(path)) fileStore.deleteFile(path);
@@ -61,7 +65,7 @@ export async function openDownloadIndex({ storage, services }: CoreRuntime): Pro
   return {
     listRecords: store.getState,
     findFilePaths,
-    hasFiles: (filePaths) => Object.values(filePaths).every((path) => fileStore.hasFile(path)),
+    hasFiles,
 
     addRequests: (lessons) =>
       store.updateState((records) => [

@@ -12,6 +12,8 @@ import type { RemoteLessons } from './remoteLessons';
 import { transferLesson } from './transferLesson';
 
 const REFRESH_INTERVAL_HOURS = 24;
+/** A transfer that lost its connection often fails only after the phone is online again. */
+const MAX_ATTEMPT_COUNT = 2;
 const NETWORK_FAILURES: readonly DownloadFailure[] = ['connection', 'invalidContent'];
 
 interface DownloaderDependencies {
@@ -54,8 +56,8 @@ export function createDownloader(core: CoreRuntime, dependencies: DownloaderDepe
     if (!signal.aborted) states.setDownloaded(lesson, filePaths);
   }
 
-  async function runDownload(lesson: LessonSummary, signal: AbortSignal): Promise<void> {
-    if (!isOnline()) return;
+  async function runDownload(lesson: LessonSummary, signal: AbortSignal, attemptCount = 1): Promise<void> {
+    if (!isOnline() || signal.aborted) return;
     const reportState = (state: DownloadState): void => {
       if (!signal.aborted) states.setState(lesson, state);
     };
@@ -63,7 +65,11 @@ export function createDownloader(core: CoreRuntime, dependencies: DownloaderDepe
     try {
       await storeLesson(lesson.id, signal, (fraction) => reportState({ status: 'downloading', fraction }));
     } catch (error) {
-      reportState(isOnline() ? { status: 'failed', failure: classifyFailure(error) } : { status: 'waiting' });
+      const failure = classifyFailure(error);
+      const canRetry = failure === 'connection' && attemptCount < MAX_ATTEMPT_COUNT;
+      if (!isOnline()) reportState({ status: 'waiting' });
+      else if (canRetry) await runDownload(lesson, signal, attemptCount + 1);
+      else reportState({ status: 'failed', failure });
     }
   }
 
