@@ -9,6 +9,7 @@ import { dailyReads } from '../src/db/schema/dailyRead';
 import type { ApiDependencies } from '../src/dependencies';
 import { requireLessonAccess } from '../src/modules/billing/access';
 import { incrementContentVersion } from '../src/modules/catalog/contentCache';
+import { getLessonPractice } from '../src/modules/catalog/queries';
 import { listWeeks } from '../src/modules/dailyRead/queries';
 import { parseLearnerDate, selectWeek } from '../src/modules/dailyRead/selectWeek';
 import type { Narration, SpeechService } from '../src/modules/speech/types';
@@ -48,14 +49,14 @@ export async function createDeferredNarration(
 
   const router = Router()
     .get('/lessons/:id', async (request, _response, next) => {
-      const lesson = content.lessons.find(({ id }) => id === request.params.id);
-      if (lesson) {
-        await requireLessonAccess(dependencies, request, lesson);
-        await queue.prioritizeDrafts([lesson.id]);
-      }
+      const { id } = request.params;
+      if (!queue.isPending(id)) return next();
+      await requireLessonAccess(dependencies, request, await getLessonPractice(database, id));
+      await queue.prioritizeDrafts([id]);
       next();
     })
     .get('/daily-read/current', async (request, _response, next) => {
+      if (!content.articles.some(({ id }) => queue.isPending(id))) return next();
       const now = clock.getNow();
       const date = parseLearnerDate(request.query, now);
       const { week, dayCount } = selectWeek(await listWeeks(database), date, now);

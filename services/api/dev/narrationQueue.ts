@@ -5,6 +5,7 @@ import { MissingProgramError } from '../src/audio/runProgram';
 type NarrateDraft = (draft: NarratedDraft, options: { isLowPriority: boolean }) => Promise<unknown>;
 
 interface NarrationQueue {
+  isPending(id: string): boolean;
   /** Moves `ids` to the front of the queue, and resolves once the first is narrated or has failed. */
   prioritizeDrafts(ids: readonly string[]): Promise<void>;
   /** Narrates the pending drafts one by one, at low CPU priority. */
@@ -33,6 +34,7 @@ export function createNarrationQueue(
   }
 
   return {
+    isPending: (id) => pendingDrafts.some((draft) => draft.id === id),
     async prioritizeDrafts(ids) {
       const prioritizedDrafts = ids.flatMap((id) => pendingDrafts.filter((draft) => draft.id === id));
       pendingDrafts = [...new Set([...prioritizedDrafts, ...pendingDrafts])];

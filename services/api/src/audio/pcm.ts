@@ -13,7 +13,7 @@ const PEAK_LIMIT = 0.89 * MAX_AMPLITUDE;
 /** Samples more than 40 dB below the peak count as silence. */
 const SILENCE_RATIO = 0.01;
 /** Kept around speech, so that a soft consonant is not clipped. */
-const SILENCE_MARGIN_MS = 20;
+const SILENCE_MARGIN_MS = 10;
 
 /** Reads little-endian samples. The copy gives them the alignment that `Int16Array` requires. */
 export function parsePcm(bytes: Uint8Array, sampleRate: number): Pcm {

@@ -73,6 +73,16 @@ it.each([true, false])('serves a byte range of audio (free: %s)', async (free) =
   expect(response.body.toString()).toBe('ftyp');
 });
 
+it('answers 416 for a range past the end', async () => {
+  const { audioUrl } = await publishLesson({ free: true });
+
+  await client
+    .get(audioUrl)
+    .set('Range', 'bytes=9999999-')
+    .expect(416)
+    .expect('Content-Range', /^bytes \*/);
+});
+
 describe('paid audio', () => {
   it('is served without a token until just before audioExpiresAt, to private caches', async () => {
     const { audioUrl, audioExpiresAt } = await publishLesson({ free: false });

@@ -4,6 +4,7 @@ import type { CoreDependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { parseRequest } from '../../middleware/parseRequest';
 import { createContentCache, getContentVersion } from '../catalog/contentCache';
+import { handleUnsatisfiableRange } from './handleUnsatisfiableRange';
 import { getMediaSubdirectory } from './mediaFiles';
 import { isSignedAudioUrlValid } from './mediaUrls';
 import { listFreeAudioFiles } from './queries';
@@ -42,5 +43,5 @@ export function createMediaRouter({ config, database, clock }: CoreDependencies)
     response.sendFile(audioFile, { root, headers: { 'Cache-Control': 'private, max-age=3600, immutable' } });
   });
 
-  return router;
+  return router.use(handleUnsatisfiableRange);
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { parseRequest } from '../../middleware/parseRequest';
+import { handleUnsatisfiableRange } from '../media/handleUnsatisfiableRange';
 import { getMediaSubdirectory } from '../media/mediaFiles';
 import { decodeSpeechText } from './speechUrl';
 
@@ -14,7 +15,7 @@ const speechQuerySchema = z.object({ text: z.string() });
 export function createSpeechRouter({ config, speech }: Pick<ApiDependencies, 'config' | 'speech'>): Router {
   const root = getMediaSubdirectory(config.MEDIA_DIRECTORY, 'speech');
 
-  return Router().get('/speech/:signature.m4a', async (request, response) => {
+  const router = Router().get('/speech/:signature.m4a', async (request, response) => {
     const query = parseRequest(speechQuerySchema, request.query);
     const text = decodeSpeechText(config.SERVER_SECRET, query.text, request.params.signature);
     if (text === null) throw new ApiError('access_required', 'The signature does not match text');
@@ -24,4 +25,5 @@ export function createSpeechRouter({ config, speech }: Pick<ApiDependencies, 'co
     });
     response.sendFile(fileName, { root, headers: { 'Cache-Control': CACHE_CONTROL } });
   });
+  return router.use(handleUnsatisfiableRange);
 }
