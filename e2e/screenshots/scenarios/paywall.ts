@@ -73,7 +73,7 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'check-needed',
+    name: 'needs-connection',
     state: {
       devSettings: { isOffline: true },
       values: {
@@ -93,8 +93,8 @@ export const SCENARIOS: Scenario[] = [
     },
     async run(app, captureScreen) {
       await app.openPath('/full-access');
-      await app.waitForText(app.t('paywall.checkNeeded.title'));
-      await captureScreen('check-needed');
+      await app.waitForText(app.t('lesson.needsConnection.title'));
+      await captureScreen('needs-connection');
     },
   },
 ];

@@ -39,7 +39,7 @@ export const SCENARIOS: Scenario[] = [
       await app.pressText(app.t('reminders.title'));
       await captureScreen('reminder');
       await app.pressControl(app.t('reminders.turnOff'));
-      await scrollToText(app, 'paywall.restore');
+      await scrollToText(app, 'settings.restore.title');
       await captureScreen('middle');
       await scrollToText(app, 'about.title');
       await captureScreen('end');

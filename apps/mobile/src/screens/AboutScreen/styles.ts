@@ -1,4 +1,4 @@
-import { createStylesHook, RADII } from '@/theme';
+import { createStylesHook, RADII, SHADOWS } from '@/theme';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   body: { gap: 24 },
@@ -8,6 +8,9 @@ export const useStyles = createStylesHook(({ colors }) => ({
     padding: 12,
     marginBottom: 8,
     borderRadius: RADII.sheet,
-    backgroundColor: colors.onImageAccent,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.onImage,
+    boxShadow: SHADOWS.raised,
   },
 }));

@@ -1,18 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, BottomBar, Button, Illustration, Notice, ScrollBody } from '@/components/common';
+import { ScrollView, View } from 'react-native';
+import {
+  AppText,
+  BottomBar,
+  Button,
+  Illustration,
+  Notice,
+  ScrollBody,
+  Skeleton,
+  SkeletonBlock,
+} from '@/components/common';
 import { useCourses } from '@/hooks/queries/useCourses';
 import type { PurchaseControls } from '@/hooks/usePurchaseAction';
 import type { PurchaseResult } from '@/stores/entitlementStore';
+import { RADII } from '@/theme';
 import { BenefitList, FreeFeatureList } from './FeatureLists';
-import { PurchaseActions, PurchaseButton } from './PurchaseActions';
+import { PurchaseActions } from './PurchaseActions';
 import { useStyles } from './styles';
 import { TrialTimeline } from './TrialTimeline';
 import { useOffer } from './useOffer';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
+const TIMELINE_SKELETON_HEIGHT = 240;
 
 interface OfferViewProps {
   lessonId: string | undefined;
@@ -45,6 +56,11 @@ export function OfferView({ lessonId, controls, result }: OfferViewProps): React
           )}
         </View>
         <BenefitList />
+        {!terms && !offer.error && (
+          <Skeleton>
+            <SkeletonBlock height={TIMELINE_SKELETON_HEIGHT} radius={RADII.card} />
+          </Skeleton>
+        )}
         {terms?.isTrialEligible === true && <TrialTimeline {...terms} />}
         {terms?.isTrialEligible === false && <Notice icon="info-outline" message={t('paywall.trialUsed')} />}
         <FreeFeatureList />
@@ -54,15 +70,6 @@ export function OfferView({ lessonId, controls, result }: OfferViewProps): React
           </AppText>
         )}
         <View style={styles.links}>
-          {terms && (
-            <PurchaseButton
-              action="restore"
-              controls={controls}
-              variant="text"
-              size="small"
-              style={styles.link}
-            />
-          )}
           {LEGAL_PAGES.map((page) => (
             <Button
               key={page}
@@ -71,13 +78,14 @@ export function OfferView({ lessonId, controls, result }: OfferViewProps): React
               variant="text"
               size="small"
               onPress={() => navigation.navigate('Legal', { page })}
-              style={styles.link}
             />
           ))}
         </View>
       </ScrollBody>
-      <BottomBar isRaised>
-        <PurchaseActions offer={offer} controls={controls} result={result} />
+      <BottomBar isRaised style={styles.bottomBar}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.actions}>
+          <PurchaseActions offer={offer} controls={controls} result={result} />
+        </ScrollView>
       </BottomBar>
     </>
   );

@@ -25,13 +25,8 @@ export function SubscribedView({ continueLabel, onContinue }: SubscribedViewProp
   );
 }
 
-interface UnconfirmedViewProps {
-  title: string;
-  message: string;
-}
-
-/** For a learner who has paid, or may have: it offers a new check, and no purchase. */
-export function UnconfirmedView({ title, message }: UnconfirmedViewProps): ReactNode {
+/** For a learner who has just paid: it offers a new check, and no purchase. */
+export function UnconfirmedView(): ReactNode {
   const { t } = useTranslation();
   const { entitlementStore } = useRuntime();
   const refresh = useMutation({
@@ -43,8 +38,8 @@ export function UnconfirmedView({ title, message }: UnconfirmedViewProps): React
   return (
     <StateView
       illustration="offline"
-      title={title}
-      message={message}
+      title={t('paywall.unconfirmedTitle')}
+      message={t('paywall.results.unconfirmed')}
       action={{ label: t('common.retry'), isBusy: refresh.isPending, onPress: refresh.mutate }}
     />
   );

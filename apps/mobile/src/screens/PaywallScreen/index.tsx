@@ -1,19 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen, StateView } from '@/components/common';
+import { NeedsConnectionState } from '@/components/lesson/NeedsConnectionState';
 import type { ScreenProps } from '@/navigation/routes';
 import { OfferView } from './OfferView';
+import { PurchaseButton } from './PurchaseActions';
 import { SubscribedView, UnconfirmedView } from './StatusViews';
+import { useStyles } from './styles';
 import { usePaywall } from './usePaywall';
 
 export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { view, result, leavePaywall, ...controls } = usePaywall(props);
   const lessonId = props.route.params?.lessonId;
 
   return (
     <Screen>
-      <Header dismissal="close" />
+      <Header dismissal="close">
+        {view === 'offer' && (
+          <PurchaseButton
+            action="restore"
+            controls={controls}
+            variant="text"
+            size="small"
+            style={styles.restoreButton}
+          />
+        )}
+      </Header>
       {view === 'offer' && <OfferView lessonId={lessonId} controls={controls} result={result} />}
       {view === 'subscribed' && (
         <SubscribedView
@@ -29,12 +43,8 @@ export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactNode {
           action={{ label: t('paywall.keepLearning'), onPress: props.navigation.goBack }}
         />
       )}
-      {view === 'unconfirmed' && (
-        <UnconfirmedView title={t('paywall.unconfirmedTitle')} message={t('paywall.results.unconfirmed')} />
-      )}
-      {view === 'checkNeeded' && (
-        <UnconfirmedView title={t('paywall.checkNeeded.title')} message={t('paywall.checkNeeded.message')} />
-      )}
+      {view === 'unconfirmed' && <UnconfirmedView />}
+      {view === 'needsConnection' && <NeedsConnectionState />}
     </Screen>
   );
 }

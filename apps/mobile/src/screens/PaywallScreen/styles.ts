@@ -1,16 +1,19 @@
-import { createStylesHook, MIN_TARGET_SIZE, RADII } from '@/theme';
+import { createStylesHook, RADII } from '@/theme';
 
 const MARKER_SIZE = 32;
 
 export const useStyles = createStylesHook(({ colors }) => ({
   body: { gap: 20 },
-  illustration: { aspectRatio: 1.85 },
+  illustration: { aspectRatio: 1.7 },
   titles: { gap: 2 },
   section: { gap: 12 },
   benefit: { minHeight: 0, paddingVertical: 0 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 24 },
-  link: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, paddingHorizontal: 0 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -12 },
+  restoreButton: { flexShrink: 1, paddingHorizontal: 10 },
+  // With the largest text on a small phone, the bar scrolls instead of leaving the screen.
+  bottomBar: { maxHeight: '60%' },
+  actions: { gap: 8 },
   priceSkeleton: { alignItems: 'center', gap: 8, paddingTop: 4 },
 
   timelineStep: { flexDirection: 'row', gap: 12 },

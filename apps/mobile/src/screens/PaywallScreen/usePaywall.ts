@@ -9,7 +9,7 @@ import { showToast } from '@/interaction/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import type { PurchaseResult } from '@/stores/entitlementStore';
 
-type PaywallView = 'offer' | 'subscribed' | 'pending' | 'unconfirmed' | 'checkNeeded';
+type PaywallView = 'offer' | 'subscribed' | 'pending' | 'unconfirmed' | 'needsConnection';
 
 interface Paywall extends PurchaseControls {
   view: PaywallView;
@@ -50,7 +50,7 @@ export function usePaywall({ navigation, route }: ScreenProps<'Paywall'>): Paywa
 
   function selectView(): PaywallView {
     if (access === 'granted') return 'subscribed';
-    if (access === 'needsConnection') return 'checkNeeded';
+    if (access === 'needsConnection') return 'needsConnection';
     return result === 'pending' || result === 'unconfirmed' ? result : 'offer';
   }
 

@@ -29,8 +29,8 @@ export function SubscriptionSection(): ReactNode {
       <ListRow
         icon="restore"
         tone="accent"
-        title={t('paywall.restore')}
-        subtitle={t('settings.restoreDescription')}
+        title={t('settings.restore.title')}
+        subtitle={t('settings.restore.description')}
         aria-busy={isRestoring}
         accessory={isRestoring ? <ActivityIndicator color={colors.primary} /> : null}
         onPress={() => startAction('restore')}
