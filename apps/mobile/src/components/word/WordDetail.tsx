@@ -31,6 +31,7 @@ export function WordDetail({
   const styles = useStyles();
   const { data: entry, error, refetch, draft, isSaveAvailable } = useWordDetail(word);
   const { headword, pos, source } = draft;
+  const isLoading = entry === undefined && !error;
   const mainSense = entry && selectSense(entry, pos);
 
   return (
@@ -42,7 +43,7 @@ export function WordDetail({
         scrollEventThrottle={32}
         contentContainerStyle={isSaveAvailable && styles.bodyAboveBar}
       >
-        <View style={[styles.mainSense, isFullScreen && styles.tintedCard]}>
+        <View style={[styles.mainSense, isFullScreen && [styles.card, isLoading && styles.loadingCard]]}>
           {mainSense ? (
             <>
               <EntryHeading entry={entry} sense={mainSense} audioVariant={isFullScreen ? 'card' : 'tonal'} />
@@ -51,10 +52,10 @@ export function WordDetail({
           ) : (
             <Headword text={headword} />
           )}
+          {isLoading && <EntrySkeleton />}
         </View>
         {mainSense && <EntrySections entry={entry} mainSense={mainSense} source={source} />}
         {entry && children}
-        {!error && entry === undefined && <EntrySkeleton />}
         {!error && entry === null && (
           <StateView
             illustration="notFound"
@@ -84,5 +85,6 @@ export function WordDetail({
 const useStyles = createStylesHook(({ colors }) => ({
   bodyAboveBar: { paddingBottom: 12 },
   mainSense: { gap: 10 },
-  tintedCard: { padding: GUTTER, borderRadius: RADII.hero, backgroundColor: colors.primaryContainer },
+  card: { padding: GUTTER, borderRadius: RADII.hero, backgroundColor: colors.primaryContainer },
+  loadingCard: { backgroundColor: colors.surface },
 }));

@@ -1,5 +1,5 @@
 import { sliceSpan, type Token, type WordSource } from '@mynah/shared';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/theme';
 import { SegmentedControl } from '../common';
@@ -18,11 +18,25 @@ export function WordDetailSheet({ headwords, pos, source }: WordDetailSheetProps
   const [headword, setHeadword] = useState(headwords[0] ?? '');
   const options = [...new Set(headwords)].map((value) => ({ value, label: value }));
   const selectedPos = headword === headwords[0] ? pos : null;
+
+  // The sheet does not shrink for a shorter entry, which would move the tabs from under the finger.
+  const heightRef = useRef(0);
+  const [minHeight, setMinHeight] = useState(0);
+  const selectHeadword = (nextHeadword: string): void => {
+    setMinHeight(heightRef.current);
+    setHeadword(nextHeadword);
+  };
+
   return (
-    <>
+    <View
+      style={[styles.sheet, { minHeight }]}
+      onLayout={({ nativeEvent }) => {
+        heightRef.current = nativeEvent.layout.height;
+      }}
+    >
       {options.length > 1 && (
         <View style={styles.tabs}>
-          <SegmentedControl options={options} value={headword} onChange={setHeadword} />
+          <SegmentedControl options={options} value={headword} onChange={selectHeadword} />
         </View>
       )}
       {selectedPos === 'name' ? (
@@ -30,10 +44,11 @@ export function WordDetailSheet({ headwords, pos, source }: WordDetailSheetProps
       ) : (
         <WordDetail key={headword} headword={headword} pos={selectedPos} source={source} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  sheet: { flexShrink: 1 },
   tabs: { paddingHorizontal: GUTTER, paddingBottom: 12 },
 });

@@ -7,15 +7,17 @@ import { SectionHeader } from '@/components/common';
 import { EntryRow } from '@/components/word/EntryRow';
 import { useRuntime } from '@/hooks/useRuntime';
 
-/** Short enough to reach a word's family: "decis" finds "decisive" for "decision". */
-const PREFIX_LENGTH = 5;
+/** Without its last letters a word finds its family: "decis" finds "decisive" for "decision". */
+const SUFFIX_LENGTH = 3;
+const MIN_PREFIX_LENGTH = 5;
 const MAX_WORD_COUNT = 4;
 
 /** The most common entries that start like `headword`. They are optional, so a failure shows nothing. */
 export function NearbyWords({ headword }: { headword: string }): ReactNode {
   const { t } = useTranslation();
   const { api } = useRuntime();
-  const prefix = headword.slice(0, PREFIX_LENGTH);
+  const firstWordLength = `${headword} `.indexOf(' ');
+  const prefix = headword.slice(0, Math.max(firstWordLength - SUFFIX_LENGTH, MIN_PREFIX_LENGTH));
   const { data = [] } = useQuery({
     queryKey: ['completions', prefix],
     queryFn: ({ signal }) => fetchCompletions(api, prefix, signal),
