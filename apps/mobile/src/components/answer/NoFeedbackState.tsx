@@ -1,0 +1,92 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/api/RequestError';
+import type { AnswerControls } from '@/hooks/useAnswer';
+import { useIsOnline } from '@/hooks/useDevice';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { BottomBar, Button, type ButtonProps, ScrollBody, StateView } from '../common';
+
+interface NoFeedbackStateProps {
+  lessonId: string;
+  answer: AnswerControls;
+  /** Why the request failed. Null when the API answered, but could not verify any feedback. */
+  error: unknown;
+  offer: ReactNode;
+  onContinue(): void;
+}
+
+interface StateDescription extends Pick<
+  ComponentProps<typeof StateView>,
+  'illustration' | 'title' | 'message'
+> {
+  actions: [main: ButtonProps, secondary: ButtonProps];
+}
+
+export function NoFeedbackState({
+  lessonId,
+  answer,
+  error,
+  offer,
+  onContinue,
+}: NoFeedbackStateProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  // Kept from the time of the failure, so that reconnecting does not turn it into a server error.
+  const [wasOnline] = useState(useIsOnline());
+
+  const editAction = { label: t('feedback.editAnswer'), onPress: answer.closeResult };
+  const retryAction = { label: t('common.retry'), onPress: answer.checkAnswer };
+  const continueAction = { label: t('common.continue'), onPress: onContinue };
+  const unlockAction = {
+    label: t('feedback.failure.unlock'),
+    onPress: () => navigation.dispatch(StackActions.replace('Paywall', { lessonId })),
+  };
+
+  function describeState(): StateDescription {
+    if (error === null)
+      return {
+        illustration: 'thinking',
+        title: t('feedback.unverified'),
+        actions: [editAction, continueAction],
+      };
+    if (hasErrorCode(error, 'quota_exceeded')) {
+      return {
+        illustration: 'reviewRest',
+        title: t('feedback.failure.quotaTitle'),
+        message: t('feedback.failure.quotaMessage'),
+        actions: [continueAction, editAction],
+      };
+    }
+    if (hasErrorCode(error, 'access_required')) {
+      return {
+        illustration: 'locked',
+        title: t('feedback.failure.lockedTitle'),
+        message: t('feedback.failure.lockedMessage'),
+        actions: [unlockAction, editAction],
+      };
+    }
+    return {
+      illustration: wasOnline ? 'error' : 'offline',
+      title: t(wasOnline ? 'feedback.failure.title' : 'errors.offlineTitle'),
+      message: wasOnline ? getErrorMessage(error) : t('feedback.failure.offlineMessage'),
+      actions: [retryAction, editAction],
+    };
+  }
+
+  const { actions, ...stateProps } = describeState();
+  const [mainAction, secondaryAction] = actions;
+  return (
+    <>
+      <ScrollBody contentContainerStyle={{ justifyContent: 'center' }}>
+        <StateView isInline {...stateProps} />
+        {offer}
+      </ScrollBody>
+      <BottomBar>
+        <Button {...mainAction} />
+        <Button {...secondaryAction} variant="text" />
+      </BottomBar>
+    </>
+  );
+}

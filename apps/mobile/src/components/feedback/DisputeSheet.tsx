@@ -1,0 +1,70 @@
+import type { ReportRequest } from '@mynah/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sendReport } from '@/api/reports';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSheet } from '@/hooks/useSheet';
+import { showToast } from '@/interaction/toast';
+import { AppText, Button, Panel } from '../common';
+import { SheetContent } from '../overlay/SheetContent';
+
+interface DisputeSheetProps {
+  title: string;
+  /** Shown in full, and sent only if the learner chooses to. */
+  report: ReportRequest;
+  onRemove(): Promise<void>;
+  onRestore(): Promise<void>;
+}
+
+export function DisputeSheet({ title, report, onRemove, onRestore }: DisputeSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useRuntime();
+  const { closeSheet } = useSheet();
+  const runAction = useRunAction();
+
+  function submitReport(): void {
+    sendReport(api, report).then(
+      () => showToast(t('feedback.dispute.reported')),
+      () =>
+        showToast(t('feedback.dispute.reportFailed'), { label: t('common.retry'), onPress: submitReport }),
+    );
+  }
+
+  function offerUndo(): void {
+    showToast(t('feedback.dispute.removed'), {
+      label: t('common.undo'),
+      onPress: () => runAction(onRestore),
+    });
+  }
+
+  function removeItem(onRemoved: () => void): void {
+    closeSheet();
+    runAction(() => onRemove().then(onRemoved));
+  }
+
+  return (
+    <SheetContent
+      title={title}
+      footer={
+        <>
+          <Button label={t('feedback.dispute.report')} onPress={() => removeItem(submitReport)} />
+          <Button
+            label={t('feedback.dispute.remove')}
+            variant="tonal"
+            onPress={() => removeItem(offerUndo)}
+          />
+          <Button label={t('common.cancel')} variant="plain" size="small" onPress={closeSheet} />
+        </>
+      }
+    >
+      <AppText color="textSecondary">{t('feedback.dispute.message')}</AppText>
+      <Panel style={{ gap: 6 }}>
+        <AppText variant="study">{report.input}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {report.output}
+        </AppText>
+      </Panel>
+    </SheetContent>
+  );
+}

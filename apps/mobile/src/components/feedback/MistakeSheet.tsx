@@ -1,0 +1,84 @@
+import type { FeedbackError } from '@mynah/shared';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { createMistakeDraft } from '@/domain/feedback/createMistakeDraft';
+import { findMistakeSpans } from '@/domain/review/findMistakeSpans';
+import { BUTTON_HEIGHT, GUTTER } from '@/theme';
+import { AppText, BottomBar, IconButton, ScrollBody } from '../common';
+import { SpanText } from '../word/SpanText';
+import { DisputeButton } from './DisputeButton';
+import { MistakeDetail } from './MistakeDetail';
+import { SaveMistakeButton } from './SaveMistakeButton';
+
+interface MistakeSheetProps {
+  input: string;
+  errors: readonly FeedbackError[];
+  initialIndex: number;
+  onDispute(error: FeedbackError): void;
+}
+
+export function MistakeSheet({ input, errors, initialIndex, onDispute }: MistakeSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [index, setIndex] = useState(initialIndex);
+  const error = errors[index];
+  if (!error) return null;
+  const draft = createMistakeDraft(input, errors, error);
+  const hasSeveral = errors.length > 1;
+
+  const renderStepButton = (step: -1 | 1): ReactNode => (
+    <IconButton
+      icon={step < 0 ? 'chevron-left' : 'chevron-right'}
+      label={t(step < 0 ? 'feedback.mistake.previous' : 'feedback.mistake.next')}
+      variant="tonal"
+      size={BUTTON_HEIGHT}
+      disabled={!errors[index + step]}
+      onPress={() => setIndex(index + step)}
+    />
+  );
+
+  return (
+    <>
+      {hasSeveral && (
+        <AppText aria-live="polite" variant="label" color="textSecondary" style={styles.position}>
+          {t('common.position', { current: index + 1, total: errors.length })}
+        </AppText>
+      )}
+      {/* The key starts each mistake at the top, while the buttons keep a screen reader's focus. */}
+      <ScrollBody key={index} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <MistakeDetail
+          input={input}
+          error={error}
+          subtitle={
+            draft.correct !== error.suggestion && (
+              <SpanText
+                text={draft.correct}
+                spans={[findMistakeSpans(draft).correctSpan]}
+                emphasis="correction"
+                variant="study"
+                color="textSecondary"
+                accessibilityLanguage="en"
+              />
+            )
+          }
+        />
+        <DisputeButton label={t('feedback.dispute.correction')} onPress={() => onDispute(error)} />
+      </ScrollBody>
+      <BottomBar style={styles.footer}>
+        <View style={styles.buttons}>
+          {hasSeveral && renderStepButton(-1)}
+          <SaveMistakeButton draft={draft} style={styles.saveButton} />
+          {hasSeveral && renderStepButton(1)}
+        </View>
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { paddingHorizontal: GUTTER },
+  content: { paddingBottom: 0 },
+  footer: { paddingTop: 8 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  saveButton: { flex: 1, paddingHorizontal: 8 },
+});
