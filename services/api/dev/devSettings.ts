@@ -19,7 +19,7 @@ export const devSettingsSchema = z.object({
   fault: z.enum(['none', 'slow', 'unreachable', 'refusing']),
   isVerifierUnsure: z.boolean(),
 });
-export type DevSettings = z.infer<typeof devSettingsSchema>;
+type DevSettings = z.infer<typeof devSettingsSchema>;
 
 export interface DevSettingsStore {
   getSettings(): DevSettings;

@@ -5,7 +5,7 @@ import type { ContentProblem } from '../contentProblem';
 import { readTextFile } from './readTextFile';
 
 type FieldPath = readonly PropertyKey[];
-export type ReportProblem = (fieldPath: FieldPath, message: string) => void;
+type ReportProblem = (fieldPath: FieldPath, message: string) => void;
 
 export interface YamlFile {
   path: string;
