@@ -51,13 +51,13 @@ export async function publishDictionary(
   };
   if (isDryRun) return changes;
 
-  await deleteEntries(transaction, plan.removedKeys);
-  await saveCoreRecords(transaction, [...plan.added, ...plan.changed]);
   if (changes.isBaseChanged) {
     await resetEntries(transaction, base.version);
     const records = await selectCoreRecords(transaction);
     await insertAbsentEntries(transaction, Array.from(records.values(), buildCoreEntry));
   }
+  await deleteEntries(transaction, plan.removedKeys);
+  await saveCoreRecords(transaction, [...plan.added, ...plan.changed]);
   // A removed core entry uncovers the base entry that it replaced.
   if (changes.isBaseChanged || plan.removedKeys.length > 0) {
     await insertAbsentEntries(transaction, base.loadEntries());

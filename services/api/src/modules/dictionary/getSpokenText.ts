@@ -8,11 +8,11 @@ close kloʊz cloze, combine kəmˈbaɪn kumbine, compound kəmˈpaʊnd kumpound,
 console kənˈsoʊl consoal, converse kənˈvɝs convurse, convert kənˈvɝt convurt,
 coordinate koʊˈɔrdəˌneɪt coordinait, decade ˈdɛkeɪd deckade, desert dɪˈzɝt dessert, detail ˈditeɪl deetail,
 estimate ˈɛstəˌmeɪt estimait, exploit ˌɛkˈsplɔɪt exployt, extract ɪkˈstrækt ixtract,
-graduate ˈɡrædʒəˌweɪt graduayt, impress ɪmˈprɛs impresse, incline ɪnˈklaɪn incleine, increase ɪnˈkris in-crease,
+graduate ˈɡrædʒueɪt graduayt, impress ɪmˈprɛs impresse, incline ɪnˈklaɪn incleine, increase ɪnˈkris in-crease,
 insert ɪnˈsɝt in-sert, insult ɪnˈsʌlt in-sult, lead lid leed, live laɪv lyve, nominate ˈnɑməˌneɪt nominait,
 object ˈɑbdʒɛkt obbject, read rid reed, reading ˈridɪŋ reeding, refund ˈrifʌnd reefund, refuse rɪˈfjuz refuze,
 research ˈrisɚtʃ reesearch, simulate ˈsɪmjəˌleɪt simulait, tear tɪr teer, tear tɛr tair,
-transfer trænˈsfɝ transfur, upgrade ˈʌpˌɡreɪd up-grade, use juz yooz, wind waɪnd wined, wound wund woond`;
+transfer trænsˈfɝ transfur, upgrade ˈʌpˌɡreɪd up-grade, use juz yooz, wind waɪnd wined, wound wund woond`;
 
 const RESPELLINGS = new Map(
   ENTRIES.split(',').map((entry) => {

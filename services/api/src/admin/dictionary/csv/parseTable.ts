@@ -1,7 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import type { ContentProblem } from '../../contentProblem';
 
-export interface TableRow {
+interface TableRow {
   /** The line on which the row starts, from 1. */
   line: number;
   cells: string[];

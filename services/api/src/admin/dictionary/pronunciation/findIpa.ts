@@ -38,6 +38,7 @@ function selectPronunciation(word: string, pos: PartOfSpeech): string | undefine
   const pronunciations = listPronunciations(word);
   const [mainPronunciation] = pronunciations;
   if (!mainPronunciation) return derivePronunciation(word);
+  if (pronunciations.length === 1) return mainPronunciation;
   // A variant with fewer syllables is fast speech, not another part of speech.
   const syllableCount = getStressPattern(mainPronunciation).length;
   const variants = pronunciations.filter((variant) => getStressPattern(variant).length >= syllableCount);
@@ -55,7 +56,7 @@ function findWordIpa(word: string, pos: PartOfSpeech, isMonosyllableMarked: bool
 export function findIpa(headword: string, pos: PartOfSpeech): string {
   const spelling = removeDiacritics(headword);
   const words = spelling.split(/[ -]/);
-  const ipa = findWordIpa(spelling, pos, false);
+  const ipa = spelling.includes(' ') ? '' : findWordIpa(spelling, pos, false);
   if (ipa || words.length === 1) return ipa;
   const transcriptions = words.map((word) => findWordIpa(word, pos, !FUNCTION_WORDS.has(word.toLowerCase())));
   return transcriptions.includes('') ? '' : transcriptions.join(' ');

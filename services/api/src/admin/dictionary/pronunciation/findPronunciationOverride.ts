@@ -18,6 +18,7 @@ const OVERRIDES = new Map(
     'live phrase': 'L IH1 V',
     'live verb': 'L IH1 V',
     Polish: 'P OW1 L IH0 SH',
+    prayer: 'P R EH1 R',
     read: 'R IY1 D',
     reading: 'R IY1 D IH0 NG',
     require: 'R IH0 K W AY1 ER0',
