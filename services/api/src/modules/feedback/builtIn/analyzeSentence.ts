@@ -1,35 +1,35 @@
 import type { PracticeMode } from '@mynah/shared';
 import { parseSentence } from './parser/parseSentence';
-import type { ParsedSentence } from './parser/types';
-import type { Finding } from './rules/defineRule';
+import type { Finding, SentenceInContext } from './rules/defineRule';
 import { RULE_STAGES } from './rules/ruleStages';
 
-export interface Analysis extends ParsedSentence {
+export interface Analysis extends SentenceInContext {
   mode: PracticeMode;
   /** The findings of each stage of rules. They may overlap. */
   findingsByStage: Finding[][];
 }
 
-export type SentenceAnalyzer = (text: string) => Analysis;
+export type SentenceAnalyzer = (text: string, storyTime?: string) => Analysis;
 
-function isAudible({ kind }: Finding): boolean {
+/** A speaker has no capitals or apostrophes, and may repeat a word while thinking. */
+function appliesToSpeech({ kind }: Finding): boolean {
   return kind !== 'capitalization' && kind !== 'apostrophe' && kind !== 'repeatedWord';
 }
 
-function analyzeSentence(text: string, mode: PracticeMode): Analysis {
-  const sentence = parseSentence(text);
+function analyzeSentence(sentence: SentenceInContext, mode: PracticeMode): Analysis {
   const findingsByStage = RULE_STAGES.map((rules) =>
-    rules.flatMap((rule) => rule(sentence)).filter((finding) => mode === 'write' || isAudible(finding)),
+    rules.flatMap((rule) => rule(sentence)).filter((finding) => mode === 'write' || appliesToSpeech(finding)),
   );
   return { ...sentence, mode, findingsByStage };
 }
 
-/** Returns an analyzer that parses each distinct text once. Use one for each answer, so that it stays small. */
+/** Returns an analyzer that remembers its results. Use one for each answer, so that it stays small. */
 export function createSentenceAnalyzer(mode: PracticeMode): SentenceAnalyzer {
-  const analysesByText = new Map<string, Analysis>();
-  return (text) => {
-    const analysis = analysesByText.get(text) ?? analyzeSentence(text, mode);
-    analysesByText.set(text, analysis);
+  const analysesByKey = new Map<string, Analysis>();
+  return (text, storyTime) => {
+    const key = JSON.stringify([text, storyTime]);
+    const analysis = analysesByKey.get(key) ?? analyzeSentence({ ...parseSentence(text), storyTime }, mode);
+    analysesByKey.set(key, analysis);
     return analysis;
   };
 }

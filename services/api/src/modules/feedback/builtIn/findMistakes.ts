@@ -1,9 +1,10 @@
 import { applyCorrections, type Correction, overlapsSpan, sliceSpan } from '@mynah/shared';
-import type { Analysis, SentenceAnalyzer } from './analyzeSentence';
+import type { Analysis } from './analyzeSentence';
 import { mapToCorrected, mapToOriginal } from './editing/mapSpans';
 import { isEnglish } from './evidence/isEnglish';
 import type { Diagnosis } from './explanations/types';
 import type { Finding } from './rules/defineRule';
+import type { Segment } from './splitSegments';
 
 const MAX_PASS_COUNT = 5;
 
@@ -35,7 +36,7 @@ function convertFinding(finding: Finding, correctedText: string, mistakes: Mista
 }
 
 /** Finds the mistakes of one sentence. It is parsed again after each round of fixes, which can uncover more. */
-export function findMistakes(text: string, analyze: SentenceAnalyzer): Mistake[] {
+export function findMistakes({ text, analyze }: Segment): Mistake[] {
   if (!isEnglish(analyze(text))) return [];
   let mistakes: Mistake[] = [];
   for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {

@@ -1,4 +1,4 @@
-import { applyCorrections, sliceSpan } from '@mynah/shared';
+import { applyCorrections } from '@mynah/shared';
 import { findPhraseSpans } from '../../../language/findPhraseSpans';
 import type { DraftFeedback, FeedbackTask } from '../types';
 import type { SentenceAnalyzer } from './analyzeSentence';
@@ -12,7 +12,7 @@ export function generateDraft(task: FeedbackTask, analyze: SentenceAnalyzer): Dr
   const { input, nativeLang, level, targetPhrases } = task;
   const errors = splitSegments(input, analyze)
     .flatMap((segment) =>
-      findMistakes(sliceSpan(input, segment), analyze).map((mistake) => shiftSpan(mistake, segment.start)),
+      findMistakes(segment).map((mistake) => shiftSpan(mistake, segment.start)),
     )
     .map(({ diagnoses, ...correction }) => ({ ...correction, ...explainMistake(diagnoses, nativeLang) }));
   return {

@@ -1,13 +1,20 @@
 import { findSentenceSpans, findWordSpans, sliceSpan, type Span } from '@mynah/shared';
-import type { SentenceAnalyzer } from './analyzeSentence';
+import type { Analysis, SentenceAnalyzer } from './analyzeSentence';
 import { shiftSpan } from './editing/mapSpans';
 import { findDependent, findFirstWord } from './parser/dependencies';
 import type { ParsedSentence } from './parser/types';
+import { findStoryTime } from './rules/verbs/timeReference';
 
 /** Parsing time grows with the cube of this. */
 const MAX_SEGMENT_WORD_COUNT = 30;
 /** A clause that starts this near the end of a truncated text may be misread. */
 const MIN_TRAILING_TOKEN_COUNT = 4;
+
+export interface Segment extends Span {
+  text: string;
+  /** Analyzes the segment, or a rewording of it, in the context of the earlier segments. */
+  analyze: (text: string) => Analysis;
+}
 
 /** Returns the offset at which the last coordinated or run-on clause starts, with its conjunction. */
 function findLastClauseOffset({ words, tokens }: ParsedSentence): number | undefined {
@@ -28,6 +35,12 @@ function splitLongSentence(input: string, span: Span, analyze: SentenceAnalyzer)
 }
 
 /** Splits an answer into sentences, and a long one, such as an unpunctuated transcript, between its clauses. */
-export function splitSegments(input: string, analyze: SentenceAnalyzer): Span[] {
-  return findSentenceSpans(input).flatMap((span) => splitLongSentence(input, span, analyze));
+export function splitSegments(input: string, analyze: SentenceAnalyzer): Segment[] {
+  const segments: Segment[] = [];
+  for (const span of findSentenceSpans(input).flatMap((sentence) => splitLongSentence(input, sentence, analyze))) {
+    const previous = segments.at(-1);
+    const storyTime = previous && findStoryTime(previous.analyze(previous.text));
+    segments.push({ ...span, text: sliceSpan(input, span), analyze: (text) => analyze(text, storyTime) });
+  }
+  return segments;
 }

@@ -1,12 +1,10 @@
-import { containsSpan, type Correction, sliceSpan, type Span } from '@mynah/shared';
+import { containsSpan, type Correction } from '@mynah/shared';
 import type { ConfirmedError, DraftFeedback, FeedbackTask, Verification } from '../types';
 import type { Analysis, SentenceAnalyzer } from './analyzeSentence';
 import { shiftSpan } from './editing/mapSpans';
-import { isUnmarkedPresent } from './evidence/tenseDoubts';
 import { isVerifiedSentence } from './evidence/verifyPhrase';
 import { isPhraseUsedWell } from './isPhraseUsedWell';
-import { findPastTime, hasPresentTime } from './rules/verbs/timeReference';
-import { splitSegments } from './splitSegments';
+import { type Segment, splitSegments } from './splitSegments';
 import { verifySegment } from './verifySegment';
 
 interface SegmentResult {
@@ -17,17 +15,12 @@ interface SegmentResult {
   corrections: Correction[];
 }
 
-function checkSegment(
-  input: string,
-  segment: Span,
-  { errors }: DraftFeedback,
-  analyze: SentenceAnalyzer,
-): SegmentResult {
+function checkSegment(segment: Segment, { errors }: DraftFeedback): SegmentResult {
   const corrections = errors
     .map((error, index) => ({ ...error, index }))
     .filter((error) => containsSpan(segment, error))
     .map((error) => shiftSpan(error, -segment.start));
-  const { contexts, analysis, isVerified } = verifySegment(sliceSpan(input, segment), corrections, analyze);
+  const { contexts, analysis, isVerified } = verifySegment(segment, corrections);
   const confirmedErrors = corrections.flatMap(({ index }, correctionIndex) => {
     const context = contexts[correctionIndex];
     return context ? [{ index, context: shiftSpan(context, segment.start) }] : [];
@@ -40,16 +33,6 @@ function checkSegment(
   };
 }
 
-/** "Yesterday I went out. I buy a hat." Each sentence is right alone, but the story may have lost its tense. */
-function mayLosePastTense(segments: SegmentResult[]): boolean {
-  let isPastStory = false;
-  for (const word of segments.flatMap(({ analysis }) => analysis.words)) {
-    if (findPastTime(word)) isPastStory = true;
-    else if (hasPresentTime(word)) isPastStory = false;
-    else if (isPastStory && isUnmarkedPresent(word)) return true;
-  }
-  return false;
-}
 
 function selectVerdict(
   isVerified: boolean,
@@ -66,14 +49,14 @@ export function verifyDraft(
   analyze: SentenceAnalyzer,
 ): Verification {
   const segments = splitSegments(input, analyze).map((segment) =>
-    checkSegment(input, segment, draft, analyze),
+    checkSegment(segment, draft),
   );
   const confirmedErrors = segments.flatMap((segment) => segment.confirmedErrors);
   const confirmedPhrases = draft.phrasesUsed.filter((phrase) =>
     segments.some(({ analysis, corrections }) => isPhraseUsedWell(phrase, analysis, corrections)),
   );
   const isVerified =
-    segments.length > 0 && segments.every((segment) => segment.isVerified) && !mayLosePastTense(segments);
+    segments.length > 0 && segments.every((segment) => segment.isVerified) ;
   const { upgrade } = draft;
   return {
     verdict: selectVerdict(isVerified, confirmedErrors.length, confirmedPhrases.length),

@@ -1,8 +1,10 @@
 import { applyCorrections, containsSpan, type Correction, overlapsSpan, type Span } from '@mynah/shared';
-import type { Analysis, SentenceAnalyzer } from './analyzeSentence';
+import type { Analysis } from './analyzeSentence';
 import { mapToCorrected, mapToOriginal } from './editing/mapSpans';
 import { isVerifiedPhrase, isVerifiedSentence } from './evidence/verifyPhrase';
+import { hasTrait } from './lexicon/types';
 import { joinSpans } from './parser/dependencies';
+import type { Segment } from './splitSegments';
 
 /** A fix of word choice can make the parse slightly costlier without making it worse. */
 const MAX_COST_INCREASE = 2;
@@ -29,13 +31,12 @@ function hasFindingAt({ findingsByStage }: Analysis, span: Span): boolean {
   return findingsByStage.flat().some((finding) => overlapsSpan(finding, span));
 }
 
+function countUnknownWords({ words }: Analysis): number {
+  return words.filter((word) => hasTrait(word, 'unknown')).length;
+}
+
 /** Compares the sentence with and without `correction`, while every other correction is applied. */
-function isImprovement(
-  text: string,
-  correction: Correction,
-  corrections: Correction[],
-  analyze: SentenceAnalyzer,
-): boolean {
+function isImprovement({ text, analyze }: Segment, correction: Correction, corrections: Correction[]): boolean {
   const otherCorrections = corrections.filter((other) => other !== correction);
   const before = analyze(applyCorrections(text, otherCorrections));
   const after = analyze(applyCorrections(text, corrections));
@@ -44,7 +45,9 @@ function isImprovement(
     hasFindingAt(analyze(text), correction) ||
     hasFindingAt(before, mapToCorrected(correction, otherCorrections));
   const isStillWrong = hasFindingAt(after, correctedSpan);
-  return wasWrong && !isStillWrong && after.cost <= before.cost + MAX_COST_INCREASE;
+  // An unknown word parses as whatever suits its position, so its cost cannot be compared.
+  const fixesUnknownWord = countUnknownWords(after) < countUnknownWords(before);
+  return wasWrong && !isStillWrong && (fixesUnknownWord || after.cost <= before.cost + MAX_COST_INCREASE);
 }
 
 /** Returns the largest verified phrase around `span`, or `span` itself if there is none. */
@@ -60,13 +63,10 @@ function findVerifiedContext(analysis: Analysis, span: Span): Span {
 }
 
 /** Rules on each correction of one sentence, and on the sentence that the confirmed ones make. */
-export function verifySegment(
-  text: string,
-  corrections: Correction[],
-  analyze: SentenceAnalyzer,
-): SegmentVerification {
+export function verifySegment(segment: Segment, corrections: Correction[]): SegmentVerification {
+  const { text, analyze } = segment;
   const confirmedCorrections = corrections.filter((correction) =>
-    isImprovement(text, correction, corrections, analyze),
+    isImprovement(segment, correction, corrections),
   );
   const analysis = analyze(applyCorrections(text, confirmedCorrections));
   const isVerified = isVerifiedSentence(analysis);

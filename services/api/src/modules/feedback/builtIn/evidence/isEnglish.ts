@@ -1,26 +1,19 @@
-import { getWordFrequency, isAttestedWordPair } from '../../../../language/wordPairs';
 import { getReadings } from '../lexicon/getReadings';
-import type { ParsedSentence, Token } from '../parser/types';
+import { parseWordSet } from '../lexicon/wordList';
+import type { ParsedSentence } from '../parser/types';
 
-const MIN_COMMON_WORD_FREQUENCY = 1000;
-const MIN_ENGLISH_SHARE = 0.55;
-
-/** Short words such as "la", "de" and "mi" are in the lexicon too, so they need an English neighbour. */
-function isEnglishWord({ text, previous, next }: Token): boolean {
-  const readings = getReadings(text);
-  if (readings.some(({ wordClass }) => !['Noun', 'Verb', 'Adjective'].includes(wordClass))) return true;
-  if (readings.length === 0 || getWordFrequency(text) < MIN_COMMON_WORD_FREQUENCY) return false;
-  return (
-    text.length > 3 ||
-    isAttestedWordPair(previous?.text ?? '', text) ||
-    isAttestedWordPair(text, next?.text ?? '')
-  );
-}
+/** Frequent words of the learners' languages in Latin letters. The lexicon has several as rare English words. */
+const FOREIGN_WORDS = parseWordSet(`al amigo casa com como con cua da das de del desu di el ela ele ella em en es esta
+  estoy eu ga gosto gusta hay hen hoc hola khong la las lo los mas meu mi minha mis muito muy na nao ni os para
+  pero por porque que rat se shi sou soy su suki te tengo tenho thich toi tu um uma un una va wa watashi wo xihuan yo`);
+const MIN_ENGLISH_SHARE = 0.5;
 
 /** Returns false for text in another language, whose words must not be "corrected" into English ones. */
 export function isEnglish({ tokens }: ParsedSentence): boolean {
-  const words = tokens.filter(
-    (token) => /\p{L}/u.test(token.text) && !(token.isCapitalized && token.previous),
-  );
-  return words.filter(isEnglishWord).length >= MIN_ENGLISH_SHARE * words.length;
+  const words = tokens
+    .filter((token) => /\p{L}/u.test(token.text) && !(token.isCapitalized && token.previous && token.text !== 'i'))
+    .map(({ text }) => text);
+  const foreignCount = words.filter((word) => FOREIGN_WORDS.has(word)).length;
+  const englishCount = words.filter((word) => !FOREIGN_WORDS.has(word) && getReadings(word).length > 0).length;
+  return englishCount - foreignCount >= MIN_ENGLISH_SHARE * words.length;
 }

@@ -8,51 +8,53 @@ import {
 } from '../parser/dependencies';
 import { hasEarlierToken } from '../parser/tokenContext';
 import type { Word } from '../parser/types';
+import type { SentenceInContext } from '../rules/defineRule';
 import { findTimeUntilNow } from '../rules/verbs/presentPerfect';
 import {
   findFutureTime,
   findPastTime,
-  hasPresentTime,
-  isPerfect,
+  hasPresentTime, isAction, isOccasion, isPastTense, isPerfect,
   isPresentTense,
   isTensedVerb,
 } from '../rules/verbs/timeReference';
 
-function isPastTense(verb: Word): boolean {
-  return (verb.form === 'past' && verb.text !== verb.lemma) || verb.text === 'could';
-}
+
 
 function isPresentOrFuture(verb: Word): boolean {
   return isPresentTense(verb) || /^(?:will|can)$/.test(verb.lemma);
 }
 
 function hasAdverb(verb: Word, pattern: RegExp): boolean {
-  return listAdjuncts(verb).some(({ text }) => pattern.test(text));
+  return listAdjuncts(verb).some(({ text, dependents }) => dependents.length === 0 && pattern.test(text));
 }
 
 /** Returns true for a present-tense action that nothing marks as a habit or as happening now. */
-export function isUnmarkedPresent(verb: Word): boolean {
-  const isAction =
-    !hasTrait(verb, 'stative') &&
-    (verb.wordClass === 'Verb' || verb.lemma === 'do') &&
-    !hasTrait(listVerbChain(verb).at(-1), 'stative');
-  return isPresentTense(verb) && isAction && !hasPresentTime(verb);
+function isUnmarkedPresent(verb: Word): boolean {
+  return isPresentTense(verb) && isAction(verb) && !hasPresentTime(verb);
+}
+
+/** "Yesterday I went out. I buy a hat." The second sentence is right alone, but the story has lost its tense. */
+function weighStoryTense(verb: Word, sentence: SentenceInContext): number {
+  const time = isPresentTense(verb) && findStoryTime(sentence, verb);
+  if (!time) return 0;
+  return isAction(verb) || (isOccasion(time) && /^(?:be|have|feel)$/.test(verb.lemma)) ? 1 : 0;
 }
 
 function weighTimeExpression(verb: Word): number {
   if (!isTensedVerb(verb)) return 0;
   const isSimplePresent =
     isPresentTense(verb) && verb.wordClass === 'Verb' && !hasTrait(verb, 'stative', 'copular');
-  const complement = verb.wordClass === 'Verb' ? findDependent(verb, 'complement') : undefined;
+  
   const isStatement = (findSubject(verb)?.start ?? 0) < verb.start;
   const conflicts = [
-    isPresentOrFuture(verb) && (findPastTime(verb) ?? (complement && findPastTime(complement))),
+    isPresentOrFuture(verb) && findPastTime(verb),
     verb.form === 'past' && findFutureTime(verb),
     !isPerfect(verb) &&
       (isPresentTense(verb) ? findTimeUntilNow(verb) : findTimeUntilNow(verb)?.text === 'since'),
     isSimplePresent &&
       hasAdverb(verb, /^(?:right now|already|before|recently|so far|yet|lately|tomorrow|once)$/),
-    isSimplePresent && findFutureTime(verb),
+    isSimplePresent && findFutureTime(verb) && !/^(?:start|leave|begin|open|end|arrive)$/.test(verb.lemma),
+    isSimplePresent && listAdjuncts(verb).some((adjunct) => findDependent(adjunct, 'determiner')?.text === 'this' || /^(?:today|tonight)$/.test(adjunct.text)),
     isStatement && hasAdverb(verb, /^ever$/) && verb.relation !== 'relative' && verb.relation !== 'clause',
   ];
   return conflicts.some(Boolean) ? 1 : 0;
@@ -64,7 +66,7 @@ function weighTenseSequence(verb: Word): number {
   const mainVerb = subordinator ? subordinator.parent : verb.parent;
   if (!mainVerb || !isTensedVerb(verb) || !isTensedVerb(mainVerb)) return 0;
   if (mainVerb.lemma === 'wish') return isPresentOrFuture(verb) ? 1 : 0;
-  if (isPastTense(mainVerb) && mainVerb.text !== 'could' && isPresentOrFuture(verb)) {
+  if (isPastTense(mainVerb) && isPresentOrFuture(verb)) {
     return hasPresentTime(verb) || findFutureTime(verb) ? 0 : 1;
   }
   const isSimultaneous = /^(?:when|while|after|before|until|as soon as)$/.test(subordinator?.text ?? '');
@@ -87,9 +89,9 @@ function weighCondition(verb: Word): number {
     return verb.lemma === 'would' && !isPolite ? 0.4 : 0;
   }
   if (/^(?:would|will)$/.test(condition.lemma)) return 1;
-  if (!isPastTense(condition)) return verb.lemma === 'would' || verb.form === 'past' ? 1 : 0;
+  if (!isPastTense(condition) && condition.text !== 'could') return verb.lemma === 'would' || verb.form === 'past' ? 1 : 0;
   return isUnreal && isPerfect(verb) === isPerfect(condition) ? 0 : 1;
 }
 
 /** Each returns how much a verb's tense adds to the doubt about its sentence. */
-export const TENSE_DOUBTS = [weighTimeExpression, weighTenseSequence, weighCondition];
+export const TENSE_DOUBTS = [weighTimeExpression, weighStoryTense, weighTenseSequence, weighCondition];

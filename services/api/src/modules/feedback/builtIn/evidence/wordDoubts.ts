@@ -1,14 +1,16 @@
 import { isKnownWord } from '../../../../language/spelling/isKnownWord';
-import { getWordFrequency, isAttestedWordPair } from '../../../../language/wordPairs';
+import { LEXICON } from '../../../../language/spelling/lexicon';
+import { isAttestedWordPair } from '../../../../language/wordPairs';
 import { hasTrait } from '../lexicon/types';
 import { LIGHT_VERB_OBJECTS } from '../lexicon/data/lightVerbs';
-import { indexWordLists } from '../lexicon/wordList';
+import { indexWordLists, parseWordSet } from '../lexicon/wordList';
 import { findDependent, findSubject } from '../parser/dependencies';
 import { hasEarlierToken, matchesText } from '../parser/tokenContext';
 import type { ParsedSentence, Word } from '../parser/types';
 
 const LIGHT_VERBS_BY_OBJECT: ReadonlyMap<string, string[]> = indexWordLists(LIGHT_VERB_OBJECTS);
-const MIN_COMMON_WORD_FREQUENCY = 800;
+const MIN_COMMON_ZIPF = 2.7;
+const ABSTRACTIONS = parseWordSet('art crime education freedom friendship happiness health history life love nature science society sport success technology');
 const FEMALE_PATTERN =
   /^(?:mother|mom|mum|sister|wife|daughter|grandmother|grandma|aunt|girlfriend|girl|woman)$/;
 const MALE_PATTERN = /^(?:father|dad|brother|husband|son|grandfather|grandpa|uncle|boyfriend|boy|man)$/;
@@ -23,10 +25,10 @@ function weighRarity(word: Word): number {
   if (hasTrait(word, 'unknown')) return 1;
   const isContentWord = ['Noun', 'Verb', 'Adjective'].includes(word.wordClass) && /^[a-z]+$/.test(word.text);
   const isRare =
-    isContentWord && getWordFrequency(word.lemma) < MIN_COMMON_WORD_FREQUENCY && !hasTrait(word, 'modifier');
+    isContentWord && (LEXICON.get(word.lemma) ?? 0) < MIN_COMMON_ZIPF && !hasTrait(word, 'modifier');
   const isWrongPlural = word.form === 'plural' && hasTrait(word, 'uncountable');
   if (isWrongPlural || (isContentWord && !hasTrait(word, 'modifier') && !isKnownWord(word.text))) return 1;
-  return (isRare ? 0.5 : 0) + (word.cost > 2.5 ? 0.6 : 0);
+  return (isRare ? 0.5 : 0) + Math.max(0, 0.5 * (word.cost - 1.5));
 }
 
 function weighWordPair({ first, previous, wordClass }: Word): number {
@@ -55,7 +57,7 @@ function weighCollocation(verb: Word): number {
   const isConcrete = /^(?:make|take)$/.test(verb.lemma) && hasTrait(object, 'artifact', 'food');
   return isListed ||
     isConcrete ||
-    (/^(?:take|tell)$/.test(verb.lemma) && hasTrait(object, 'person', 'animal', 'group'))
+    (/^(?:take|tell|pay)$/.test(verb.lemma) && hasTrait(object, 'person', 'animal', 'group'))
     ? 0
     : 1;
 }
@@ -67,6 +69,7 @@ function weighDeterminer(determiner: Word, { tokens }: ParsedSentence): number {
     (word) => hasTrait(word, 'selective') || word.form === 'superlative' || word.previous?.text === 'most',
   );
   if (/^an?$/.test(determiner.text)) return isSelected ? 0.8 : 0;
+  if (determiner.text === 'some') return hasEarlierToken(determiner.first, /^n[o']t$/) ? 0.6 : 0;
   if (/^(?:any|much)$/.test(determiner.text)) {
     return tokens.at(-1)?.text === '?' ||
       hasEarlierToken(determiner.first, /^(?:not|n't|never|if|without|hardly)$/)
@@ -78,7 +81,8 @@ function weighDeterminer(determiner: Word, { tokens }: ParsedSentence): number {
   if (isPredicate) return findSubject(noun)?.text === 'there' || findDependent(noun, 'modifier') ? 0.9 : 0.3;
   // Learners add "the" to things in general: "The life is hard", "I like the animals".
   const isGeneric = noun.form === 'plural' || hasTrait(noun, 'mass');
-  return isGeneric && !noun.dependents.some((word) => word.start > noun.start) ? 0.45 : 0.05;
+  if (!isGeneric || noun.dependents.some((word) => word.start > noun.start)) return 0.05;
+  return ABSTRACTIONS.has(noun.text) ? 1 : 0.45;
 }
 
 /** "My mother is kind, and he cooks well". Several of the learners' languages have one spoken word for both. */
@@ -86,8 +90,7 @@ function weighGender(pronoun: Word, { words }: ParsedSentence): number {
   if (!/^(?:he|his|she|her)$/.test(pronoun.text)) return 0;
   const people = words.filter(
     (word) =>
-      word.end < pronoun.start &&
-      (hasTrait(word, 'person') || word.wordClass === 'Name' || /^s?he$/.test(word.text)),
+      (word.end < pronoun.start ? word.relation !== 'complement' : word.relation === 'complement' && findSubject(word) === pronoun) && (hasTrait(word, 'person') || word.wordClass === 'Name' || /^s?he$/.test(word.text)),
   );
   const oppositePattern = /^h(?:e|is)$/.test(pronoun.text) ? FEMALE_PATTERN : MALE_PATTERN;
   return people.length > 0 && people.every((person) => matchesText(person, oppositePattern)) ? 1 : 0;

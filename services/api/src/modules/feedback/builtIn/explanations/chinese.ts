@@ -90,7 +90,7 @@ export const CHINESE_TEMPLATES: Templates = {
     tip: '数得清的用 many，只能量的用 much。',
   },
   determinerNumber: {
-    explanation: '“{cue}”是复数，而“{wrong}”只能和单数连用。应该说“{right}”。',
+    explanation: '“{cue}”前面的词要和它的单复数一致：“{right}”，不是“{wrong}”。',
     tip: 'a、this、that 指一个；these、those 指多个。',
   },
   singularNoun: {
@@ -242,15 +242,14 @@ export const CHINESE_TEMPLATES: Templates = {
     tip: '名词和它的动词一起记：make a mistake、do homework、take a photo。',
   },
   similarSpelling: {
-    explanation: '“{wrong}”和“{right}”拼写或发音相近，意思却不同。这里应该是“{cue}”。',
-    tip: '给每个易混词记一个短语，先从“{cue}”开始。',
+    explanation: '“{wrong}”和“{right}”拼写或发音相近，却是不同的词。这里应该用“{right}”。', tip: '用这两个词各造一个短句。',
   },
   similarMeaning: {
     explanation: '“{wrong}”和“{right}”容易混淆，但用法不同。这里英语说“{cue}”。',
     tip: '记整个短语，不要只记中文意思：“{cue}”。',
   },
   wordForm: {
-    explanation: '词根选对了，但“{cue}”后面需要另一种词性：“{right}”，不是“{wrong}”。',
+    explanation: '词根选对了，但这个位置需要另一种词性：“{right}”，不是“{wrong}”。',
     tip: '把一家词一起记：success、successful、succeed。',
   },
   age: {
@@ -281,4 +280,10 @@ export const CHINESE_TEMPLATES: Templates = {
     explanation: '英语里“{wrong}”的首字母总是大写：“{right}”。',
     tip: 'I、星期、月份、地名和语言都要大写。',
   },
+unrealPast: {
+explanation: "“{cue}”说的是与事实不符的假想，英语用过去式来表示：“{right}”，不是“{wrong}”。", tip: "离现实远一步，时态就退一步。" },
+wrongAuxiliary: {
+explanation: "be、do、have 各有分工。英语说“{cue}”，所以“{wrong}”要改成“{right}”。", tip: "be 配描述，do 配动作，have 配经历。" },
+missingRelativePronoun: {
+explanation: "“{wrong}”开始说明前面的人。中文可以直接连着说，英语需要关系词：“{right}”。", tip: "第二个动词需要第二个主语，可以用 who。" },
 };

@@ -93,7 +93,7 @@ export const ENGLISH_TEMPLATES: Templates = {
     tip: 'Many is for things you count, much is for things you measure.',
   },
   determinerNumber: {
-    explanation: '“{cue}” is plural, but “{wrong}” goes with one thing. Say “{right}”.',
+    explanation: 'The word before “{cue}” has to match it, as one or as more than one: “{right}”, not “{wrong}”.',
     tip: 'A, this and that point to one. These and those point to more.',
   },
   singularNoun: {
@@ -260,8 +260,7 @@ export const ENGLISH_TEMPLATES: Templates = {
   },
   similarSpelling: {
     explanation:
-      '“{wrong}” looks or sounds like “{right}”, but it has another meaning. Here you need “{cue}”.',
-    tip: 'Keep a short phrase for each twin, starting with “{cue}”.',
+      '“{wrong}” looks or sounds like “{right}”, but it is another word. Here you need “{right}”.', tip: 'Make one short sentence of your own with each of the two.',
   },
   similarMeaning: {
     explanation:
@@ -270,7 +269,7 @@ export const ENGLISH_TEMPLATES: Templates = {
   },
   wordForm: {
     explanation:
-      'You chose the right word family, but after “{cue}” the form that fits is “{right}”, not “{wrong}”.',
+      'You chose the right word family, but this place in the sentence needs “{right}”, not “{wrong}”.',
     tip: 'Learn the whole family: success, successful, succeed.',
   },
   age: {
@@ -301,4 +300,10 @@ export const ENGLISH_TEMPLATES: Templates = {
     explanation: 'In English, “{wrong}” is always written with a capital letter: “{right}”.',
     tip: 'I, days, months, places and languages all stand tall.',
   },
+unrealPast: {
+explanation: "“{cue}” imagines something that is not real, and English shows that with a past form: “{right}”, not “{wrong}”.", tip: "One step away from reality is one step back in tense." },
+wrongAuxiliary: {
+explanation: "Be, do and have each have their own job. English says “{cue}”, so “{wrong}” becomes “{right}”.", tip: "Be goes with descriptions, do with actions, and have with experiences." },
+missingRelativePronoun: {
+explanation: "“{wrong}” starts a description of the person before it, so it needs a linking word: “{right}”.", tip: "A second verb needs a second subject, and “who” can be it." },
 };

@@ -96,7 +96,7 @@ export const VIETNAMESE_TEMPLATES: Templates = {
     tip: 'Many cho thứ đếm được, much cho thứ phải đong đo.',
   },
   determinerNumber: {
-    explanation: '“{cue}” là số nhiều, còn “{wrong}” chỉ đi với số ít. Hãy nói “{right}”.',
+    explanation: 'Từ đứng trước “{cue}” phải hợp với nó về số ít hay số nhiều: “{right}”, không phải “{wrong}”.',
     tip: 'A, this, that chỉ một. These, those chỉ nhiều.',
   },
   singularNoun: {
@@ -261,8 +261,7 @@ export const VIETNAMESE_TEMPLATES: Templates = {
     tip: 'Học danh từ cùng động từ của nó: make a mistake, do homework, take a photo.',
   },
   similarSpelling: {
-    explanation: '“{wrong}” trông hoặc nghe giống “{right}” nhưng mang nghĩa khác. Ở đây cần “{cue}”.',
-    tip: 'Nhớ mỗi từ bằng một cụm ngắn, bắt đầu với “{cue}”.',
+    explanation: '“{wrong}” trông hoặc nghe giống “{right}” nhưng là một từ khác. Ở đây cần “{right}”.', tip: 'Hãy tự đặt một câu ngắn với mỗi từ.',
   },
   similarMeaning: {
     explanation: '“{wrong}” và “{right}” dễ nhầm nhưng cách dùng khác nhau. Ở đây tiếng Anh nói “{cue}”.',
@@ -270,7 +269,7 @@ export const VIETNAMESE_TEMPLATES: Templates = {
   },
   wordForm: {
     explanation:
-      'Bạn chọn đúng họ từ rồi, nhưng sau “{cue}” phải dùng từ loại khác: “{right}”, không phải “{wrong}”.',
+      'Bạn chọn đúng họ từ rồi, nhưng vị trí này cần từ loại khác: “{right}”, không phải “{wrong}”.',
     tip: 'Học cả họ từ: success, successful, succeed.',
   },
   age: {
@@ -302,4 +301,10 @@ export const VIETNAMESE_TEMPLATES: Templates = {
     explanation: 'Trong tiếng Anh, “{wrong}” luôn được viết hoa: “{right}”.',
     tip: 'I, thứ, tháng, địa danh và tên ngôn ngữ đều viết hoa.',
   },
+unrealPast: {
+explanation: "“{cue}” nói về điều không có thật, nên tiếng Anh dùng dạng quá khứ: “{right}”, không phải “{wrong}”.", tip: "Xa thực tế một bước thì lùi một thì." },
+wrongAuxiliary: {
+explanation: "Be, do và have mỗi từ có một nhiệm vụ riêng. Tiếng Anh nói “{cue}”, nên “{wrong}” thành “{right}”.", tip: "Be đi với miêu tả, do đi với hành động, have đi với trải nghiệm." },
+missingRelativePronoun: {
+explanation: "“{wrong}” mở đầu phần miêu tả người đứng trước. Tiếng Việt nói liền được, còn tiếng Anh cần từ nối: “{right}”.", tip: "Động từ thứ hai cần chủ ngữ thứ hai, và đó là “who”." },
 };

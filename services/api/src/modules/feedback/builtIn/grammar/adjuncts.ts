@@ -1,3 +1,4 @@
+import { findReading } from '../lexicon/getReadings';
 import { hasTrait } from '../lexicon/types';
 import { defineProduction } from '../parser/defineProduction';
 import { hasEarlierToken } from '../parser/tokenContext';
@@ -15,14 +16,21 @@ function checkFinalAdverb({ head: host }: Phrase, { head: adverb, first }: Phras
     return addDoubt(1, 2);
   if (host.wordClass === 'Adjective' && /^(?:very much|a lot|well|so much|too much)$/.test(adverb.text))
     return addDoubt();
-  if (hasTrait(adverb, 'manner') && host.wordClass !== 'Verb') return addDoubt(0.6);
+  const followsLinkingVerb = /^(?:feel|smell|taste|sound|seem)$/.test(host.lemma) && host.last.next === first;
+  if (hasTrait(adverb, 'manner') && (host.wordClass !== 'Verb' || followsLinkingVerb)) return addDoubt(1, 1);
   if (hasTrait(adverb, 'final', 'place')) return addCost(0.3);
   return hasTrait(adverb, 'medial') && addDoubt(1, 2);
 }
 
 /** "I went there to study." */
-function checkPurpose({ head: host }: Phrase): Outcome {
-  return addDoubt(host.wordClass === 'Verb' ? 0.25 : 0.6, 1);
+function checkPurpose({ head: host }: Phrase, { head: verb, first }: Phrase): Outcome | false {
+  if (host.last.next === first && hasTrait(host, 'gerund') && host.lemma !== 'stop') return false;
+  // "We went to park" is a noun that lacks its article.
+  const mayBePlace = hasTrait(host, 'motion') && hasTrait(findReading(verb.text, 'Noun'), 'artifact', 'place', 'group') && findReading(verb.text, 'Noun')?.cost === 0;
+  if (mayBePlace && !['DET', 'PRON', 'NOUN'].includes(verb.last.next?.tag ?? '')) return addDoubt(1, 4);
+  // "I suggested him to go" is a complement that the verb does not take.
+  const isDeliberate = host.wordClass === 'Verb' && !hasTrait(host, 'clause', 'objectBase') || /^(?:here|there|write|need)$/.test(host.lemma);
+  return addDoubt(isDeliberate ? 0.25 : 1, 1);
 }
 
 function defineAdjuncts(category: string): Production[][] {
@@ -46,7 +54,8 @@ export const ADJUNCT_PRODUCTIONS = [
     'VerbCore = *VerbCore adjunct:Pronoun',
     (_verb, { head }) => hasTrait(head, 'reflexive') && addDoubt(0.6, 2),
   ),
-  defineProduction('VerbCore = *VerbCore adjunct:Gerund', () => addDoubt(1, 3.2)),
+  defineProduction('VerbCore = *VerbCore adjunct:Gerund', ({ head }, { first }) =>
+    !(head.last.next === first && hasTrait(head, 'infinitive') && head.lemma !== 'come') && addDoubt(1, 3.2)),
   defineProduction('VerbCore = *VerbCore adjunct:AdjectiveGroup', ({ head: verb }, { head: adjective }) =>
     flagViolation('adjectiveAsAdverb', adjective, verb),
   ),

@@ -9,6 +9,7 @@ const DEMAND_PATTERN =
 
 export function getWordAgreement(word: Word): Agreement {
   if (word.lemma === 'i') return 'first';
+  if (/(?:media|data|statistics)$/.test(word.text)) return 'any';
   if (word.form === 'plural' || hasTrait(word, 'plural')) return 'plural';
   return hasTrait(word, 'collective') ? 'any' : 'singular';
 }

@@ -80,7 +80,7 @@ export const CLAUSE_PRODUCTIONS = [
   ),
 
   defineProduction('Clause = subject:Subject *VerbPhrase~', checkClause),
-  defineProduction('Clause = subject:Subject *Predicate', checkVerblessClause),
+  defineProduction('Clause = subject:Subject [not] *Predicate', checkVerblessClause),
   defineProduction('Clause = *VerbPhrase', checkSubjectlessClause),
   defineProduction(
     'Clause = here *Auxiliary subject:NounPhrase',

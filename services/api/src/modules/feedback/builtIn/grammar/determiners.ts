@@ -16,6 +16,8 @@ function fitsNoun(determiner: Word, noun: Word): boolean {
 
 function checkDeterminer({ head: determiner }: Phrase, { head: noun }: Phrase): Outcome | boolean {
   if (determiner.wordClass === 'Number' && noun.lemma === 'percent') return true;
+  // "A lot of" is one determiner, so that the noun after it decides the agreement.
+  if (noun.text === 'lot' && determiner.last.next === noun.first && determiner.text === 'a') return false;
   return (
     fitsNoun(determiner, noun) || { ...flagViolation('determinerNumber', noun, determiner), agreement: 'any' }
   );
@@ -75,7 +77,7 @@ export const DETERMINER_PRODUCTIONS = [
   defineProduction('Number = all *Number', () => addCost(1)),
   defineProduction('Specifier = all|both|half *Determiner', ({ head }) => hasTrait(head, 'definite')),
   defineProduction(
-    'Specifier = modifier:NounGroup *Possessive',
+    'Specifier = modifier:NounGroup|TimePhrase *Possessive',
     ({ head: owner, last }, { head: ending }) => {
       if (ending.text === "'" && !last.text.endsWith('s')) return false;
       return (

@@ -3,7 +3,7 @@ import { hasTrait } from '../lexicon/types';
 import { defineProduction } from '../parser/defineProduction';
 import { hasEarlierToken, matchesText } from '../parser/tokenContext';
 import type { Outcome, Phrase } from '../parser/types';
-import { addCost, addDoubt } from './outcomes';
+import { addCost, addDoubt, flagViolation } from './outcomes';
 import { selectsPreposition } from './prepositionEvidence';
 
 function checkDegree({ head: adverb }: Phrase, { head, first }: Phrase): Outcome | boolean {
@@ -71,6 +71,8 @@ export const MODIFIER_PRODUCTIONS = [
     'AdjectivePhrase = *AdjectivePhrase complement:Infinitive|ForInfinitive/',
     checkToughComplement,
   ),
+  defineProduction('AdjectivePhrase = *AdjectiveGroup complement:VerbCore', ({ head: adjective }, { head: verb }) =>
+    verb.form === 'base' && hasTrait(adjective, 'infinitive', 'tough') && { ...flagViolation('verbComplement', verb, adjective), cost: 6 }),
   defineProduction('AdjectivePhrase = *AdjectiveGroup clause:ThatClause', checkClauseComplement),
   defineProduction('AdjectivePhrase = *AdjectiveGroup clause:WhClause', ({ head }) =>
     /^(?:sure|certain|clear|unclear|curious|amazing)$/.test(head.text),

@@ -1,5 +1,6 @@
 import { pluralizeNoun } from '../../../../language/inflection/pluralizeNoun';
 import { isAttestedWordPair } from '../../../../language/wordPairs';
+import { findReading } from '../lexicon/getReadings';
 import { hasTrait } from '../lexicon/types';
 import { defineProduction } from '../parser/defineProduction';
 import type { Outcome, Phrase, Word } from '../parser/types';
@@ -11,6 +12,10 @@ function isAttestedModifier(modifier: Word, noun: Word): boolean {
 }
 
 function checkNounModifier({ head: modifier }: Phrase, { head: noun }: Phrase): Outcome {
+  if (hasTrait(findReading(noun.text, 'Adjective'), 'colour', 'general') && noun.text !== 'kind') return addDoubt(1, 8);
+  // "Play football" is attested, but as a verb and its object.
+  const isUsuallyVerb = modifier.form === 'base' && modifier.cost > 0.8 && findReading(modifier.text, 'Verb', 'base')?.cost === 0;
+  if (isUsuallyVerb && !hasTrait(modifier, 'modifier')) return addDoubt(1, 3.5);
   const isOwner = hasTrait(modifier, 'person') && !hasTrait(modifier, 'modifier');
   if (isAttestedModifier(modifier, noun)) {
     if (hasTrait(modifier, 'modifier') && modifier.form === 'base') return addCost(0.5);
@@ -35,6 +40,8 @@ function checkAdjectiveModifier({ head: adjective }: Phrase, nominal: Phrase): O
 /** "Boiled eggs", "a growing city". */
 function checkParticipleModifier({ head: verb }: Phrase, { head: noun }: Phrase): Outcome | boolean {
   if (verb.form !== 'gerund' && verb.form !== 'participle') return false;
+  // "Learning languages" at the start of a sentence is a gerund with its object.
+  if (verb.form === 'gerund' && !verb.first.previous && hasTrait(verb, 'transitive')) return addDoubt(1, 5.5);
   return isAttestedModifier(verb, noun) ? addDoubt(0.2, 1.2) : addDoubt(1, 2.5);
 }
 
@@ -54,7 +61,7 @@ export const NOMINAL_PRODUCTIONS = [
     (adjective, nominal) => nominal.first.tag === 'ADJ' && checkAdjectiveModifier(adjective, nominal),
   ),
   defineProduction('Nominal = modifier:Verb *Nominal', checkParticipleModifier),
-  defineProduction('Nominal = modifier:Number *Nominal', () => addDoubt(1, 3.5)),
+  defineProduction('Nominal = modifier:Number *Nominal', ({ first }) => /^(?:DET|ADJ|PRON)$/.test(first.previous?.tag ?? '') && addDoubt(1, 3.5)),
   defineProduction(
     'Nominal = *Noun of complement:Nominal',
     ({ head: noun }) => hasTrait(noun, 'classifier') && addCost(0.4),

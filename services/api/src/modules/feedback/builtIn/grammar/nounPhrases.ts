@@ -11,8 +11,9 @@ function checkBareName({ head: name, last }: Phrase): Outcome | boolean {
   return last.text.endsWith('s') ? { agreement: 'any' } : true;
 }
 
-function checkNameWithDeterminer(_determiner: Phrase, { head: name, parts }: Phrase): Outcome {
-  const takesArticle = hasTrait(name, 'definitePlace', 'nationality') || parts.length > 0;
+function checkNameWithDeterminer({ head: determiner }: Phrase, { head: name, parts }: Phrase): Outcome {
+  const isSkill = hasTrait(name, 'language') && hasTrait(determiner, 'possessive');
+  const takesArticle = isSkill || hasTrait(name, 'definitePlace', 'nationality') || parts.length > 0;
   return { ...addDoubt(takesArticle ? 0 : 1), agreement: 'any' };
 }
 
@@ -45,8 +46,7 @@ function checkObjectCase({ head, first, last }: Phrase): Outcome | boolean {
 }
 
 export const NOUN_PHRASE_PRODUCTIONS = [
-  defineProduction('NounGroup = *Pronoun', ({ head }) =>
-    /^(?:his|that|one)$/.test(head.text) ? addCost(0.6) : true,
+  defineProduction('NounGroup = *Pronoun', ({ head, last }) => /^(?:his|that|one)$/.test(head.text) ? addCost(0.6) : head.text !== 'a lot' || last.next?.text !== 'of',
   ),
   defineProduction('NounGroup = *Pronoun all|both', ({ head }) =>
     /^(?:we|us|you|they|them|it)$/.test(head.text),
@@ -78,7 +78,7 @@ export const NOUN_PHRASE_PRODUCTIONS = [
     ),
   ),
   defineProduction(
-    'NounGroup = *NounGroup modifier:Adjective',
+    'NounGroup = *NounGroup modifier:AdjectiveGroup',
     ({ head: noun, last }, { head: adjective }) =>
       noun.wordClass === 'Noun' && noun.last === last && flagViolation('adjectiveOrder', adjective, noun),
   ),
@@ -114,7 +114,7 @@ export const NOUN_PHRASE_PRODUCTIONS = [
   defineProduction('NounPhrase = *NounGroup that clause:Clause', ({ head }) => hasTrait(head, 'clause')),
   defineProduction(
     'NounPhrase = *NounPhrase relative:Participial',
-    (nounPhrase) => isNoun(nounPhrase) && addDoubt(0.5, 2),
+    (nounPhrase) => isNoun(nounPhrase) && addDoubt(nounPhrase.first === nounPhrase.last && nounPhrase.head.form === 'base' ? 1 : 0.5, 2),
   ),
   defineProduction(
     'NounPhrase = *NounGroup relative:AdjectivePhrase',

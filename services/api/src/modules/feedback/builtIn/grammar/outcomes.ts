@@ -3,7 +3,7 @@ import type { Outcome, Word } from '../parser/types';
 /** The mistakes that the grammar can parse. A rarer mistake costs more, so it needs clearer evidence. */
 const VIOLATION_COSTS = {
   adjectiveAsAdverb: 6,
-  adjectiveOrder: 7,
+  adjectiveOrder: 5.8,
   adverbBeforeObject: 5,
   agreement: 4,
   auxiliaryForm: 4.5,

@@ -108,6 +108,8 @@ function isAdverbial(preposition: Word, object: Word): boolean {
     case 'since':
     case 'during':
       return !(hasTrait(object, 'duration') && object.form === 'plural');
+    case 'like':
+      return isBeing(object) || matchesText(preposition.last.next, /^an?$/);
     case 'than':
       return followsComparative(preposition);
     case 'to':
@@ -120,7 +122,7 @@ function isAdverbial(preposition: Word, object: Word): boolean {
 function fitsHost(host: Word, preposition: Word, object: Word): boolean {
   if (preposition.text === 'by') return host.form === 'participle' || host.text.endsWith('ed');
   if (preposition.text === 'as') return hasTrait(object, 'person');
-  if (!hasTrait(host, 'motion')) return false;
+  if (!hasTrait(host, 'motion') || isPointInTime(object)) return false;
   if (preposition.text !== 'to') return /^(?:into|off|up|down|over)$/.test(preposition.text);
   const isDestination =
     isPlace(object) || hasTrait(object, 'event') || listPrepositionsBefore(object).includes('at');

@@ -1,6 +1,6 @@
 import { hasTrait } from '../lexicon/types';
 import { defineProduction } from '../parser/defineProduction';
-import { hasLaterToken } from '../parser/tokenContext';
+import { hasLaterToken, isBoundary } from '../parser/tokenContext';
 import type { Outcome, Phrase } from '../parser/types';
 import { agreesWith, checkAgreement, checkExistentialAgreement, isFinite } from './agreement';
 import { addCost, addDoubt, flagViolation, setContent } from './outcomes';
@@ -75,8 +75,8 @@ export const QUESTION_PRODUCTIONS = [
   defineProduction('Question = modifier:WhNominal|WhAdverbial *BeQuestion'),
   defineProduction('Question = subject:WhNominal *VerbPhrase', checkWhSubject),
   defineProduction('Question = *what|how about object:Object|Gerund'),
-  defineProduction('Question = *why [not]'),
-  defineProduction('Question = and *you'),
+  defineProduction('Question = *why [not]', ({ last }) => isBoundary(last.next) || last.next?.text === 'not'),
+  defineProduction('Question = and *you', ({ last }) => isBoundary(last.next)),
   defineProduction('Question = modifier:WhNominal *Clause/', checkUninvertedQuestion),
   defineProduction('Question = adjunct:WhAdverbial *Clause', checkUninvertedQuestion),
   defineProduction(

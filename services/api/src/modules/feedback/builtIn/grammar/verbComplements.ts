@@ -1,17 +1,21 @@
 import { BARE_OBJECTS, GO_ACTIVITIES, VERB_ADJECTIVE_PAIRS } from '../lexicon/data/verbs';
-import { hasTrait, type Trait } from '../lexicon/types';
+import { hasTrait } from '../lexicon/types';
 import { parseWordSet } from '../lexicon/wordList';
 import { defineProduction } from '../parser/defineProduction';
 import { hasEarlierToken, isBoundary } from '../parser/tokenContext';
-import type { Check, Outcome, Phrase, Production, Word } from '../parser/types';
+import type { Outcome, Phrase, Production, Word } from '../parser/types';
 import { addCost, addDoubt, flagViolation, setContent } from './outcomes';
 
 const BARE_OBJECT_PAIRS = parseWordSet(BARE_OBJECTS);
 const ADJECTIVE_PAIRS = parseWordSet(VERB_ADJECTIVE_PAIRS);
 const ACTIVITIES_AFTER_GO = parseWordSet(GO_ACTIVITIES);
 
-function requireTrait(trait: Trait, cost = 0): Check {
-  return ({ head: verb }) => hasTrait(verb, trait) && addCost(cost);
+/** The verbs that readily drop "that" before a noun: "I think the bus is late". */
+const BRIDGE_VERBS = parseWordSet('believe bet feel guess hear hope know mean realise realize say suppose think wish');
+
+function checkClauseComplement({ head: verb }: Phrase, { first }: Phrase): Outcome | boolean {
+  const isMarked = /^(?:that|i|you|he|she|it|we|they|there)$/.test(first.text) || first.isCapitalized;
+  return hasTrait(verb, 'clause') && (isMarked || BRIDGE_VERBS.has(verb.lemma) || addDoubt(0.6, 2));
 }
 
 function checkNoComplement({ head: verb }: Phrase): Outcome | boolean {
@@ -48,9 +52,9 @@ function checkVerbComplement({ head: verb }: Phrase, { head: complement }: Phras
   const isActivity = verb.lemma === 'go' && ACTIVITIES_AFTER_GO.has(complement.lemma);
   if (complement.form === 'gerund' && (hasTrait(verb, 'gerund') || isActivity)) return true;
   if (complement.form === 'base' && verb.lemma === 'help') return addCost(0.5);
-  if (complement.form === 'base' && /^(?:go|come)$/.test(verb.text)) return addDoubt(0.7, 3);
-  if (complement.form !== 'gerund' && complement.form !== 'base') return false;
-  return hasTrait(verb, 'infinitive', 'gerund') && flagViolation('verbComplement', complement, verb);
+  if (complement.form === 'base' && /^(?:go|come)$/.test(verb.text)) return addDoubt(1, complement.lemma === 'work' ? 7 : 3);
+  if ((complement.form !== 'gerund' && complement.form !== 'base') || verb.last.next !== complement.first) return false;
+  return (hasTrait(verb, 'infinitive', 'gerund') || verb.text === 'going') && flagViolation('verbComplement', complement, verb);
 }
 
 function checkObjectInfinitive(verb: Word, complement: Word): Outcome | boolean {
@@ -70,7 +74,7 @@ function checkObjectVerb(verb: Word, complement: Word): Outcome | boolean {
 
 function isRecipient({ head }: Phrase): boolean {
   return ['Pronoun', 'Name'].includes(head.wordClass)
-    ? !/^th(?:is|at|ese|ose)$|^his$/.test(head.text)
+    ? !/^th(?:is|at|ese|ose)$|^his$|^it$/.test(head.text)
     : hasTrait(head, 'person', 'animal', 'group');
 }
 
@@ -94,7 +98,7 @@ export const VERB_COMPLEMENT_PRODUCTIONS = [
     'VerbCore = *Verb Gap',
     ({ head }) => hasTrait(head, 'transitive') || head.lemma === 'think',
   ),
-  defineProduction('VerbCore = *Verb yes|no|sorry', ({ head }) => head.lemma === 'say'),
+  defineProduction('VerbCore = *Verb yes|no|sorry|bye', ({ head }) => head.lemma === 'say'),
   defineProduction('VerbCore = *Verb [too|very|so] long|longer', ({ head }) => head.lemma === 'take'),
   defineProduction('VerbCore = *Verb object:Object~', checkObject),
   defineProduction('VerbCore = *Verb object:Noun', (verb, noun) =>
@@ -134,7 +138,7 @@ export const VERB_COMPLEMENT_PRODUCTIONS = [
     ({ head }) => /^(?:think|hope|guess|suppose|say|believe)$/.test(head.lemma) && addCost(0.5),
   ),
   defineProduction('VerbCore = *Verb complement:VerbPhrase~', checkVerbComplement),
-  defineProduction('VerbCore = *Verb clause:ThatClause~', requireTrait('clause')),
+  defineProduction('VerbCore = *Verb clause:ThatClause~', checkClauseComplement),
   defineProduction(
     'VerbCore = *Verb , clause:ThatClause',
     (verb, clause) => hasTrait(verb.head, 'clause') && addDoubt(1, clause.first.text === 'that' ? 1 : 2),

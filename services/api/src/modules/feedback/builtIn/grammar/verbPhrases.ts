@@ -1,3 +1,4 @@
+import { findReading } from '../lexicon/getReadings';
 import { hasTrait } from '../lexicon/types';
 import { defineProduction } from '../parser/defineProduction';
 import { hasEarlierToken, isBoundary, matchesText } from '../parser/tokenContext';
@@ -33,7 +34,7 @@ function checkAuxiliaryPhrase(auxiliary: Phrase, verbPhrase: Phrase): Outcome | 
 
 function checkMedialAdverb({ head: adverb }: Phrase, { head: verb }: Phrase): Outcome | boolean {
   if (!hasTrait(adverb, 'medial'))
-    return adverb.text === 'very' && verb.wordClass === 'Verb' && addDoubt(1, 4);
+    return adverb.text === 'very' && hasTrait(verb, 'stative') && addDoubt(1, 4);
   const precedesAuxiliary =
     verb.wordClass === 'Auxiliary' && isFinite(verb) && !matchesText(verb.last.next, /^n[o']t$/);
   if (precedesAuxiliary && !/^(?:really|probably|certainly)$/.test(adverb.text)) return addDoubt(1, 1);
@@ -52,6 +53,14 @@ function checkCoordination({ head: first }: Phrase, { head: second }: Phrase): O
   if (first.form === 'present') return second.form === 'base' ? addDoubt(0.3, 0.7) : addDoubt(1, 2);
   if (isPresent(first) && second.form === 'past') return addDoubt(1, 2.5);
   return flagViolation('parallelForm', second, first);
+}
+
+/** After "be", a bare word that can be a verb usually is one: "I am work", "my dream is travel". */
+function checkPredicateNoun({ head, first }: Phrase): Outcome {
+  if (hasTrait(head, 'subjectOnly')) return addDoubt(1, 3);
+  const mayBeVerb = head.wordClass === 'Noun' && head.first === first && (findReading(head.text, 'Verb')?.cost ?? Infinity) < 0.6;
+  if (mayBeVerb && head.form === 'base' && matchesText(first.previous?.previous, /^(?:i|you|he|she|we|they)$/)) return addDoubt(1, 6.5);
+  return mayBeVerb && head.cost > 0.8 ? addDoubt(1, 4.5) : addCost(0.2);
 }
 
 /** "Yes, I do", "but she isn't". */
@@ -110,15 +119,13 @@ export const VERB_PHRASE_PRODUCTIONS = [
   defineProduction('Participial = *VerbPhrase', ({ head }) => head.form === 'gerund'),
   defineProduction(
     'Participial = *VerbPhrase/',
-    ({ head }) => head.form === 'participle' && head.wordClass === 'Verb',
+    ({ head }) => head.form === 'participle' && head.wordClass === 'Verb' && !(hasTrait(head, 'intransitiveOnly') && hasTrait(head, 'motion', 'stative')),
   ),
 
   defineProduction('Attribute = *AdjectivePhrase~'),
-  defineProduction('Attribute = *NounPhrase~', ({ head }) =>
-    hasTrait(head, 'subjectOnly') ? addDoubt(1, 3) : addCost(0.2),
-  ),
+  defineProduction('Attribute = *NounPhrase~', checkPredicateNoun),
   defineProduction('Attribute = *PrepositionalPhrase~', (phrase) =>
-    phrase.hasGap || /^(?:about|for|against)$/.test(phrase.head.text)
+    phrase.hasGap || phrase.first.previous?.text === 'been' && phrase.head.text === 'to' || /^(?:about|for|against)$/.test(phrase.head.text)
       ? addCost(0.5)
       : checkAttachment(phrase.head, phrase),
   ),

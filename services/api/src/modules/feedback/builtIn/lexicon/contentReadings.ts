@@ -3,7 +3,7 @@ import { listVerbSpellings, VERB_FORMS } from '../../../../language/inflection/i
 import { listLemmaCandidates } from '../../../../language/inflection/listLemmaCandidates';
 import { listPlurals } from '../../../../language/inflection/pluralizeNoun';
 import { listContentTraits } from './contentTraits';
-import { createReading, type Reading, type WordForm } from './types';
+import { createReading, hasTrait, type Reading, type WordForm } from './types';
 import { type ContentClass, findSenses } from './wordNet';
 
 const CONTENT_CLASSES: readonly ContentClass[] = ['Noun', 'Verb', 'Adjective', 'Adverb'];
@@ -15,7 +15,9 @@ const FORM_SHARES: Partial<Record<WordForm, number>> = {
   participle: 0.4,
   gerund: 0.25,
 };
-const MAX_READING_COST = 4;
+const MAX_READING_COST = 5;
+/** The word lists hold only readings that learners use, however rare WordNet's corpus makes them. */
+const MAX_LISTED_READING_COST = 1;
 
 /** Returns the forms of `lemma` that are spelled `word`. */
 function listMatchingForms(word: string, lemma: string, wordClass: ContentClass): WordForm[] {
@@ -51,10 +53,10 @@ function listWeightedReadings(word: string, lemma: string, wordClass: ContentCla
   }));
 }
 
-/** WordNet also lists some inflected forms as lemmas: "years", "people", "bigger". */
+/** WordNet also lists some inflected forms as lemmas: "years", "people", "bigger", "saw". */
 function isRedundantLemma(reading: Reading, others: WeightedReading[]): boolean {
-  if (reading.form !== 'base' || reading.wordClass === 'Verb' || reading.traits.has('uncountable'))
-    return false;
+  if (reading.form !== 'base' || reading.traits.has('uncountable')) return false;
+  if (reading.wordClass === 'Verb' && !/^(?:saw|found|fell|felt)$/.test(reading.lemma)) return false;
   return others.some(
     ({ reading: other }) => other.wordClass === reading.wordClass && other.lemma !== reading.lemma,
   );
@@ -69,7 +71,7 @@ export function listContentReadings(word: string): Reading[] {
   const maxWeight = Math.max(...readings.map(({ weight }) => weight));
   return readings.map(({ reading, weight }) => ({
     ...reading,
-    cost: Math.min(MAX_READING_COST, 0.7 * Math.log(maxWeight / weight)),
+    cost: Math.min(reading.form === 'base' && hasTrait(reading, 'general', 'colour', 'countOnly') ? MAX_LISTED_READING_COST : MAX_READING_COST, 0.7 * Math.log(maxWeight / weight)),
   }));
 }
 

@@ -51,7 +51,7 @@ function listAuxiliaryEntries(): Entry[] {
     ),
     ...listEntries(
       'Auxiliary',
-      `${MODALS} had_better 'd_better would_rather 'd_rather`,
+      `${MODALS} may_as_well might_as_well had_better 'd_better would_rather 'd_rather`,
       ['modal'],
       'present',
     ),
@@ -103,6 +103,8 @@ const ENTRIES: Entry[] = [
   ...listEntries('Subordinator', SUBORDINATORS),
   ...listEntries('TimeWord', TIME_WORDS),
   ['one', createReading('Noun', 'one', ['count'], 'base', 1)],
+  ['can', createReading('Noun', 'can', ['count', 'artifact'], 'base', 2.7)],
+  ['will', createReading('Noun', 'will', ['count', 'mass', 'infinitive'], 'base', 2.7)],
 ];
 
 function groupEntries(entries: Entry[]): Map<string, Reading[]> {

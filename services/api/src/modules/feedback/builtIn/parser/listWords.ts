@@ -1,7 +1,7 @@
 import { findCompoundReading } from '../lexicon/contentReadings';
 import { findReading, getReadings } from '../lexicon/getReadings';
 import { LISTED_READINGS } from '../lexicon/listedReadings';
-import { createReading, type Reading, type WordClass } from '../lexicon/types';
+import { createReading, hasTrait, type Reading, type WordClass } from '../lexicon/types';
 import { matchesText } from './tokenContext';
 import type { Token, Word } from './types';
 
@@ -32,6 +32,10 @@ function createWord(reading: Reading, text: string, first: Token, last: Token, e
   };
 }
 
+function isCommonReading(reading: Reading): boolean {
+  return reading.form !== 'base' || hasTrait(reading, 'countOnly', 'uncountable', 'modifier', 'relative', 'general');
+}
+
 function listSingleWords(token: Token): Word[] {
   const readings = getReadings(token.text);
   const isInitial = !token.previous || matchesText(token.previous, /^["'(:.?]$/);
@@ -49,8 +53,11 @@ function listSingleWords(token: Token): Word[] {
   };
 
   const isUnknown = readings.length === 0 && /\p{L}/u.test(token.text);
-  const isLikelyName = isUnknown || (token.tag === 'PROPN' && !LISTED_READINGS.has(token.text));
-  if (hasNameCapital || (token.isCapitalized && isLikelyName)) {
+  // The tagger takes many capitalized first words for names: "Parents is happy."
+  const isCommonWord = LISTED_READINGS.has(token.text) || readings.some(isCommonReading);
+  const isLikelyName = isUnknown || (token.tag === 'PROPN' && !isCommonWord);
+  const isIntroduced = !isCommonWord && token.previous?.text === 'is' && token.previous.previous?.text === 'name';
+  if (hasNameCapital || isIntroduced || (token.isCapitalized && isLikelyName)) {
     addWord(createReading('Name', token.text, isUnknown ? ['unknown'] : []), isInitial ? 0.5 : 0);
   } else if (isUnknown) {
     addWord(createReading('Noun', token.text, ['unknown', 'count', 'mass', 'collective']), UNKNOWN_WORD_COST);

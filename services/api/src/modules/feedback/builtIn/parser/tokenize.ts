@@ -15,7 +15,8 @@ const TOKEN_PATTERN = new RegExp(
     .join('|'),
   'giu',
 );
-const EMOTICON_PATTERN = /[:;]-?[()DP]+(?!\p{L})|\^_?\^/gu;
+/** Emoticons, and a speaker's hesitations. */
+const IGNORED_PATTERN = /[:;]-?[()DP]+(?!\p{L})|\^_?\^|(?:, )?(?<![\p{L}'-])(?:[Uu]h+|[Uu]m+|[Ee]rm?)(?![\p{L}'-]),?/gu;
 const STEMS_BEFORE_NEGATION = new Map([
   ['ca', 'can'],
   ['wo', 'will'],
@@ -30,7 +31,7 @@ function normalizeToken(written: string, followingText: string): string {
 
 /** Splits a sentence into linked tokens. Any run of final punctuation becomes "." or "?". */
 export function tokenize(sentence: string): Token[] {
-  const text = normalizeQuotes(sentence).replace(EMOTICON_PATTERN, (emoticon) => ' '.repeat(emoticon.length));
+  const text = normalizeQuotes(sentence).replace(IGNORED_PATTERN, (match) => ' '.repeat(match.length));
   const tagsByOffset = new Map(tagWords(text).map(({ start, tag }) => [start, tag]));
   const hasLowerCase = /\p{Ll}/u.test(text);
   const tokens: Token[] = [];

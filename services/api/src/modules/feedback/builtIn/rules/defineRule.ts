@@ -1,4 +1,4 @@
-import type { Correction, Span } from '@mynah/shared';
+import { applyCorrections, type Correction, countWords, sliceSpan, type Span } from '@mynah/shared';
 import { createCorrection } from '../editing/createCorrection';
 import type { MistakeKind } from '../explanations/examples';
 import type { ViolationKind } from '../grammar/outcomes';
@@ -8,8 +8,9 @@ import type { ParsedSentence, Violation, Word } from '../parser/types';
 import { matchPatterns } from '../patterns/matchPatterns';
 import { parsePatterns } from '../patterns/parsePatterns';
 
-/** A reading that costs more is a sign that the parse went wrong. */
-const MAX_RELIABLE_WORD_COST = 2.6;
+/** A reading or a construction that costs more is a sign that the parse went wrong. */
+const MAX_RELIABLE_COST = 2.6;
+const MAX_UNDERLINED_WORD_COUNT = 3;
 
 export interface Finding extends Correction {
   kind: MistakeKind;
@@ -17,40 +18,56 @@ export interface Finding extends Correction {
   cue: string;
 }
 
-export type Rule = (sentence: ParsedSentence) => Finding[];
+export interface SentenceInContext extends ParsedSentence {
+  /** The words with which an earlier sentence began a story about the past, such as "last night". */
+  storyTime?: string;
+}
+
+export type Rule = (sentence: SentenceInContext) => Finding[];
 
 /** What a rule proposes. `replacement` may be empty, and `span` may be part of a contraction. */
 export interface Edit {
   kind: MistakeKind;
   span: Span;
   replacement: string;
-  cue?: Span;
+  cue?: Span | string;
+  /** A phrase around `span` to underline as a whole, if it is short. */
+  underline?: Span;
 }
 
 function createFindings(sentence: ParsedSentence, edit: Edit | null): Finding[] {
   if (!edit) return [];
-  const { kind, span, replacement, cue = span } = edit;
-  return [{ ...createCorrection(sentence, span, replacement), kind, cue: quoteSpan(sentence, cue) }];
+  const { kind, span, replacement, cue = span, underline = span } = edit;
+  const correction = createCorrection(sentence, span, replacement);
+  const isShort = countWords(sliceSpan(sentence.text, underline)) <= MAX_UNDERLINED_WORD_COUNT;
+  const { start, end } = isShort ? underline : span;
+  const range = { start: Math.min(start, correction.start), end: Math.max(end, correction.end) };
+  const suggestion = applyCorrections(sentence.text, [correction], range);
+  return [{ ...range, suggestion, kind, cue: typeof cue === 'string' ? cue : quoteSpan(sentence, cue) }];
 }
 
 /** Returns false if the parse is doubtful around the violation, which is then likelier the grammar's fault. */
-function isReliable({ words, fragments }: ParsedSentence, { word, trigger }: Violation): boolean {
+function isReliable({ words, phrases, fragments }: ParsedSentence, { word, trigger }: Violation): boolean {
   const firstIndex = Math.min(word.first.index, trigger.first.index) - 1;
   const lastIndex = Math.max(word.last.index, trigger.last.index) + 1;
   const hasDoubtfulWord = words
     .filter(({ first, last }) => last.index >= firstIndex && first.index <= lastIndex)
     .some(
       (nearby) =>
-        nearby.cost > MAX_RELIABLE_WORD_COST || (hasTrait(nearby, 'unknown') && nearby.wordClass !== 'Name'),
+        nearby.cost > MAX_RELIABLE_COST || (hasTrait(nearby, 'unknown') && nearby.wordClass !== 'Name'),
     );
   const hasBreak = fragments
     .slice(1)
     .some(({ first }) => first.index >= firstIndex && first.index <= lastIndex + 1);
-  return !hasDoubtfulWord && !hasBreak;
+  const hasStrainedPhrase = phrases.some(
+    ({ outcome: { doubt = 0, cost = 0 }, parts }) =>
+      doubt >= 1 && cost > MAX_RELIABLE_COST && parts.some(({ head }) => head === word || head === trigger),
+  );
+  return !hasDoubtfulWord && !hasBreak && !hasStrainedPhrase;
 }
 
 /** Defines a rule that inspects each word of the parse. */
-export function defineWordRule(proposeEdit: (word: Word, sentence: ParsedSentence) => Edit | null): Rule {
+export function defineWordRule(proposeEdit: (word: Word, sentence: SentenceInContext) => Edit | null): Rule {
   return (sentence) =>
     sentence.words.flatMap((word) => createFindings(sentence, proposeEdit(word, sentence)));
 }

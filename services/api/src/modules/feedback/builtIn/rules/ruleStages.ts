@@ -2,7 +2,7 @@ import type { Rule } from './defineRule';
 import { adjectiveOrder } from './modifiers/adjectiveOrder';
 import { adverbForm } from './modifiers/adverbForm';
 import { comparativeForm, comparisonWord, missingComparative } from './modifiers/comparison';
-import { feelingAdjective } from './modifiers/feelingAdjective';
+import { feelingAdjective, missingFeelingEnding } from './modifiers/feelingAdjective';
 import { articleSound } from './nouns/articleSound';
 import { extraArticle } from './nouns/extraArticle';
 import { missingArticle } from './nouns/missingArticle';
@@ -20,7 +20,8 @@ import { sinceOrFor, timePreposition } from './prepositions/timePreposition';
 import { adverbBeforeObject, misplacedAdverb } from './sentences/adverbPosition';
 import { doubleConjunction } from './sentences/doubleConjunction';
 import { missingObject } from './sentences/missingObject';
-import { missingSubject } from './sentences/missingSubject';
+import { missingRelativePronoun } from './sentences/missingRelativePronoun';
+import { missingSubject, missingSubjectAfterOpener } from './sentences/missingSubject';
 import { doubleNegative, missingDo, negatorPosition } from './sentences/negation';
 import { embeddedQuestionOrder, questionOrder } from './sentences/questionOrder';
 import { repeatedSubject } from './sentences/repeatedSubject';
@@ -38,92 +39,29 @@ import { futureTense } from './verbs/futureTense';
 import { gerundOrInfinitive } from './verbs/gerundOrInfinitive';
 import { missingBe } from './verbs/missingBe';
 import { parallelVerbs } from './verbs/parallelVerbs';
+import { passiveParticiple } from './verbs/passiveParticiple';
 import { pastTense } from './verbs/pastTense';
 import { presentPerfect } from './verbs/presentPerfect';
 import { stativeContinuous } from './verbs/stativeContinuous';
 import { subjectVerbAgreement } from './verbs/subjectVerbAgreement';
 import { toAfterModal } from './verbs/toAfterModal';
+import { unrealPast } from './verbs/unrealPast';
 import { verbAsSubject } from './verbs/verbAsSubject';
 import { willInCondition } from './verbs/willInCondition';
+import { wrongAuxiliary } from './verbs/wrongAuxiliary';
 import { age } from './words/age';
-import { collocation } from './words/collocation';
+import { collocation, collocationPhrase } from './words/collocation';
 import { similarMeaning, similarSpelling } from './words/confusedWords';
 import { fixedPhrase } from './words/fixedPhrase';
+import { mistypedWord } from './words/mistypedWord';
+import { wordFamily } from './words/wordFamily';
 import { wordForm } from './words/wordForm';
 
-const WORD_FORM_RULES = [
-  missingApostrophe,
-  irregularVerb,
-  irregularPlural,
-  irregularComparative,
-  uncountablePlural,
-  misspelling,
-  capitalization,
-  repeatedWord,
-];
+const WORD_FORM_RULES = [missingApostrophe, irregularVerb, irregularPlural, irregularComparative, uncountablePlural, misspelling, capitalization, repeatedWord];
 
-const PHRASE_RULES = [
-  similarSpelling,
-  age,
-  thereIs,
-  negatorPosition,
-  toAfterModal,
-  gerundAfterTo,
-  usedTo,
-  fixedPhrase,
-  incompletePhrase,
-  similarMeaning,
-  possessivePronoun,
-  relativePronoun,
-  repeatedSubject,
-  doubleNegative,
-  doubleConjunction,
-  misplacedAdverb,
-  comparativeForm,
-  missingComparative,
-  comparisonWord,
-  feelingAdjective,
-  wordForm,
-  extraPreposition,
-  dependentPreposition,
-  timePreposition,
-  sinceOrFor,
-  placePreposition,
-  extraArticle,
-  collocation,
-];
+const PHRASE_RULES = [similarSpelling, age, thereIs, negatorPosition, toAfterModal, gerundAfterTo, usedTo, fixedPhrase, incompletePhrase, similarMeaning, possessivePronoun, relativePronoun, repeatedSubject, doubleNegative, doubleConjunction, misplacedAdverb, comparativeForm, missingComparative, comparisonWord, feelingAdjective, wordForm, extraPreposition, dependentPreposition, timePreposition, sinceOrFor, placePreposition, extraArticle, collocation, collocationPhrase, wrongAuxiliary, unrealPast, missingFeelingEnding, missingRelativePronoun, missingSubjectAfterOpener];
 
-const GRAMMAR_RULES = [
-  pastTense,
-  presentPerfect,
-  futureTense,
-  willInCondition,
-  stativeContinuous,
-  pluralAfterOf,
-  adverbForm,
-  adjectiveOrder,
-  articleSound,
-  missingPossessive,
-  numberAfterDeterminer,
-  pronounCase,
-  missingPreposition,
-  adverbBeforeObject,
-  missingObject,
-  missingSubject,
-  missingDo,
-  questionOrder,
-  embeddedQuestionOrder,
-  formAfterAuxiliary,
-  formAfterBe,
-  formAfterPreposition,
-  formAfterTo,
-  gerundOrInfinitive,
-  missingBe,
-  parallelVerbs,
-  subjectVerbAgreement,
-  verbAsSubject,
-  missingArticle,
-];
+const GRAMMAR_RULES = [pastTense, presentPerfect, futureTense, willInCondition, stativeContinuous, pluralAfterOf, adverbForm, adjectiveOrder, articleSound, missingPossessive, numberAfterDeterminer, pronounCase, missingPreposition, adverbBeforeObject, missingObject, missingSubject, missingDo, questionOrder, embeddedQuestionOrder, formAfterAuxiliary, formAfterBe, formAfterPreposition, formAfterTo, gerundOrInfinitive, missingBe, parallelVerbs, passiveParticiple, subjectVerbAgreement, verbAsSubject, missingArticle, mistypedWord, wordFamily];
 
 /**
  * A stage's findings are used only when the earlier stages have none, because a misspelling or a wrong set phrase

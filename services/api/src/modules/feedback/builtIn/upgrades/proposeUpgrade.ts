@@ -7,10 +7,11 @@ import {
   sliceSpan,
 } from '@mynah/shared';
 import type { DraftFeedback } from '../../types';
-import type { Analysis, SentenceAnalyzer } from '../analyzeSentence';
+import type { SentenceAnalyzer } from '../analyzeSentence';
 import { createCorrection } from '../editing/createCorrection';
 import { isVerifiedSentence } from '../evidence/verifyPhrase';
 import { matchPatterns } from '../patterns/matchPatterns';
+import { type Segment, splitSegments } from '../splitSegments';
 import { UPGRADE_PATTERNS } from './upgradePatterns';
 
 /** A sentence to shadow has to fit in one breath, and to be worth repeating. */
@@ -23,11 +24,8 @@ function listSuitableLevels(level: Level): Level[] {
   return [...LEVELS.slice(index, index + 2), ...LEVELS.slice(0, index).reverse()];
 }
 
-function findVerifiedRewrite(
-  sentence: Analysis,
-  level: Level,
-  analyze: SentenceAnalyzer,
-): string | undefined {
+function findVerifiedRewrite({ text, analyze }: Segment, level: Level): string | undefined {
+  const sentence = analyze(text);
   return matchPatterns(sentence, UPGRADE_PATTERNS[level])
     .map((match) => applyCorrections(sentence.text, [createCorrection(sentence, match, match.replacement)]))
     .find((rewrite) => isVerifiedSentence(analyze(rewrite)));
@@ -39,14 +37,15 @@ export function proposeUpgrade(
   level: Level,
   analyze: SentenceAnalyzer,
 ): DraftFeedback['upgrade'] {
-  const sentences = findSentenceSpans(correctedAnswer)
+  const suitableTexts = findSentenceSpans(correctedAnswer)
     .map((span) => sliceSpan(correctedAnswer, span))
-    .filter((text) => countWords(text) >= MIN_WORD_COUNT && countWords(text) <= MAX_WORD_COUNT)
-    .map(analyze)
-    .filter(isVerifiedSentence);
+    .filter((text) => countWords(text) >= MIN_WORD_COUNT && countWords(text) <= MAX_WORD_COUNT);
+  const sentences = splitSegments(correctedAnswer, analyze).filter(
+    (segment) => suitableTexts.includes(segment.text) && isVerifiedSentence(segment.analyze(segment.text)),
+  );
   for (const patternLevel of listSuitableLevels(level)) {
     for (const sentence of sentences) {
-      const improved = findVerifiedRewrite(sentence, patternLevel, analyze);
+      const improved = findVerifiedRewrite(sentence, patternLevel);
       if (improved) return { original: sentence.text, improved };
     }
   }

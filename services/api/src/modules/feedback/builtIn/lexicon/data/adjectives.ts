@@ -13,7 +13,7 @@ export const ADJECTIVE_TRAITS = {
     necessary nice obvious pleased positive possible proud relieved sad scared shocked sorry strange sure
     surprised surprising thankful true undeniable unfair unlikely upset vital worried`,
   /** "This book is easy to read": the subject is the infinitive's object. */
-  tough: `cheap comfortable convenient dangerous difficult easy exciting expensive free fun good hard heavy
+  tough: `cheap comfortable convenient dangerous difficult easy exciting expensive free fun good hard heavy important
     impossible interesting nice pleasant ready safe simple tough`,
   /** Takes an infinitive whatever the subject is: "She is ready to go." */
   infinitive: `able afraid allowed amazed anxious ashamed bound careful certain curious delighted determined

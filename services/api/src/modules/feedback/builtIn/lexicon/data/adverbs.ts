@@ -13,7 +13,7 @@ export const ADVERB_TRAITS = {
     to_begin_with to_conclude to_start_with to_sum_up usually what_is_more`,
   /** Between the subject and the main verb. */
   medial: `actually almost already also always at_least barely certainly definitely even ever finally first hardly
-    hardly_ever just kind_of nearly never no_longer now often once only perhaps probably quite rarely really seldom
+    hardly_ever just kind_of mostly nearly never no_longer now often once only perhaps probably quite rarely really seldom
     sometimes soon still then therefore usually`,
   /** After the verb and its complements. */
   final: `a_bit a_little a_little_bit a_lot after_all afterward afterwards again again_and_again all_day_long
@@ -22,14 +22,14 @@ export const ADVERB_TRAITS = {
     at_the_same_time back_and_forth before best better by_far by_now by_then earlier early either enough ever
     ever_since face_to_face fast faster fine first for_a_while for_example for_free for_good for_instance for_long
     for_now for_sure forever from_now_on from_time_to_time full-time further hard harder in_general in_particular
-    in_the_end indeed instead just_now last late lately later later_on less little_by_little long longer loud
+    in_the_end in_vain indeed instead just_now last late lately later later_on less little_by_little long longer loud
     louder more more_and_more most much next now now_and_then nowadays often on_average once once_again
     once_in_a_while once_more one_by_one online out_loud overnight overtime part-time right_away right_now
     since_then so_far so_much someday somehow sometime sometimes soon sooner sooner_or_later step_by_step straight
     the_best the_most then these_days though together too too_much twice until_now very_much well yet`,
   /** Names a place or a direction; it can follow "be". */
   place: `abroad ahead anywhere anywhere_else around away back behind close downstairs downtown east elsewhere
-    everywhere far far_away forward here home indoors inside left nearby next_door north nowhere out outdoors
+    everywhere far far_away forward here home in_vain indoors inside left nearby next_door north nowhere out outdoors
     outside overhead all_over over_here over_there overseas right somewhere somewhere_else south there upstairs west`,
   /** Before an adjective or an adverb. */
   degree: `a_bit a_little a_little_bit absolutely all almost completely definitely entirely equally especially

@@ -72,8 +72,8 @@ export const TIME_WORDS = `today tomorrow tonight yesterday the_day_after_tomorr
   the_other_day`;
 
 /** Listed words that are also ordinary nouns, verbs or adjectives. No other listed word is looked up in WordNet. */
-export const ALSO_CONTENT_WORDS = `alone awesome back best better can close congratulations cool downtown earlier
+export const ALSO_CONTENT_WORDS = `alone awesome back best better close congratulations cool downtown earlier
   early east far fast faster fine first forward full-time further good goodbye great half hard harder hello home
   inside last late later left like little long longer loud louder march nearby next nice north ok okay online
   opposite outside over overall overseas overtime part-time past perfect please pretty right round second sorry
-  south straight sure thanks third well west while will only way`;
+  south straight sure thanks third well west while only way`;

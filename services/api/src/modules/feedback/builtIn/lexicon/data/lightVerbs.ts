@@ -7,12 +7,13 @@ export const LIGHT_VERB_OBJECTS = {
     decision difference discovery effort error excuse film fire fortune friend fun impression joke kind list living
     mess mistake money movie music noise offer payment plan profit progress promise reservation sense sound speech
     suggestion time use video wish`,
+  pay: `attention bill cash debt dollar euro fee fine money price rent salary tax tuition visit wage`,
   play: `badminton baseball basketball card chess drum flute football game golf guitar hockey instrument joke kind
     music part piano role rugby soccer song sport tennis trick violin volleyball`,
   say: `goodbye hello name prayer thing word`,
   speak: `language mind truth word`,
   take: `action advice break breath care chance class course day decision exam holiday hour job lesson look
-    measure message minute money month nap order place responsibility rest risk step test time trip turn vacation
+    measure medicine message pill minute money month nap order place responsibility rest risk step test time trip turn vacation
     walk week while year`,
   tell: `difference joke lie news secret story time truth`,
 };

@@ -30,7 +30,7 @@ export const NOUN_TRAITS = {
     ground growth guitar hair ham heat help history hope ice ice_cream illness imagination improvement income
     industry inflation influence injury ink innovation inspiration interest investment iron jam joy juice justice
     kindness labor labour land language law leather life light litter loss love lunch makeup management marriage
-    material meaning meat medicine memory metal motivation movement nature noise oil opportunity pain paint paper
+    material meaning meat medicine memory metal motivation movement nature noise oil opportunity pain paint part paper
     passion pasta pay payment pepper performance perfume personality philosophy piano pie pizza plastic pleasure
     popcorn potential power practice preparation pressure pride prison privacy production profit proof property
     protection punishment quality rain reading reality religion rent respect responsibility rest risk rock
@@ -77,7 +77,7 @@ export const NOUN_TRAITS = {
   /** Modifies other nouns freely: "a school trip". */
   modifier: `airport art baby bank baseball basketball bathroom beach bedroom birthday book bus business car chess
     childhood city class coffee college company computer country customer dance dream evening family fashion film
-    food football garden government guitar health high_school history holiday home hospital hotel internet job
+    food football garden government guitar gym health high_school history holiday home hospital hotel internet job
     kitchen language leather library math maths metal morning mountain movie music neighborhood night office paper
     phone piano plastic pet police restaurant safety sales school science soccer space sport sports spring street
     student summer tennis traffic train travel tv university video village water wedding weekend winter work yoga`,

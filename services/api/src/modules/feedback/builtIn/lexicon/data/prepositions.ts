@@ -9,6 +9,7 @@ export const VERB_PREPOSITIONS = {
     receive recover resign result retire save separate steal stop suffer take`,
   in: `believe engage fail include interest invest involve join lie major participate result specialise
     specialize succeed`,
+  like: `feel look seem smell sound taste`,
   of: `accuse approve consist convince die dream hear inform make remind rid speak suspect think`,
   on: `act agree base comment concentrate congratulate count decide depend focus get go have hinge impose insist
     keep knock live plan put rely rest spend try turn waste work`,
@@ -103,6 +104,7 @@ export const BARE_NOUN_PHRASES = {
     middle_school mind nature need order pain peace person practice primary_school prison private public reality
     return school secondary_school secret shape silence society space stock theory time touch town trouble
     university`,
+  into: `account bed`,
   of: `bed high_school home town view mind`,
   on: `board business campus duty earth fire foot holiday paper purpose sale schedule social_media stage strike
     television time top tv vacation`,

@@ -16,7 +16,7 @@ export const VERB_TRAITS = {
     lose marry meet mind move open order pack paint pass pay play practice practise promise read relax remember
     rest return ring run see sing slow_down speak stand start stop study swim take_off teach travel try turn
     understand visit wake_up walk wash watch win work work_out worry write`,
-  ditransitive: `allow ask bake bring build buy charge cook cost deny do find get give grant hand leave lend make
+  ditransitive: `allow ask bake bring build buy charge cook cost deny do find get give grant hand knit draw pour leave lend make
     offer owe pass pay promise read save sell send serve show sing take teach tell throw wish write`,
   /** "They call him Sam." */
   objectNoun: `appoint call consider elect make name`,

@@ -4,7 +4,7 @@ import { parseWordMap } from '../../lexicon/wordList';
 import { findDependent, findSubject } from '../../parser/dependencies';
 import { matchesText } from '../../parser/tokenContext';
 import type { Word } from '../../parser/types';
-import { defineWordRule } from '../defineRule';
+import { definePatternRule, defineWordRule } from '../defineRule';
 
 const FEELINGS_BY_CAUSE = parseWordMap(FEELING_ADJECTIVES);
 const CAUSES_BY_FEELING = parseWordMap('bored:boring excited:exciting interested:interesting');
@@ -44,3 +44,13 @@ export const feelingAdjective = defineWordRule((adjective) => {
     ? { kind: 'feelingAdjective', span: adjective, replacement: cause }
     : null;
 });
+
+/** "I was very surprise", "I feel relax". */
+export const missingFeelingEnding = definePatternRule(
+  'wordForm',
+  `
+  i|we|he|she|they @be|@feel very|so|really [surprise|worry|excite|relax|stress|shock|confuse|disappoint|scare|bore|embarrass|satisfy] !free => $4:participle
+  i|we|he|she|they|me @feel [relax|excite|confuse|disappoint|embarrass|satisfy|bore] => $3:participle
+  @store|@shop|@bank|@restaurant|@museum|@office|@library @be [close] on|today|now|at => closed
+  `,
+);

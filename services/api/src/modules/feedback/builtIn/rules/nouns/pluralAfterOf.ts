@@ -25,9 +25,9 @@ export const pluralAfterOf = defineWordRule((noun) => {
     /^(?:one|each|both|several|many)$/.test(quantifier.text) &&
     findDependent(noun, 'determiner') !== undefined;
   const isCounted =
-    matchesText(quantifier.last, /^numbers?$/) &&
+    matchesText(quantifier.last, /^(?:numbers?|hundreds|thousands|millions)$/) &&
     !findDependent(noun, 'determiner') &&
-    !hasTrait(noun, 'mass');
+    hasTrait(noun, 'countOnly');
   return isPartitive || isCounted
     ? { kind: 'pluralNoun', ...pluralizeWord(noun), cue: joinSpans(quantifier, of) }
     : null;

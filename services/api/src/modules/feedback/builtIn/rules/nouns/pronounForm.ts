@@ -41,5 +41,6 @@ export const possessivePronoun = definePatternRule(
   a @friend of [me|my] $|is|was|who => mine
   is|was|are [my] $ => mine
   is|was|are [your] $ => yours
+  this|that|it is|'s [mine] <Noun.countOnly> $ => my
   `,
 );

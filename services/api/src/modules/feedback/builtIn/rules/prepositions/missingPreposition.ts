@@ -1,7 +1,7 @@
 import { hasTrait } from '../../lexicon/types';
 import { parseWordMap } from '../../lexicon/wordList';
 import { listPrepositionsBefore } from '../../grammar/prepositionEvidence';
-import { findDependent, findFirstWord, joinSpans } from '../../parser/dependencies';
+import { findFirstWord, joinSpans } from '../../parser/dependencies';
 import { matchesText } from '../../parser/tokenContext';
 import type { Word } from '../../parser/types';
 import { definePatternRule, defineViolationRule } from '../defineRule';
@@ -24,9 +24,7 @@ function selectPreposition(verb: Word, object: Word): string | undefined {
   if (verb.lemma === 'talk' && hasTrait(object, 'objectOnly', 'person')) return 'to';
   if (
     verb.lemma === 'look' &&
-    (!hasTrait(findDependent(object, 'determiner'), 'definite') ||
-      hasTrait(object, 'person') ||
-      /^(?:age|part)$/.test(object.text))
+    !/^(?:me|him|them|picture|photo|sky|star|screen|map|menu|clock|view|sea)$/.test(object.lemma)
   )
     return undefined;
   return PREPOSITIONS_BY_VERB.get(verb.lemma);
@@ -60,7 +58,6 @@ export const missingPreposition = defineViolationRule(
 export const incompletePhrase = definePatternRule(
   'fixedPhrase',
   `
-  [@explain] me|us|him|them the|how|why|what|that|this|$ => $1 to
   @have|@be|@see|@meet|@eat|@buy|@make|@spend|with a [lot] <Object.plural>|money|time|fun|food|work|homework !more|less|fewer => lot of
   @take [care] my|his|her|our|their|your|the|me|him|them|us => care of
   @look [forward] <Gerund>|the|your|my|it => forward to
@@ -70,5 +67,10 @@ export const incompletePhrase = definePatternRule(
   [because] the|my|this|his|her <Nominal> $ !, => because of
   [according] the|my|this => according to
   [instead] <Gerund> , => instead of
+  [@explain] me|us|him|them how|why|what|that !$ => $1 to
+  @explain [me|us|him|them <Determiner> <Nominal>] $ => $3 $4 to $2
+  @get|@wake [up] <Number.clock> o'clock|a.m.|am => up at
+  [@pay] the|my|our @ticket|@meal|dinner|lunch|food|coffee $|and|with|by => $1 for
+  [looking] my|his|her|a|an <Adjective>? @key|job|wallet|apartment => looking for
   `,
 );

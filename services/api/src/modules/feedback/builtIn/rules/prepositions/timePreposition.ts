@@ -16,6 +16,7 @@ export const timePreposition = definePatternRule(
   [in] the age of <Number> => at
   [in|on] the same time $|i|we|and|he|she|they|it => at
   !@look [at|on] summer|winter|spring|autumn $|i|we|and|it|because => in
+  [in|at] <Name.month> !<Number.year> <Number> => on
   `,
 );
 

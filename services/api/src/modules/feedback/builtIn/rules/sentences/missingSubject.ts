@@ -2,7 +2,7 @@ import { hasTrait } from '../../lexicon/types';
 import { findDependent, findFirstWord } from '../../parser/dependencies';
 import { matchesText } from '../../parser/tokenContext';
 import type { ParsedSentence, Word } from '../../parser/types';
-import { defineViolationRule } from '../defineRule';
+import { definePatternRule, defineViolationRule } from '../defineRule';
 
 /** Adjectives that describe a person, for whom "it" would be the wrong subject. */
 const PERSONAL_PATTERN =
@@ -49,3 +49,11 @@ export const missingSubject = defineViolationRule('missingSubject', ({ word: ver
   const subject = findIntendedSubject(verb, sentence);
   return subject ? { kind: 'missingSubject', span: verb, replacement: `${subject} ${verb.text}` } : null;
 });
+
+/** "For me is important". */
+export const missingSubjectAfterOpener = definePatternRule(
+  'missingSubject',
+  `
+  ^|and|but|because for me|us ,? [is|was] very|so|really|not? important|difficult|easy|hard|good|better|impossible|necessary => it $5
+  `,
+);

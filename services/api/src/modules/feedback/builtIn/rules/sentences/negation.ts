@@ -43,6 +43,6 @@ export const doubleNegative = definePatternRule(
   n't|not|never <Verb> to|with? [no one] => anyone
   n't|not|never <Verb> [nowhere] => anywhere
   n't|not|never @have|@want|@need|@see|@eat|@buy [no] <Noun> !one => any
-  do|does|did [n't|not never] <Verb> => $2 ever
+  do|does|did n't|not [never] <Verb> => ever
   `,
 );

@@ -10,5 +10,6 @@ export const thereIs = definePatternRule(
   ^|and|but|because in|near|at <Determiner> <Adjective>? <Noun> ,? [have|has] <Object.base> => there is
   ^|and|but|because in <Name.place> ,? [have|has] <Object.plural> => there are
   ^|and|but|because in <Name.place> ,? [have|has] <Object.base> => there is
+  ^ here [have|has] <Object.plural> => there are
   `,
 );

@@ -1,81 +1,42 @@
-import { computeEditCost } from '../../../../../language/spelling/computeEditCost';
 import { isKnownWord } from '../../../../../language/spelling/isKnownWord';
-import { suggestSpellings } from '../../../../../language/spelling/suggestSpellings';
-import { getWordFrequency, isAttestedWordPair } from '../../../../../language/wordPairs';
-import { getReadings } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import { parseWordMap } from '../../lexicon/wordList';
 import { hasEarlierToken, matchesText } from '../../parser/tokenContext';
-import type { Token } from '../../parser/types';
+import type { Word } from '../../parser/types';
 import { defineWordRule } from '../defineRule';
+import { selectSpelling } from './selectSpelling';
 
 /** Misspellings whose correction is not the nearest word, or that word lists accept as rare words. */
-const COMMON_MISSPELLINGS = parseWordMap(`alot:a_lot aswell:as_well atleast:at_least belive:believe
-  eachother:each_other everytime:every_time hisself:himself infact:in_fact infront:in_front inspite:in_spite
-  noone:no_one ofcourse:of_course thankyou:thank_you theirselves:themselves unpossible:impossible wich:which
-  whit:with wether:whether`);
+const COMMON_MISSPELLINGS = parseWordMap(`alot:a_lot aswell:as_well atleast:at_least belive:believe borned:born
+  decreasement:decrease eachother:each_other everytime:every_time hight:high hisself:himself increasement:increase
+  infact:in_fact infront:in_front inspite:in_spite noone:no_one ofcourse:of_course okey:okay teh:the
+  thankyou:thank_you theirselves:themselves todays:today's uneffective:ineffective unpolite:impolite unpossible:impossible wether:whether wich:which`);
 /** Chat spellings, which are deliberate. */
-const INFORMAL_PATTERN =
-  /^(?:gonna|wanna|gotta|kinda|sorta|dunno|lol|omg|btw|idk|a?(?:ha|he|ja)+h?|[hmu]+|.*(.)\1\1.*)$/;
-const BEFORE_NAME_PATTERN =
-  /^(?:called|named|in|from|to|at|near|visit|visited|friend|sister|brother|cat|dog|eat|ate|cook|mr\.?|mrs\.?|ms\.?)$/;
-const MIN_WORD_FREQUENCY = 300;
-const MIN_SCORE_MARGIN = 1;
+const INFORMAL_PATTERN = /^(?:gonna|wanna|gotta|kinda|sorta|dunno|lol|omg|btw|idk|pls|plz|thx|a?(?:ha|he|ja)+h?|[hmu]+|.*(.)\1\1)$/;
+const BEFORE_FOREIGN_WORD_PATTERN = /^(?:call|called|named|word|say|eat|eats|ate|eating|cook|cooks|cooked|cooking)$/;
+const BEFORE_NAME_PATTERN = /^(?:in|from|to|at|near|with|visit|visited|friend|sister|brother|cat|dog|am|'m|mr\.?|mrs\.?|ms\.?)$/;
+const MAX_EDIT_COST = 8;
 
-interface Candidate {
-  spelling: string;
-  editCost: number;
-  /** Lower is likelier. */
-  score: number;
-}
-
-function rankCandidates({ text, previous, next }: Token): Candidate[] {
-  return suggestSpellings(text)
-    .filter(
-      (spelling) => getReadings(spelling).length > 0 && getWordFrequency(spelling) >= MIN_WORD_FREQUENCY,
-    )
-    .map((spelling) => {
-      const editCost = computeEditCost(text, spelling);
-      const pairCount =
-        Number(isAttestedWordPair(previous?.text ?? '', spelling)) +
-        Number(isAttestedWordPair(spelling, next?.text ?? ''));
-      return {
-        spelling,
-        editCost,
-        score: editCost - Math.log10(getWordFrequency(spelling)) - 1.5 * pairCount,
-      };
-    })
-    .sort((first, second) => first.score - second.score);
-}
-
-/** A short word, or one where a name can stand, must be nearer to its correction. */
-function getMaxEditCost(token: Token): number {
-  const mayBeName =
-    token.isCapitalized ||
-    matchesText(token.previous, BEFORE_NAME_PATTERN) ||
-    hasEarlierToken(token, /^name$/);
-  return mayBeName ? 0.9 * (token.text.length - 3) : 1.1 * token.text.length;
+function mayBeNameOrLoanword({ first: token, previous, next }: Word, isUncapitalizedText: boolean): boolean {
+  if (token.isCapitalized) return next?.text !== ',' || token.text.length < 7;
+  const isInForeignPhrase = [previous, next].some((word) => hasTrait(word, 'unknown') && word?.wordClass !== 'Name');
+  return ( isInForeignPhrase ||
+    hasEarlierToken(token, /^name$/) ||
+    matchesText(previous, BEFORE_FOREIGN_WORD_PATTERN) ||
+    (isUncapitalizedText && (!previous || matchesText(previous, BEFORE_NAME_PATTERN)))
+  );
 }
 
 /** "Becouse", "freind". A word with no clear correction is left alone: it may be a name or a loanword. */
-export const misspelling = defineWordRule((word) => {
-  const token = word.first;
+export const misspelling = defineWordRule((word, sentence) => {
+  const { text, first: token } = word;
   if (token.isCapitalized && token.previous) return null;
-  const commonCorrection = COMMON_MISSPELLINGS.get(word.text);
+  const commonCorrection = COMMON_MISSPELLINGS.get(text);
   if (commonCorrection) return { kind: 'spelling', span: word, replacement: commonCorrection };
-  if (
-    !hasTrait(word, 'unknown') ||
-    !/^[a-z]{3,}$/.test(word.text) ||
-    isKnownWord(word.text) ||
-    INFORMAL_PATTERN.test(word.text)
-  )
-    return null;
-  const [best, runnerUp] = rankCandidates(token);
-  if (
-    !best ||
-    best.editCost > getMaxEditCost(token) ||
-    (runnerUp && runnerUp.score - best.score < MIN_SCORE_MARGIN)
-  )
-    return null;
-  return { kind: 'spelling', span: word, replacement: best.spelling };
+  if (!hasTrait(word, 'unknown') || !/^[a-z]{3,}$/.test(text) || isKnownWord(text) || INFORMAL_PATTERN.test(text)) return null;
+  // The shorter the word, the more English words it resembles by chance.
+  const isUncapitalizedText = sentence.tokens.every(({ isCapitalized }) => !isCapitalized);
+  const maxEditCost = text.length - (isUncapitalizedText ? 1 : 0) - (mayBeNameOrLoanword(word, isUncapitalizedText) ? 3 : 0);
+  const replacement = selectSpelling(token, sentence, Math.min(MAX_EDIT_COST, maxEditCost));
+  return replacement ? { kind: 'spelling', span: word, replacement } : null;
 });

@@ -76,7 +76,8 @@ export const formAfterBe = defineViolationRule('verbAfterBe', ({ word: verb, tri
     };
   const isParticiple = findReading(verb.text, 'Verb', 'participle') !== undefined;
   if (isParticiple && verb.text !== verb.lemma && !hasTrait(verb, 'intransitiveOnly')) return null;
-  if (!isParticiple && isMeantAsPassive(verb))
+  const lacksObject = !isFinite(be) && hasTrait(verb, 'transitive') && !hasOwnComplement(verb) && !hasTrait(subject, 'subjectOnly');
+  if (!isParticiple && (lacksObject || isMeantAsPassive(verb)))
     return { kind: 'participle', span: verb, replacement: inflectVerb(verb.lemma, 'participle'), cue: be };
   if (isMeantAsContinuous(be, verb) || be.text === 'been')
     return { kind: 'continuous', span: verb, replacement: inflectVerb(verb.lemma, 'gerund'), cue: be };

@@ -21,7 +21,7 @@ export const gerundOrInfinitive = defineViolationRule(
       const isBeing = hasTrait(object, 'objectOnly', 'person') || object.text === 'you';
       return isBeing ? { kind: 'baseForm', span, replacement: verb.lemma, cue } : null;
     }
-    if (object || hasTrait(governor, 'infinitive')) {
+    if (object || hasTrait(governor, 'infinitive', 'tough') || governor.text === 'going') {
       return governor.lemma === 'dare' ||
         (verb.form === 'gerund' && /^(?:need|come|help|get|have|deserve)$/.test(governor.lemma))
         ? null

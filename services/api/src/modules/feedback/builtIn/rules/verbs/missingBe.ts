@@ -1,7 +1,7 @@
 import { conjugate, getSubjectAgreement } from '../../editing/conjugate';
-import { findReading } from '../../lexicon/getReadings';
+import { getReadings } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
-import { findFirstWord, findLastWord, joinSpans, quoteSpan } from '../../parser/dependencies';
+import { findDependent, findFirstWord, findLastWord, joinSpans, quoteSpan } from '../../parser/dependencies';
 import { defineViolationRule } from '../defineRule';
 import { findPastTime } from './timeReference';
 
@@ -26,12 +26,13 @@ export const missingBe = defineViolationRule('missingBe', ({ word: predicate, tr
     predicate.parent.wordClass === 'Subordinator' ||
     findFirstWord(trigger).previous?.text === 'that' ||
     predicate.parent.lemma === 'think';
-  if (!isPersonalPronoun && !isMainClause && trigger.text !== 'it') return null;
-  if (
-    sentence.tokens.at(-1)?.text === '?' ||
-    (predicate.form === 'participle' && findReading(predicate.text, 'Verb', 'past') && isPersonalPronoun)
-  )
-    return null;
+  const isSimpleSubject = findLastWord(trigger) === trigger && (trigger.wordClass !== 'Noun' || trigger.form === 'plural' || findDependent(trigger, 'determiner'));
+  if (!isPersonalPronoun && !(isMainClause && isSimpleSubject) && trigger.text !== 'it') return null;
+  // A word that can be a finite verb probably is one, in a construction that the grammar lacks.
+  const mayBeFinite = [first, predicate].some((word) => getReadings(word.text).some((reading) => reading.cost < 0.5 && /Verb|Auxiliary/.test(reading.wordClass) && reading.form !== 'gerund' && reading.form !== 'participle'));
+  if (mayBeFinite && predicate.wordClass !== 'Adjective' && findDependent(predicate, 'adjunct')?.text !== 'by') return null;
+  if (!['Noun', 'Name', 'Pronoun', 'Literal'].includes(trigger.wordClass) || findFirstWord(trigger).previous?.lemma === 'be') return null;
+  if (sentence.tokens.at(-1)?.text === '?') return null;
   const hasPastVerb = sentence.words.some(({ form }) => form === 'past');
   const isPast = predicate.text === 'born' || findPastTime(predicate) !== undefined || hasPastVerb;
   const be = conjugate(

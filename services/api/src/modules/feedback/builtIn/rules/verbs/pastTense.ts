@@ -1,75 +1,63 @@
-import { sliceSpan, type Span } from '@mynah/shared';
+import type { Span } from '@mynah/shared';
 import { conjugate, getSubjectAgreement } from '../../editing/conjugate';
-import { hasTrait } from '../../lexicon/types';
-import { findDependent, findSubject, joinSpans, listVerbChain } from '../../parser/dependencies';
-import type { ParsedSentence, Word } from '../../parser/types';
-import { defineWordRule } from '../defineRule';
-import {
-  findPastTime,
-  hasPresentTime,
-  findContinuedPastTime,
-  isPerfect,
-  isPresentTense,
-  isTensedVerb,
-} from './timeReference';
+import { findDependent, findFirstWord, findSubject, joinSpans, listAdjuncts, listVerbChain } from '../../parser/dependencies';
+import { matchesText } from '../../parser/tokenContext';
+import type { Word } from '../../parser/types';
+import { defineWordRule, type Edit, type SentenceInContext } from '../defineRule';
+import { findPastTime, findStoryTime, hasPresentTime, isAction, isOccasion, isPastTense, isPerfect, isPresentTense, isTensedVerb } from './timeReference';
 
-/** After a longer period, the present can be meant: "Last year I moved here, and I work in a bank." */
-const SHORT_PERIOD_PATTERN = /^(?:yesterday|last (?:night|weekend|\w+day))/i;
+/** These look back from the present: "I remember meeting her last year". */
+const RECALLING_PATTERN = /^(?:remember|recall|think|believe|miss|know|forget|regret|say|admit|deny|appreciate|thank|apologi[sz]e)$/;
+const SEQUENCE_PATTERN = /^(?:then|finally|suddenly|later|afterwards?|after)$/;
 
-/** Another verb or a preposition between the two may be what the time belongs to: "I like the cake from yesterday". */
-function isSeparated(sentence: ParsedSentence, verb: Word, time: Span): boolean {
-  const mainWord = listVerbChain(verb).at(-1) ?? verb;
-  const wordsBetween = sentence.words.filter((word) => word.start > mainWord.start && word.end <= time.start);
-  const isState = hasTrait(mainWord, 'stative') || mainWord.wordClass !== 'Verb';
-  return wordsBetween.some(
-    (word) =>
-      ['Verb', 'Auxiliary'].includes(word.wordClass) ||
-      /^(?:than|as|from|about|since)$/.test(word.text) ||
-      (isState && word.wordClass === 'Preposition'),
+/** Returns true if `time` may belong to a word between it and the verb: "I like the cake from yesterday". */
+function mayBelongElsewhere({ words }: SentenceInContext, verb: Word, time: Span): boolean {
+  if (time.start < verb.start) return listAdjuncts(verb).some(({ text }) => /^(?:now|still)$/.test(text));
+  return (
+    hasPresentTime(verb) ||
+    words
+      .filter((word) => word.start >= verb.start && word.end <= time.start)
+      .some(({ lemma, wordClass }) => RECALLING_PATTERN.test(lemma) || /^(?:than|as|about|since)$/.test(lemma) || (wordClass === 'Preposition' && verb.wordClass === 'Verb' && !isAction(verb)))
   );
 }
 
-function findNarrativeTime(sentence: ParsedSentence, verb: Word): Span | undefined {
-  const time = findContinuedPastTime(verb);
-  const isAction =
-    verb.wordClass === 'Verb' &&
-    !hasTrait(verb, 'stative', 'copular') &&
-    !/^(?:live|work|plan)$/.test(verb.lemma);
-  return time && isAction && SHORT_PERIOD_PATTERN.test(sliceSpan(sentence.text, time)) ? time : undefined;
+function findOwnTime(sentence: SentenceInContext, verb: Word): Span | undefined {
+  const time = findPastTime(verb);
+  // "I feel better after I moved" describes the result, which lasts.
+  const isResult = time && /^after/i.test(sentence.text.slice(time.start)) && (!isAction(verb) || hasPresentTime(verb));
+  return time && !isResult && !mayBelongElsewhere(sentence, verb, time) ? time : undefined;
+}
+
+/** Returns the past clause or the earlier time expression whose story `verb` continues. */
+function findInheritedTime(sentence: SentenceInContext, verb: Word): Edit['cue'] {
+  if (!isAction(verb) || hasPresentTime(verb)) return undefined;
+  const mainVerb = matchesText(verb.parent, /^(?:when|while)$/) ? verb.parent?.parent : undefined;
+  const mainSubject = mainVerb && findDependent(mainVerb, 'subject');
+  if (mainSubject && isPastTense(mainVerb)) return joinSpans(findFirstWord(mainSubject), listVerbChain(mainVerb).at(-1) ?? mainVerb);
+  const isNextEvent =
+    (verb.relation === 'conjunct' && isPastTense(verb.parent) && matchesText(findFirstWord(verb).previous, /^(?:and|so)$/)) ||
+    listAdjuncts(verb).some(({ text, start }) => SEQUENCE_PATTERN.test(text) && start < verb.start) ||
+    sentence.violations.some(({ word, kind }) => word === verb && kind === 'agreement');
+  const time = isNextEvent ? findStoryTime(sentence, verb) : undefined;
+  return time && isOccasion(time) ? time : undefined;
 }
 
 /** "Yesterday I go to school", "I have seen it last week". */
 export const pastTense = defineWordRule((verb, sentence) => {
   if (!isPresentTense(verb) && !(verb.text === 'can' && isTensedVerb(verb))) return null;
-  const cue = findPastTime(verb) ?? findNarrativeTime(sentence, verb);
-  if (!cue || isSeparated(sentence, verb, cue)) return null;
-  if (
-    listVerbChain(verb).some(({ lemma }) =>
-      /^(?:remember|recall|think|believe|miss|know|forget|regret|say)$/.test(lemma),
-    ) &&
-    cue.start > verb.start
-  )
-    return null;
-  if (hasPresentTime(verb) && cue.start > verb.start) return null;
-  if (verb.text === 'can')
-    return {
-      kind: 'pastTense',
-      span: verb,
-      replacement: verb.last.next?.text === 'not' && verb.last.next.start === verb.end ? 'could ' : 'could',
-      cue,
-    };
-
+  const cue = findOwnTime(sentence, verb) ?? findInheritedTime(sentence, verb);
+  if (!cue) return null;
+  if (verb.text === 'can') {
+    const not = verb.next?.text === 'not' ? verb.next : undefined;
+    return { kind: 'pastTense', span: joinSpans(verb, not ?? verb), replacement: not ? 'could not' : 'could', cue };
+  }
   const subject = findSubject(verb);
   const complement = findDependent(verb, 'complement');
+  // "This is me when I was five" describes a photo.
+  if (verb.lemma === 'be' && matchesText(subject, /^(?:this|that|these|it)$/) && complement?.wordClass !== 'Adjective' && complement?.wordClass !== 'Verb') return null;
   const agreement = getSubjectAgreement(subject?.text === 'there' ? complement : subject);
-  if (!isPerfect(verb))
-    return { kind: 'pastTense', span: verb, replacement: conjugate(verb.lemma, 'past', agreement), cue };
+  if (!isPerfect(verb)) return { kind: 'pastTense', span: verb, replacement: conjugate(verb.lemma, 'past', agreement), cue };
   if (!complement || verb.next !== complement) return null;
   const lemma = complement.text === 'been' && complement.next?.text === 'to' ? 'go' : complement.lemma;
-  return {
-    kind: 'pastTense',
-    span: joinSpans(verb, complement),
-    replacement: conjugate(lemma, 'past', agreement),
-    cue,
-  };
+  return { kind: 'pastTense', span: joinSpans(verb, complement), replacement: conjugate(lemma, 'past', agreement), cue };
 });

@@ -1,10 +1,11 @@
 import { conjugate, getSubjectAgreement, getTense } from '../../editing/conjugate';
 import { agreesWith } from '../../grammar/agreement';
+import { findReading } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import { findDependent, findFirstWord, findLastWord, joinSpans } from '../../parser/dependencies';
 import type { Word } from '../../parser/types';
 import { defineViolationRule } from '../defineRule';
-import { findContinuedPastTime } from './timeReference';
+
 
 /** "Ten years is a long time", "a number of us are", "fish and chips is": meaning overrides the noun's form. */
 function allowsEitherNumber(subject: Word, verb: Word): boolean {
@@ -24,23 +25,29 @@ function allowsEitherNumber(subject: Word, verb: Word): boolean {
 function hasUncertainAntecedent(antecedent: Word, verb: Word): boolean {
   if (verb.relation !== 'relative') return false;
   const isAfterOtherNoun =
-    antecedent.parent?.wordClass === 'Preposition' || antecedent.relation === 'complement';
+    antecedent.parent?.wordClass === 'Preposition' || findFirstWord(antecedent).previous?.text === 'of';
   return antecedent.next?.text !== 'who' && (isAfterOtherNoun || antecedent.next?.text === ',');
 }
 
+/** "The amount of air travel for business": the "verb" may be the last noun of a compound. */
+function mayBeCompound(subject: Word, verb: Word): boolean {
+  const hasComplement = verb.dependents.some(({ relation }) => relation !== 'subject' && relation !== 'adjunct' && relation !== 'marker');
+  const isUsualNoun = (findReading(verb.text, 'Noun')?.cost ?? Infinity) < 1.5;
+  return verb.previous?.wordClass === 'Noun' && isUsualNoun && !hasComplement && !hasTrait(subject, 'person', 'animal') && !findDependent(subject, 'determiner')?.traits.has('definite');
+}
+
 /** "She like coffee", "there is many cars". */
-export const subjectVerbAgreement = defineViolationRule('agreement', ({ word: verb, trigger: subject }) => {
+export const subjectVerbAgreement = defineViolationRule('agreement', ({ word: verb, trigger: subject }, { violations, words }) => {
+    // In "student are busy", the noun is as likely to be wrong as the verb.
+    const isSubjectWrong = violations.some(({ word }) => word === subject) && subject.start < verb.start;
+    // A subject with a clause or a list inside it is easily misread.
+    const isComplex = words.some(({ start, wordClass, text }) => start > subject.start && start < verb.start && (/Verb|Auxiliary/.test(wordClass) || text === ','));
+    const isUnknownName = hasTrait(subject, 'unknown') && subject.text.length < 3;
+    if (isSubjectWrong || isComplex || isUnknownName || mayBeCompound(subject, verb) || verb.previous?.text === 'to') return null;
   const agreement = getSubjectAgreement(subject);
   if (verb.text === "'s" || agreesWith(verb, agreement)) return null;
   if (allowsEitherNumber(subject, verb) || hasUncertainAntecedent(subject, verb)) return null;
-  const pastVerb = findContinuedPastTime(verb);
-  if (pastVerb)
-    return {
-      kind: 'pastTense',
-      span: verb,
-      replacement: conjugate(verb.lemma, 'past', agreement),
-      cue: pastVerb,
-    };
+  
   const conjunct = findDependent(subject, 'conjunct');
   return {
     kind: agreement === 'singular' && verb.lemma !== 'be' ? 'thirdPerson' : 'agreement',

@@ -2,7 +2,7 @@ import { conjugateLike } from '../../editing/conjugate';
 import { indexWordLists } from '../../lexicon/wordList';
 import { findDependent } from '../../parser/dependencies';
 import { matchesText } from '../../parser/tokenContext';
-import { defineWordRule } from '../defineRule';
+import { definePatternRule, defineWordRule } from '../defineRule';
 
 /** Each key is "wrong verb > right verb", and its value lists the objects. */
 const VERB_CHANGES_BY_OBJECT = indexWordLists({
@@ -70,3 +70,19 @@ export const collocation = defineWordRule((verb) => {
     cue: object,
   };
 });
+
+/** "Play swimming", "the price is expensive". */
+export const collocationPhrase = definePatternRule(
+  'similarMeaning',
+  `
+  [@play] swimming|skiing|fishing|jogging|camping|hiking|bowling !<Noun> => @go
+  @price|@salary @be not|n't? very|too|so|really|quite? [expensive] => high
+  @price|@salary @be not|n't? very|too|so|really|quite? [cheap] => low
+  traffic @be very|too|so|really|always? [crowded] => heavy
+  [@assist to] a|the|my? <Nominal.event> => @attend
+  i|we|he|she|they [very] @like|@love|@miss|@enjoy|@want|@hate|@need|@hope => really
+  english is not? very|so? [well] $ => good
+  @feel very|so|really? [happily] $|when|and|because => happy
+  @feel very|so|really? [sadly] $|when|and|because => sad
+  `,
+);

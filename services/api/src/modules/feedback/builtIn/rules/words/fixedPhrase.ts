@@ -10,7 +10,6 @@ export const fixedPhrase = definePatternRule(
   ^|but|and|so [on|for|to|by|from|at] my opinion => in
   [according to] my opinion => in
   ^ [according to me] => in my opinion
-  ^|but|and [in|on|to] my point of view => from
   ^ [as] conclusion => in
   ^ in [the] conclusion , =>
   ^ [in] the contrary => on
@@ -50,5 +49,13 @@ export const fixedPhrase = definePatternRule(
   [during] i|he|she|we|they <VerbPhrase> => while
   because [of] i|he|she|we|they <VerbPhrase> =>
   ^|and|but i n't|do n't|not like|know|have|want <Object>? [too] $ => either
+  @be [so] <Adjective.general> <Noun.countOnly> $|that => such a
+  @be [too much] expensive|big|small|hot|cold|difficult|tired|busy|spicy $|for|to|and => too
+  my|his|her|our [the] best|most|first|favorite =>
+  n't|not @have [some] money|friends|time|brothers|sisters|pets|plans $ => any
+  ^ what [means <Pronoun>|<NounGroup>] $ => does $4 mean
+  @want [that you] <Verb.base> => you to
+  @want [that i] <Verb.base> => me to
+  @want [that we] <Verb.base> => us to
   `,
 );
