@@ -66,7 +66,12 @@ export const SCENARIOS: Scenario[] = [
       await typeQuery(app, 'garden');
       await app.waitForText(app.t('errors.offlineTitle'));
       await captureScreen('offline');
+      await app.pressControl(app.t('dictionary.search.clear'));
+      await captureScreen('recent-offline');
       await app.page.context().setOffline(false);
+      await app.openPath('/words/zzyzx');
+      await app.waitForText(app.t('dictionary.entry.notFoundTitle'));
+      await captureScreen('entry-not-found');
       await stallRequests(app, '/dictionary/lookup');
       await app.openPath('/words/garden');
       await app.waitForText('garden');

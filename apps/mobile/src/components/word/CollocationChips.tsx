@@ -1,8 +1,8 @@
 import type { DictEntry } from '@mynah/shared';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { findPartnerSpans } from '@/domain/dictionary/findPartnerSpans';
-import { FONTS } from '@/theme';
+import { createStylesHook, FONTS } from '@/theme';
 import { Chip } from '../common';
 import { SpanText } from './SpanText';
 
@@ -14,10 +14,11 @@ interface CollocationChipsProps {
 
 /** Collocations of `entry`, each with its partner word in bold. */
 export function CollocationChips({ entry, collocations, style }: CollocationChipsProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={[styles.chips, style]}>
       {collocations.map((collocation) => (
-        <Chip key={collocation}>
+        <Chip key={collocation} style={styles.chip}>
           <SpanText
             text={collocation}
             spans={findPartnerSpans(collocation, entry)}
@@ -31,7 +32,9 @@ export function CollocationChips({ entry, collocations, style }: CollocationChip
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  // In the dark theme a chip's fill is too close to that of a sheet or a card.
+  chip: { borderColor: isDark ? colors.border : colors.surface },
   text: { fontFamily: FONTS.regular },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorState, ListRow, Notice } from '@/components/common';
+import { Button, ErrorState, ListRow, Notice } from '@/components/common';
 import { EntryRow } from '@/components/word/EntryRow';
 import { useIsOnline } from '@/hooks/useDevice';
 import { NoResults } from './NoResults';
@@ -40,7 +40,6 @@ export function SearchResults({ result, onSubmit, onRetry }: SearchResultsProps)
             icon="cloud-off"
             tone="info"
             message={t(isOnline ? 'dictionary.search.unreachable' : 'dictionary.search.offline')}
-            action={isOnline ? { label: t('common.retry'), onPress: onRetry } : undefined}
           />
         </View>
       )}
@@ -52,6 +51,9 @@ export function SearchResults({ result, onSubmit, onRetry }: SearchResultsProps)
           note={entry.forms.includes(query) ? t('dictionary.search.formOf', { form: query }) : undefined}
         />
       ))}
+      {error !== null && isOnline && (
+        <Button label={t('common.retry')} icon="refresh" variant="text" onPress={onRetry} />
+      )}
       {result.hasHiddenMatches && (
         <ListRow
           icon="search"

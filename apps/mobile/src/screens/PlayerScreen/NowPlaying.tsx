@@ -9,6 +9,9 @@ import { PlayerControls } from './PlayerControls';
 import { SpokenSentence } from './SpokenSentence';
 import { styles } from './styles';
 
+/** From this height there is room for a larger sentence and wider spacing. */
+const MIN_TALL_HEIGHT = 640;
+
 interface NowPlayingProps {
   reading: Reading;
   /** The cover shrinks and the sentence scrolls to fit it, so the controls are always on screen. */
@@ -20,8 +23,9 @@ export function NowPlaying({ reading, height, onOpenText }: NowPlayingProps): Re
   const { t } = useTranslation();
   const lessonsById = useLessonLookup();
   const lesson = reading.kind === 'lesson' && lessonsById.get(reading.id);
+  const isTall = height >= MIN_TALL_HEIGHT;
   return (
-    <View style={[styles.nowPlaying, { height }]}>
+    <View style={[styles.nowPlaying, isTall && styles.tallNowPlaying, { height }]}>
       <Cover url={reading.coverUrl} style={styles.cover} />
       <View style={styles.titleRow}>
         <View style={styles.fill}>
@@ -35,7 +39,7 @@ export function NowPlaying({ reading, height, onOpenText }: NowPlayingProps): Re
         <IconButton icon="auto-stories" label={t('player.readAlong')} onPress={onOpenText} />
         {lesson && <DownloadButton lesson={lesson} />}
       </View>
-      <SpokenSentence reading={reading} />
+      <SpokenSentence reading={reading} isLarge={isTall} />
       <PlayerControls reading={reading} />
     </View>
   );

@@ -7,7 +7,12 @@ import type { Reading } from '@/domain/reading/Reading';
 import { useReadingPlayback } from '@/hooks/usePlayback';
 import { styles } from './styles';
 
-function renderSentence(sentence: Sentence): ReactNode {
+interface SpokenSentenceProps {
+  reading: Reading;
+  isLarge: boolean;
+}
+
+function renderSentence(sentence: Sentence, isLarge: boolean): ReactNode {
   return (
     <>
       {sentence.speaker !== null && (
@@ -15,13 +20,13 @@ function renderSentence(sentence: Sentence): ReactNode {
           {sentence.speaker}
         </AppText>
       )}
-      <MarkedSentence sentence={sentence} />
+      <MarkedSentence sentence={sentence} style={isLarge && styles.largeSentence} />
     </>
   );
 }
 
 /** The sentence being spoken. It lies over an invisible copy of the longest one, so the layout never jumps. */
-export function SpokenSentence({ reading }: { reading: Reading }): ReactNode {
+export function SpokenSentence({ reading, isLarge }: SpokenSentenceProps): ReactNode {
   const sentence = useReadingPlayback(reading, ({ sentenceIndex }) => reading.sentences[sentenceIndex]);
   if (!sentence) return null;
   const longestSentence = reading.sentences.reduce((longest, candidate) =>
@@ -37,9 +42,9 @@ export function SpokenSentence({ reading }: { reading: Reading }): ReactNode {
       contentContainerStyle={styles.sentenceStack}
     >
       <View aria-hidden style={styles.longestSentence}>
-        {renderSentence(longestSentence)}
+        {renderSentence(longestSentence, isLarge)}
       </View>
-      <View style={styles.currentSentence}>{renderSentence(sentence)}</View>
+      <View style={styles.currentSentence}>{renderSentence(sentence, isLarge)}</View>
     </ScrollView>
   );
 }

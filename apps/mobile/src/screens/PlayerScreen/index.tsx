@@ -19,7 +19,7 @@ import { UpNext } from './UpNext';
 import { usePlayer } from './usePlayer';
 
 /** In a playlist, the rest of a taller screen shows what is next. */
-const MAX_HEIGHT_IN_PLAYLIST = 540;
+const MAX_HEIGHT_IN_PLAYLIST = 510;
 
 export function PlayerScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { RADII } from '@/theme';
 export const styles = StyleSheet.create({
   body: { gap: 24 },
   subscriptionCard: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingRight: 16 },
-  subscriptionPicture: { width: 93, borderRadius: RADII.tile },
+  subscriptionPicture: { width: '27%', borderRadius: RADII.tile },
   subscriptionTexts: { flex: 1 },
   permissionPanel: { gap: 12, marginBottom: 14, borderRadius: RADII.button },
 });

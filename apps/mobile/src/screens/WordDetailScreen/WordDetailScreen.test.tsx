@@ -5,6 +5,7 @@ import { createTestServices } from '@test/createTestServices';
 import { MORNING_LESSON } from '@test/fixtures';
 import { openTestRuntime } from '@test/openTestRuntime';
 import { pressControl, pressText, renderApp } from '@test/renderApp';
+import { navigationRef } from '@/navigation/navigationRef';
 
 const openWord = (headword: string, options: Parameters<typeof renderApp>[0] = {}) =>
   renderApp({ ...options, route: ['WordDetail', { headword }] });
@@ -88,6 +89,17 @@ describe('the screen', () => {
     await openWord('habit', { services });
 
     expect(await screen.findByText(/Connect to look it up/)).toBeOnTheScreen();
+  });
+
+  it('pauses the lesson that is playing', async () => {
+    const { audioPlayer } = await openLesson(MORNING_LESSON);
+    await pressControl('Play');
+    expect(audioPlayer.narration.state).toBe('playing');
+
+    act(() => navigationRef.navigate('WordDetail', { headword: 'habit' }));
+
+    await screen.findByText('Goes with');
+    expect(audioPlayer.narration.state).toBe('paused');
   });
 
   it('says that an unknown word is not in the dictionary', async () => {

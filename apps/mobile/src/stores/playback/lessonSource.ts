@@ -45,9 +45,12 @@ export function createLessonSource({
     return lesson;
   }
 
+  function getRefusalReason(): SkipReason {
+    return entitlementStore.getAccess({ free: false }) === 'needsConnection' ? 'offline' : 'locked';
+  }
+
   function findSkipReason(lesson: Lesson): SkipReason | null {
-    const access = entitlementStore.getAccess(lesson);
-    if (access !== 'granted') return access === 'locked' ? 'locked' : 'offline';
+    if (entitlementStore.getAccess(lesson) !== 'granted') return getRefusalReason();
     if (lesson.audioUrl === null) return 'unavailable';
     return isRemoteUrl(lesson.audioUrl) && !deviceStore.getState().isOnline ? 'offline' : null;
   }
@@ -59,7 +62,7 @@ export function createLessonSource({
         const skipReason = findSkipReason(lesson);
         return skipReason ? { skipReason } : { reading: createLessonReading(lesson) };
       } catch (error) {
-        if (hasErrorCode(error, 'access_required')) return { skipReason: 'locked' };
+        if (hasErrorCode(error, 'access_required')) return { skipReason: getRefusalReason() };
         return { skipReason: hasErrorCode(error, 'unreachable') ? 'offline' : 'unavailable' };
       }
     },
