@@ -11,9 +11,7 @@ import { proposeUpgrade } from './upgrades/proposeUpgrade';
 export function generateDraft(task: FeedbackTask, analyze: SentenceAnalyzer): DraftFeedback {
   const { input, nativeLang, level, targetPhrases } = task;
   const errors = splitSegments(input, analyze)
-    .flatMap((segment) =>
-      findMistakes(segment).map((mistake) => shiftSpan(mistake, segment.start)),
-    )
+    .flatMap((segment) => findMistakes(segment).map((mistake) => shiftSpan(mistake, segment.start)))
     .map(({ diagnoses, ...correction }) => ({ ...correction, ...explainMistake(diagnoses, nativeLang) }));
   return {
     errors,

@@ -37,7 +37,9 @@ function splitLongSentence(input: string, span: Span, analyze: SentenceAnalyzer)
 /** Splits an answer into sentences, and a long one, such as an unpunctuated transcript, between its clauses. */
 export function splitSegments(input: string, analyze: SentenceAnalyzer): Segment[] {
   const segments: Segment[] = [];
-  for (const span of findSentenceSpans(input).flatMap((sentence) => splitLongSentence(input, sentence, analyze))) {
+  for (const span of findSentenceSpans(input).flatMap((sentence) =>
+    splitLongSentence(input, sentence, analyze),
+  )) {
     const previous = segments.at(-1);
     const storyTime = previous && findStoryTime(previous.analyze(previous.text));
     segments.push({ ...span, text: sliceSpan(input, span), analyze: (text) => analyze(text, storyTime) });

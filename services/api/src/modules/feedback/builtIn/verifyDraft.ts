@@ -33,7 +33,6 @@ function checkSegment(segment: Segment, { errors }: DraftFeedback): SegmentResul
   };
 }
 
-
 function selectVerdict(
   isVerified: boolean,
   errorCount: number,
@@ -48,15 +47,12 @@ export function verifyDraft(
   draft: DraftFeedback,
   analyze: SentenceAnalyzer,
 ): Verification {
-  const segments = splitSegments(input, analyze).map((segment) =>
-    checkSegment(segment, draft),
-  );
+  const segments = splitSegments(input, analyze).map((segment) => checkSegment(segment, draft));
   const confirmedErrors = segments.flatMap((segment) => segment.confirmedErrors);
   const confirmedPhrases = draft.phrasesUsed.filter((phrase) =>
     segments.some(({ analysis, corrections }) => isPhraseUsedWell(phrase, analysis, corrections)),
   );
-  const isVerified =
-    segments.length > 0 && segments.every((segment) => segment.isVerified) ;
+  const isVerified = segments.length > 0 && segments.every((segment) => segment.isVerified);
   const { upgrade } = draft;
   return {
     verdict: selectVerdict(isVerified, confirmedErrors.length, confirmedPhrases.length),

@@ -36,7 +36,11 @@ function countUnknownWords({ words }: Analysis): number {
 }
 
 /** Compares the sentence with and without `correction`, while every other correction is applied. */
-function isImprovement({ text, analyze }: Segment, correction: Correction, corrections: Correction[]): boolean {
+function isImprovement(
+  { text, analyze }: Segment,
+  correction: Correction,
+  corrections: Correction[],
+): boolean {
   const otherCorrections = corrections.filter((other) => other !== correction);
   const before = analyze(applyCorrections(text, otherCorrections));
   const after = analyze(applyCorrections(text, corrections));

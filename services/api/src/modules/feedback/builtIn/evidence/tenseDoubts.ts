@@ -13,12 +13,15 @@ import { findTimeUntilNow } from '../rules/verbs/presentPerfect';
 import {
   findFutureTime,
   findPastTime,
-  hasPresentTime, isAction, isOccasion, isPastTense, isPerfect,
+  findStoryTime,
+  hasPresentTime,
+  isAction,
+  isOccasion,
+  isPastTense,
+  isPerfect,
   isPresentTense,
   isTensedVerb,
 } from '../rules/verbs/timeReference';
-
-
 
 function isPresentOrFuture(verb: Word): boolean {
   return isPresentTense(verb) || /^(?:will|can)$/.test(verb.lemma);
@@ -44,7 +47,7 @@ function weighTimeExpression(verb: Word): number {
   if (!isTensedVerb(verb)) return 0;
   const isSimplePresent =
     isPresentTense(verb) && verb.wordClass === 'Verb' && !hasTrait(verb, 'stative', 'copular');
-  
+
   const isStatement = (findSubject(verb)?.start ?? 0) < verb.start;
   const conflicts = [
     isPresentOrFuture(verb) && findPastTime(verb),
@@ -54,7 +57,11 @@ function weighTimeExpression(verb: Word): number {
     isSimplePresent &&
       hasAdverb(verb, /^(?:right now|already|before|recently|so far|yet|lately|tomorrow|once)$/),
     isSimplePresent && findFutureTime(verb) && !/^(?:start|leave|begin|open|end|arrive)$/.test(verb.lemma),
-    isSimplePresent && listAdjuncts(verb).some((adjunct) => findDependent(adjunct, 'determiner')?.text === 'this' || /^(?:today|tonight)$/.test(adjunct.text)),
+    isSimplePresent &&
+      listAdjuncts(verb).some(
+        (adjunct) =>
+          findDependent(adjunct, 'determiner')?.text === 'this' || /^(?:today|tonight)$/.test(adjunct.text),
+      ),
     isStatement && hasAdverb(verb, /^ever$/) && verb.relation !== 'relative' && verb.relation !== 'clause',
   ];
   return conflicts.some(Boolean) ? 1 : 0;
@@ -89,7 +96,8 @@ function weighCondition(verb: Word): number {
     return verb.lemma === 'would' && !isPolite ? 0.4 : 0;
   }
   if (/^(?:would|will)$/.test(condition.lemma)) return 1;
-  if (!isPastTense(condition) && condition.text !== 'could') return verb.lemma === 'would' || verb.form === 'past' ? 1 : 0;
+  if (!isPastTense(condition) && condition.text !== 'could')
+    return verb.lemma === 'would' || verb.form === 'past' ? 1 : 0;
   return isUnreal && isPerfect(verb) === isPerfect(condition) ? 0 : 1;
 }
 

@@ -2,8 +2,7 @@ import { overlapsSpan } from '@mynah/shared';
 import type { Analysis } from '../analyzeSentence';
 import { joinSpans } from '../parser/dependencies';
 import type { Phrase } from '../parser/types';
-import { TENSE_DOUBTS } from './tenseDoubts';
-import { WORD_DOUBTS } from './wordDoubts';
+import { DOUBT_CHECKS } from './doubtChecks';
 
 const DOUBT_LIMIT = 1;
 
@@ -11,7 +10,7 @@ function computeOwnDoubt(analysis: Analysis, { category, parts, head, outcome }:
   // Clauses with no conjunction between them lack only punctuation, which speech does not have.
   if (outcome.violation || (category === 'RunOn' && analysis.mode === 'write')) return DOUBT_LIMIT;
   if (parts.length > 0) return outcome.doubt ?? 0;
-  return [...WORD_DOUBTS, ...TENSE_DOUBTS].reduce((sum, weigh) => sum + weigh(head, analysis), 0);
+  return DOUBT_CHECKS.reduce((sum, weigh) => sum + weigh(head, analysis), 0);
 }
 
 /** The clauses of a run-on are separate sentences, so their doubts do not add up. */

@@ -10,7 +10,9 @@ import type { ParsedSentence, Word } from '../parser/types';
 
 const LIGHT_VERBS_BY_OBJECT: ReadonlyMap<string, string[]> = indexWordLists(LIGHT_VERB_OBJECTS);
 const MIN_COMMON_ZIPF = 2.7;
-const ABSTRACTIONS = parseWordSet('art crime education freedom friendship happiness health history life love nature science society sport success technology');
+const ABSTRACTIONS = parseWordSet(
+  'art crime education freedom friendship happiness health history life love nature science society sport success technology',
+);
 const FEMALE_PATTERN =
   /^(?:mother|mom|mum|sister|wife|daughter|grandmother|grandma|aunt|girlfriend|girl|woman)$/;
 const MALE_PATTERN = /^(?:father|dad|brother|husband|son|grandfather|grandpa|uncle|boyfriend|boy|man)$/;
@@ -90,7 +92,10 @@ function weighGender(pronoun: Word, { words }: ParsedSentence): number {
   if (!/^(?:he|his|she|her)$/.test(pronoun.text)) return 0;
   const people = words.filter(
     (word) =>
-      (word.end < pronoun.start ? word.relation !== 'complement' : word.relation === 'complement' && findSubject(word) === pronoun) && (hasTrait(word, 'person') || word.wordClass === 'Name' || /^s?he$/.test(word.text)),
+      (word.end < pronoun.start
+        ? word.relation !== 'complement'
+        : word.relation === 'complement' && findSubject(word) === pronoun) &&
+      (hasTrait(word, 'person') || word.wordClass === 'Name' || /^s?he$/.test(word.text)),
   );
   const oppositePattern = /^h(?:e|is)$/.test(pronoun.text) ? FEMALE_PATTERN : MALE_PATTERN;
   return people.length > 0 && people.every((person) => matchesText(person, oppositePattern)) ? 1 : 0;

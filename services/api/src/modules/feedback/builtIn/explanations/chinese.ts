@@ -242,7 +242,8 @@ export const CHINESE_TEMPLATES: Templates = {
     tip: '名词和它的动词一起记：make a mistake、do homework、take a photo。',
   },
   similarSpelling: {
-    explanation: '“{wrong}”和“{right}”拼写或发音相近，却是不同的词。这里应该用“{right}”。', tip: '用这两个词各造一个短句。',
+    explanation: '“{wrong}”和“{right}”拼写或发音相近，却是不同的词。这里应该用“{right}”。',
+    tip: '用这两个词各造一个短句。',
   },
   similarMeaning: {
     explanation: '“{wrong}”和“{right}”容易混淆，但用法不同。这里英语说“{cue}”。',
@@ -280,10 +281,16 @@ export const CHINESE_TEMPLATES: Templates = {
     explanation: '英语里“{wrong}”的首字母总是大写：“{right}”。',
     tip: 'I、星期、月份、地名和语言都要大写。',
   },
-unrealPast: {
-explanation: "“{cue}”说的是与事实不符的假想，英语用过去式来表示：“{right}”，不是“{wrong}”。", tip: "离现实远一步，时态就退一步。" },
-wrongAuxiliary: {
-explanation: "be、do、have 各有分工。英语说“{cue}”，所以“{wrong}”要改成“{right}”。", tip: "be 配描述，do 配动作，have 配经历。" },
-missingRelativePronoun: {
-explanation: "“{wrong}”开始说明前面的人。中文可以直接连着说，英语需要关系词：“{right}”。", tip: "第二个动词需要第二个主语，可以用 who。" },
+  unrealPast: {
+    explanation: '“{cue}”说的是与事实不符的假想，英语用过去式来表示：“{right}”，不是“{wrong}”。',
+    tip: '离现实远一步，时态就退一步。',
+  },
+  wrongAuxiliary: {
+    explanation: 'be、do、have 各有分工。英语说“{cue}”，所以“{wrong}”要改成“{right}”。',
+    tip: 'be 配描述，do 配动作，have 配经历。',
+  },
+  missingRelativePronoun: {
+    explanation: '“{wrong}”开始说明前面的人。中文可以直接连着说，英语需要关系词：“{right}”。',
+    tip: '第二个动词需要第二个主语，可以用 who。',
+  },
 };

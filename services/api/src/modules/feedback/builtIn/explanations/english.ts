@@ -93,7 +93,8 @@ export const ENGLISH_TEMPLATES: Templates = {
     tip: 'Many is for things you count, much is for things you measure.',
   },
   determinerNumber: {
-    explanation: 'The word before “{cue}” has to match it, as one or as more than one: “{right}”, not “{wrong}”.',
+    explanation:
+      'The word before “{cue}” has to match it, as one or as more than one: “{right}”, not “{wrong}”.',
     tip: 'A, this and that point to one. These and those point to more.',
   },
   singularNoun: {
@@ -259,8 +260,8 @@ export const ENGLISH_TEMPLATES: Templates = {
     tip: 'Learn a noun together with its verb: make a mistake, do homework, take a photo.',
   },
   similarSpelling: {
-    explanation:
-      '“{wrong}” looks or sounds like “{right}”, but it is another word. Here you need “{right}”.', tip: 'Make one short sentence of your own with each of the two.',
+    explanation: '“{wrong}” looks or sounds like “{right}”, but it is another word. Here you need “{right}”.',
+    tip: 'Make one short sentence of your own with each of the two.',
   },
   similarMeaning: {
     explanation:
@@ -300,10 +301,19 @@ export const ENGLISH_TEMPLATES: Templates = {
     explanation: 'In English, “{wrong}” is always written with a capital letter: “{right}”.',
     tip: 'I, days, months, places and languages all stand tall.',
   },
-unrealPast: {
-explanation: "“{cue}” imagines something that is not real, and English shows that with a past form: “{right}”, not “{wrong}”.", tip: "One step away from reality is one step back in tense." },
-wrongAuxiliary: {
-explanation: "Be, do and have each have their own job. English says “{cue}”, so “{wrong}” becomes “{right}”.", tip: "Be goes with descriptions, do with actions, and have with experiences." },
-missingRelativePronoun: {
-explanation: "“{wrong}” starts a description of the person before it, so it needs a linking word: “{right}”.", tip: "A second verb needs a second subject, and “who” can be it." },
+  unrealPast: {
+    explanation:
+      '“{cue}” imagines something that is not real, and English shows that with a past form: “{right}”, not “{wrong}”.',
+    tip: 'One step away from reality is one step back in tense.',
+  },
+  wrongAuxiliary: {
+    explanation:
+      'Be, do and have each have their own job. English says “{cue}”, so “{wrong}” becomes “{right}”.',
+    tip: 'Be goes with descriptions, do with actions, and have with experiences.',
+  },
+  missingRelativePronoun: {
+    explanation:
+      '“{wrong}” starts a description of the person before it, so it needs a linking word: “{right}”.',
+    tip: 'A second verb needs a second subject, and “who” can be it.',
+  },
 };

@@ -68,9 +68,9 @@ export const EXAMPLES = {
   apostrophe: "I don't know, and I'm sorry.",
   spelling: 'I check the spelling of new words in a dictionary.',
   capitalization: 'On Monday I have an English class.',
-unrealPast: "I wish I could fly.",
-wrongAuxiliary: "Are you hungry, or do you want to wait?",
-missingRelativePronoun: "I have a friend who lives in Paris.",
+  unrealPast: 'I wish I could fly.',
+  wrongAuxiliary: 'Are you hungry, or do you want to wait?',
+  missingRelativePronoun: 'I have a friend who lives in Paris.',
 };
 
 export type MistakeKind = keyof typeof EXAMPLES;

@@ -254,7 +254,8 @@ export const JAPANESE_TEMPLATES: Templates = {
   },
   similarSpelling: {
     explanation:
-      '「{wrong}」は「{right}」とつづりや音が似ていますが、別の語です。ここでは「{right}」を使います。', tip: '二つの語で、短い文を一つずつ作ってみましょう。',
+      '「{wrong}」は「{right}」とつづりや音が似ていますが、別の語です。ここでは「{right}」を使います。',
+    tip: '二つの語で、短い文を一つずつ作ってみましょう。',
   },
   similarMeaning: {
     explanation:
@@ -294,10 +295,17 @@ export const JAPANESE_TEMPLATES: Templates = {
     explanation: '英語では「{wrong}」をいつも大文字で始め、「{right}」と書きます。',
     tip: 'I・曜日・月・地名・言語名は大文字で始めます。',
   },
-unrealPast: {
-explanation: "「{cue}」は現実とは違う想像なので、過去形で表します。「{wrong}」ではなく「{right}」です。", tip: "現実から一歩離れたら、時制も一歩戻します。" },
-wrongAuxiliary: {
-explanation: "be・do・have にはそれぞれ役割があります。英語では「{cue}」と言うので、「{wrong}」は「{right}」になります。", tip: "様子には be、動作には do、経験には have です。" },
-missingRelativePronoun: {
-explanation: "「{wrong}」から前の人の説明が始まるので、関係代名詞を入れて「{right}」とします。", tip: "二つ目の動詞には二つ目の主語が要ります。それが who です。" },
+  unrealPast: {
+    explanation: '「{cue}」は現実とは違う想像なので、過去形で表します。「{wrong}」ではなく「{right}」です。',
+    tip: '現実から一歩離れたら、時制も一歩戻します。',
+  },
+  wrongAuxiliary: {
+    explanation:
+      'be・do・have にはそれぞれ役割があります。英語では「{cue}」と言うので、「{wrong}」は「{right}」になります。',
+    tip: '様子には be、動作には do、経験には have です。',
+  },
+  missingRelativePronoun: {
+    explanation: '「{wrong}」から前の人の説明が始まるので、関係代名詞を入れて「{right}」とします。',
+    tip: '二つ目の動詞には二つ目の主語が要ります。それが who です。',
+  },
 };

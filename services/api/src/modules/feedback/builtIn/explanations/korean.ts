@@ -250,15 +250,15 @@ export const KOREAN_TEMPLATES: Templates = {
     tip: '명사는 동사와 함께 외우세요: make a mistake, do homework, take a photo.',
   },
   similarSpelling: {
-    explanation: '철자나 소리가 비슷하지만 다른 단어예요. “{wrong}” 대신 “{right}”처럼 써 보세요.', tip: '두 단어로 짧은 문장을 하나씩 만들어 보세요.',
+    explanation: '철자나 소리가 비슷하지만 다른 단어예요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
+    tip: '두 단어로 짧은 문장을 하나씩 만들어 보세요.',
   },
   similarMeaning: {
     explanation: '헷갈리기 쉽지만 쓰임이 다른 말이에요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
     tip: '번역 대신 구 전체를 외우세요: “{cue}”.',
   },
   wordForm: {
-    explanation:
-      '단어는 잘 골랐지만 이 자리에는 다른 품사가 와요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
+    explanation: '단어는 잘 골랐지만 이 자리에는 다른 품사가 와요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
     tip: '단어 가족을 함께 외우세요: success, successful, succeed.',
   },
   age: {
@@ -289,10 +289,16 @@ export const KOREAN_TEMPLATES: Templates = {
     explanation: '영어에서 항상 대문자로 시작하는 말이에요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
     tip: 'I, 요일, 달, 지명, 언어 이름은 대문자로 시작해요.',
   },
-unrealPast: {
-explanation: "현실과 다른 상상(“{cue}”)은 과거형으로 나타내요. “{wrong}” 대신 “{right}”처럼 써 보세요.", tip: "현실에서 한 걸음 멀어지면 시제도 한 걸음 뒤로 가요." },
-wrongAuxiliary: {
-explanation: "be, do, have는 역할이 달라서 “{cue}”처럼 말해요. “{wrong}” 대신 “{right}” 형태가 필요해요.", tip: "상태에는 be, 동작에는 do, 경험에는 have를 써요." },
-missingRelativePronoun: {
-explanation: "“{wrong}”부터 앞의 사람을 설명하므로 “{right}”처럼 관계대명사가 필요해요.", tip: "두 번째 동사에는 두 번째 주어가 필요해요. 바로 who예요." },
+  unrealPast: {
+    explanation: '현실과 다른 상상(“{cue}”)은 과거형으로 나타내요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
+    tip: '현실에서 한 걸음 멀어지면 시제도 한 걸음 뒤로 가요.',
+  },
+  wrongAuxiliary: {
+    explanation: 'be, do, have는 역할이 달라서 “{cue}”처럼 말해요. “{wrong}” 대신 “{right}” 형태가 필요해요.',
+    tip: '상태에는 be, 동작에는 do, 경험에는 have를 써요.',
+  },
+  missingRelativePronoun: {
+    explanation: '“{wrong}”부터 앞의 사람을 설명하므로 “{right}”처럼 관계대명사가 필요해요.',
+    tip: '두 번째 동사에는 두 번째 주어가 필요해요. 바로 who예요.',
+  },
 };

@@ -95,7 +95,8 @@ export const PORTUGUESE_TEMPLATES: Templates = {
     tip: 'Many é “muitos” e much é “muito”.',
   },
   determinerNumber: {
-    explanation: 'A palavra antes de “{cue}” precisa concordar no singular ou no plural: “{right}”, e não “{wrong}”.',
+    explanation:
+      'A palavra antes de “{cue}” precisa concordar no singular ou no plural: “{right}”, e não “{wrong}”.',
     tip: 'A, this e that apontam para um. These e those, para vários.',
   },
   singularNoun: {
@@ -263,7 +264,8 @@ export const PORTUGUESE_TEMPLATES: Templates = {
     tip: 'Aprenda cada substantivo com seu verbo: make a mistake, do homework, take a photo.',
   },
   similarSpelling: {
-    explanation: '“{wrong}” se parece com “{right}”, mas é outra palavra. Aqui você precisa de “{right}”.', tip: 'Crie uma frase curta com cada uma das duas.',
+    explanation: '“{wrong}” se parece com “{right}”, mas é outra palavra. Aqui você precisa de “{right}”.',
+    tip: 'Crie uma frase curta com cada uma das duas.',
   },
   similarMeaning: {
     explanation: 'É fácil confundir “{wrong}” e “{right}”, mas o uso é diferente. Aqui se diz “{cue}”.',
@@ -303,10 +305,19 @@ export const PORTUGUESE_TEMPLATES: Templates = {
     explanation: 'Em inglês, “{wrong}” sempre se escreve com maiúscula: “{right}”.',
     tip: 'Ao contrário do português, levam maiúscula I, os dias, os meses e os idiomas.',
   },
-unrealPast: {
-explanation: "“{cue}” imagina algo irreal. Onde o português usa o subjuntivo, o inglês usa o passado: “{right}”, e não “{wrong}”.", tip: "Um passo fora da realidade é um passo atrás no tempo verbal." },
-wrongAuxiliary: {
-explanation: "Be, do e have têm cada um a sua função. Em inglês se diz “{cue}”, então “{wrong}” vira “{right}”.", tip: "Be vai com descrições, do com ações e have com experiências." },
-missingRelativePronoun: {
-explanation: "“{wrong}” começa a descrever a pessoa anterior, então precisa de uma ligação, como “que”: “{right}”.", tip: "Um segundo verbo precisa de um segundo sujeito, que pode ser “who”." },
+  unrealPast: {
+    explanation:
+      '“{cue}” imagina algo irreal. Onde o português usa o subjuntivo, o inglês usa o passado: “{right}”, e não “{wrong}”.',
+    tip: 'Um passo fora da realidade é um passo atrás no tempo verbal.',
+  },
+  wrongAuxiliary: {
+    explanation:
+      'Be, do e have têm cada um a sua função. Em inglês se diz “{cue}”, então “{wrong}” vira “{right}”.',
+    tip: 'Be vai com descrições, do com ações e have com experiências.',
+  },
+  missingRelativePronoun: {
+    explanation:
+      '“{wrong}” começa a descrever a pessoa anterior, então precisa de uma ligação, como “que”: “{right}”.',
+    tip: 'Um segundo verbo precisa de um segundo sujeito, que pode ser “who”.',
+  },
 };

@@ -95,7 +95,8 @@ export const SPANISH_TEMPLATES: Templates = {
     tip: 'Many es “muchos” y much es “mucho”.',
   },
   determinerNumber: {
-    explanation: 'La palabra que va antes de “{cue}” debe concordar en singular o plural: “{right}”, no “{wrong}”.',
+    explanation:
+      'La palabra que va antes de “{cue}” debe concordar en singular o plural: “{right}”, no “{wrong}”.',
     tip: 'A, this y that señalan uno. These y those, varios.',
   },
   singularNoun: {
@@ -264,7 +265,8 @@ export const SPANISH_TEMPLATES: Templates = {
     tip: 'Aprende cada sustantivo con su verbo: make a mistake, do homework, take a photo.',
   },
   similarSpelling: {
-    explanation: '“{wrong}” se parece a “{right}”, pero es otra palabra. Aquí necesitas “{right}”.', tip: 'Inventa una frase corta con cada una de las dos.',
+    explanation: '“{wrong}” se parece a “{right}”, pero es otra palabra. Aquí necesitas “{right}”.',
+    tip: 'Inventa una frase corta con cada una de las dos.',
   },
   similarMeaning: {
     explanation:
@@ -305,10 +307,19 @@ export const SPANISH_TEMPLATES: Templates = {
     explanation: 'En inglés, “{wrong}” siempre se escribe con mayúscula: “{right}”.',
     tip: 'A diferencia del español, llevan mayúscula I, los días, los meses y los idiomas.',
   },
-unrealPast: {
-explanation: "“{cue}” imagina algo irreal. Donde el español usa el subjuntivo, el inglés usa el pasado: “{right}”, no “{wrong}”.", tip: "Un paso fuera de la realidad es un paso atrás en el tiempo verbal." },
-wrongAuxiliary: {
-explanation: "Be, do y have tienen cada uno su función. En inglés se dice “{cue}”, así que “{wrong}” pasa a “{right}”.", tip: "Be va con descripciones, do con acciones y have con experiencias." },
-missingRelativePronoun: {
-explanation: "“{wrong}” empieza a describir a la persona anterior, así que necesita un enlace, como “que”: “{right}”.", tip: "Un segundo verbo necesita un segundo sujeto, y puede ser “who”." },
+  unrealPast: {
+    explanation:
+      '“{cue}” imagina algo irreal. Donde el español usa el subjuntivo, el inglés usa el pasado: “{right}”, no “{wrong}”.',
+    tip: 'Un paso fuera de la realidad es un paso atrás en el tiempo verbal.',
+  },
+  wrongAuxiliary: {
+    explanation:
+      'Be, do y have tienen cada uno su función. En inglés se dice “{cue}”, así que “{wrong}” pasa a “{right}”.',
+    tip: 'Be va con descripciones, do con acciones y have con experiencias.',
+  },
+  missingRelativePronoun: {
+    explanation:
+      '“{wrong}” empieza a describir a la persona anterior, así que necesita un enlace, como “que”: “{right}”.',
+    tip: 'Un segundo verbo necesita un segundo sujeto, y puede ser “who”.',
+  },
 };

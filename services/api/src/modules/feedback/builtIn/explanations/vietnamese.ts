@@ -96,7 +96,8 @@ export const VIETNAMESE_TEMPLATES: Templates = {
     tip: 'Many cho thứ đếm được, much cho thứ phải đong đo.',
   },
   determinerNumber: {
-    explanation: 'Từ đứng trước “{cue}” phải hợp với nó về số ít hay số nhiều: “{right}”, không phải “{wrong}”.',
+    explanation:
+      'Từ đứng trước “{cue}” phải hợp với nó về số ít hay số nhiều: “{right}”, không phải “{wrong}”.',
     tip: 'A, this, that chỉ một. These, those chỉ nhiều.',
   },
   singularNoun: {
@@ -261,7 +262,8 @@ export const VIETNAMESE_TEMPLATES: Templates = {
     tip: 'Học danh từ cùng động từ của nó: make a mistake, do homework, take a photo.',
   },
   similarSpelling: {
-    explanation: '“{wrong}” trông hoặc nghe giống “{right}” nhưng là một từ khác. Ở đây cần “{right}”.', tip: 'Hãy tự đặt một câu ngắn với mỗi từ.',
+    explanation: '“{wrong}” trông hoặc nghe giống “{right}” nhưng là một từ khác. Ở đây cần “{right}”.',
+    tip: 'Hãy tự đặt một câu ngắn với mỗi từ.',
   },
   similarMeaning: {
     explanation: '“{wrong}” và “{right}” dễ nhầm nhưng cách dùng khác nhau. Ở đây tiếng Anh nói “{cue}”.',
@@ -301,10 +303,19 @@ export const VIETNAMESE_TEMPLATES: Templates = {
     explanation: 'Trong tiếng Anh, “{wrong}” luôn được viết hoa: “{right}”.',
     tip: 'I, thứ, tháng, địa danh và tên ngôn ngữ đều viết hoa.',
   },
-unrealPast: {
-explanation: "“{cue}” nói về điều không có thật, nên tiếng Anh dùng dạng quá khứ: “{right}”, không phải “{wrong}”.", tip: "Xa thực tế một bước thì lùi một thì." },
-wrongAuxiliary: {
-explanation: "Be, do và have mỗi từ có một nhiệm vụ riêng. Tiếng Anh nói “{cue}”, nên “{wrong}” thành “{right}”.", tip: "Be đi với miêu tả, do đi với hành động, have đi với trải nghiệm." },
-missingRelativePronoun: {
-explanation: "“{wrong}” mở đầu phần miêu tả người đứng trước. Tiếng Việt nói liền được, còn tiếng Anh cần từ nối: “{right}”.", tip: "Động từ thứ hai cần chủ ngữ thứ hai, và đó là “who”." },
+  unrealPast: {
+    explanation:
+      '“{cue}” nói về điều không có thật, nên tiếng Anh dùng dạng quá khứ: “{right}”, không phải “{wrong}”.',
+    tip: 'Xa thực tế một bước thì lùi một thì.',
+  },
+  wrongAuxiliary: {
+    explanation:
+      'Be, do và have mỗi từ có một nhiệm vụ riêng. Tiếng Anh nói “{cue}”, nên “{wrong}” thành “{right}”.',
+    tip: 'Be đi với miêu tả, do đi với hành động, have đi với trải nghiệm.',
+  },
+  missingRelativePronoun: {
+    explanation:
+      '“{wrong}” mở đầu phần miêu tả người đứng trước. Tiếng Việt nói liền được, còn tiếng Anh cần từ nối: “{right}”.',
+    tip: 'Động từ thứ hai cần chủ ngữ thứ hai, và đó là “who”.',
+  },
 };

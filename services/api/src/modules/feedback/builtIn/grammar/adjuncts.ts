@@ -26,10 +26,15 @@ function checkFinalAdverb({ head: host }: Phrase, { head: adverb, first }: Phras
 function checkPurpose({ head: host }: Phrase, { head: verb, first }: Phrase): Outcome | false {
   if (host.last.next === first && hasTrait(host, 'gerund') && host.lemma !== 'stop') return false;
   // "We went to park" is a noun that lacks its article.
-  const mayBePlace = hasTrait(host, 'motion') && hasTrait(findReading(verb.text, 'Noun'), 'artifact', 'place', 'group') && findReading(verb.text, 'Noun')?.cost === 0;
+  const mayBePlace =
+    hasTrait(host, 'motion') &&
+    hasTrait(findReading(verb.text, 'Noun'), 'artifact', 'place', 'group') &&
+    findReading(verb.text, 'Noun')?.cost === 0;
   if (mayBePlace && !['DET', 'PRON', 'NOUN'].includes(verb.last.next?.tag ?? '')) return addDoubt(1, 4);
   // "I suggested him to go" is a complement that the verb does not take.
-  const isDeliberate = host.wordClass === 'Verb' && !hasTrait(host, 'clause', 'objectBase') || /^(?:here|there|write|need)$/.test(host.lemma);
+  const isDeliberate =
+    (host.wordClass === 'Verb' && !hasTrait(host, 'clause', 'objectBase')) ||
+    /^(?:here|there|write|need)$/.test(host.lemma);
   return addDoubt(isDeliberate ? 0.25 : 1, 1);
 }
 
@@ -54,8 +59,12 @@ export const ADJUNCT_PRODUCTIONS = [
     'VerbCore = *VerbCore adjunct:Pronoun',
     (_verb, { head }) => hasTrait(head, 'reflexive') && addDoubt(0.6, 2),
   ),
-  defineProduction('VerbCore = *VerbCore adjunct:Gerund', ({ head }, { first }) =>
-    !(head.last.next === first && hasTrait(head, 'infinitive') && head.lemma !== 'come') && addDoubt(1, 3.2)),
+  defineProduction(
+    'VerbCore = *VerbCore adjunct:Gerund',
+    ({ head }, { first }) =>
+      !(head.last.next === first && hasTrait(head, 'infinitive') && head.lemma !== 'come') &&
+      addDoubt(1, 3.2),
+  ),
   defineProduction('VerbCore = *VerbCore adjunct:AdjectiveGroup', ({ head: verb }, { head: adjective }) =>
     flagViolation('adjectiveAsAdverb', adjective, verb),
   ),

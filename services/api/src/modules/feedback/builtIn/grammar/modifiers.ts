@@ -71,8 +71,15 @@ export const MODIFIER_PRODUCTIONS = [
     'AdjectivePhrase = *AdjectivePhrase complement:Infinitive|ForInfinitive/',
     checkToughComplement,
   ),
-  defineProduction('AdjectivePhrase = *AdjectiveGroup complement:VerbCore', ({ head: adjective }, { head: verb }) =>
-    verb.form === 'base' && hasTrait(adjective, 'infinitive', 'tough') && { ...flagViolation('verbComplement', verb, adjective), cost: 6 }),
+  defineProduction(
+    'AdjectivePhrase = *AdjectiveGroup complement:VerbCore',
+    ({ head: adjective }, { head: verb }) =>
+      verb.form === 'base' &&
+      hasTrait(adjective, 'infinitive', 'tough') && {
+        ...flagViolation('verbComplement', verb, adjective),
+        cost: 6,
+      },
+  ),
   defineProduction('AdjectivePhrase = *AdjectiveGroup clause:ThatClause', checkClauseComplement),
   defineProduction('AdjectivePhrase = *AdjectiveGroup clause:WhClause', ({ head }) =>
     /^(?:sure|certain|clear|unclear|curious|amazing)$/.test(head.text),

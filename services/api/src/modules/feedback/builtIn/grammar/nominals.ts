@@ -12,9 +12,11 @@ function isAttestedModifier(modifier: Word, noun: Word): boolean {
 }
 
 function checkNounModifier({ head: modifier }: Phrase, { head: noun }: Phrase): Outcome {
-  if (hasTrait(findReading(noun.text, 'Adjective'), 'colour', 'general') && noun.text !== 'kind') return addDoubt(1, 8);
+  if (hasTrait(findReading(noun.text, 'Adjective'), 'colour', 'general') && noun.text !== 'kind')
+    return addDoubt(1, 8);
   // "Play football" is attested, but as a verb and its object.
-  const isUsuallyVerb = modifier.form === 'base' && modifier.cost > 0.8 && findReading(modifier.text, 'Verb', 'base')?.cost === 0;
+  const isUsuallyVerb =
+    modifier.form === 'base' && modifier.cost > 0.8 && findReading(modifier.text, 'Verb', 'base')?.cost === 0;
   if (isUsuallyVerb && !hasTrait(modifier, 'modifier')) return addDoubt(1, 3.5);
   const isOwner = hasTrait(modifier, 'person') && !hasTrait(modifier, 'modifier');
   if (isAttestedModifier(modifier, noun)) {
@@ -61,7 +63,10 @@ export const NOMINAL_PRODUCTIONS = [
     (adjective, nominal) => nominal.first.tag === 'ADJ' && checkAdjectiveModifier(adjective, nominal),
   ),
   defineProduction('Nominal = modifier:Verb *Nominal', checkParticipleModifier),
-  defineProduction('Nominal = modifier:Number *Nominal', ({ first }) => /^(?:DET|ADJ|PRON)$/.test(first.previous?.tag ?? '') && addDoubt(1, 3.5)),
+  defineProduction(
+    'Nominal = modifier:Number *Nominal',
+    ({ first }) => /^(?:DET|ADJ|PRON)$/.test(first.previous?.tag ?? '') && addDoubt(1, 3.5),
+  ),
   defineProduction(
     'Nominal = *Noun of complement:Nominal',
     ({ head: noun }) => hasTrait(noun, 'classifier') && addCost(0.4),

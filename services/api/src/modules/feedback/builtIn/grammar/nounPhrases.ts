@@ -46,7 +46,8 @@ function checkObjectCase({ head, first, last }: Phrase): Outcome | boolean {
 }
 
 export const NOUN_PHRASE_PRODUCTIONS = [
-  defineProduction('NounGroup = *Pronoun', ({ head, last }) => /^(?:his|that|one)$/.test(head.text) ? addCost(0.6) : head.text !== 'a lot' || last.next?.text !== 'of',
+  defineProduction('NounGroup = *Pronoun', ({ head, last }) =>
+    /^(?:his|that|one)$/.test(head.text) ? addCost(0.6) : head.text !== 'a lot' || last.next?.text !== 'of',
   ),
   defineProduction('NounGroup = *Pronoun all|both', ({ head }) =>
     /^(?:we|us|you|they|them|it)$/.test(head.text),
@@ -114,7 +115,9 @@ export const NOUN_PHRASE_PRODUCTIONS = [
   defineProduction('NounPhrase = *NounGroup that clause:Clause', ({ head }) => hasTrait(head, 'clause')),
   defineProduction(
     'NounPhrase = *NounPhrase relative:Participial',
-    (nounPhrase) => isNoun(nounPhrase) && addDoubt(nounPhrase.first === nounPhrase.last && nounPhrase.head.form === 'base' ? 1 : 0.5, 2),
+    (nounPhrase) =>
+      isNoun(nounPhrase) &&
+      addDoubt(nounPhrase.first === nounPhrase.last && nounPhrase.head.form === 'base' ? 1 : 0.5, 2),
   ),
   defineProduction(
     'NounPhrase = *NounGroup relative:AdjectivePhrase',

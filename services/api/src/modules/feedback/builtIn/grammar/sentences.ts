@@ -7,7 +7,8 @@ import { addCost, addDoubt } from './outcomes';
 function checkImperative({ head: verb, content, parts }: Phrase): Outcome | boolean {
   // "Learn English is hard" is not "Learn that English is hard".
   const clause = parts[0]?.parts[1];
-  if (clause?.category === 'ThatClause' && !/^(?:that|i|you|we|he|she|they|there)$/.test(clause.first.text)) return false;
+  if (clause?.category === 'ThatClause' && !/^(?:that|i|you|we|he|she|they|there)$/.test(clause.first.text))
+    return false;
   if (verb.form !== 'base' || (verb.wordClass === 'Auxiliary' && verb.lemma === 'have')) return false;
   // "Like music" and "Don't know" are statements that lack their subject.
   const isState =
@@ -55,8 +56,15 @@ export const SENTENCE_PRODUCTIONS = [
   ),
 
   defineProduction('Utterance = *Main'),
-  defineProduction('Utterance = [not] *NounPhrase|AdjectivePhrase|Opener|Gerund', ({ head, last }) => isBoundary(last.next) && !(last.next?.text === '?' && /^wh/.test(head.text)) && addDoubt(1, 3.5)),
-  defineProduction('Utterance = *Nominal|WhClause', ({ last }) => isBoundary(last.next) && last.next?.text !== '?' && addDoubt(1, 4.5)),
+  defineProduction(
+    'Utterance = [not] *NounPhrase|AdjectivePhrase|Opener|Gerund',
+    ({ head, last }) =>
+      isBoundary(last.next) && !(last.next?.text === '?' && /^wh/.test(head.text)) && addDoubt(1, 3.5),
+  ),
+  defineProduction(
+    'Utterance = *Nominal|WhClause',
+    ({ last }) => isBoundary(last.next) && last.next?.text !== '?' && addDoubt(1, 4.5),
+  ),
   defineProduction('Utterance = because *Clause', () => addDoubt(0.6, 2)),
   defineProduction(
     'Utterance = Conjunction [,] *Utterance',

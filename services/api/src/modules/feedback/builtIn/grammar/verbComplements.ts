@@ -11,7 +11,9 @@ const ADJECTIVE_PAIRS = parseWordSet(VERB_ADJECTIVE_PAIRS);
 const ACTIVITIES_AFTER_GO = parseWordSet(GO_ACTIVITIES);
 
 /** The verbs that readily drop "that" before a noun: "I think the bus is late". */
-const BRIDGE_VERBS = parseWordSet('believe bet feel guess hear hope know mean realise realize say suppose think wish');
+const BRIDGE_VERBS = parseWordSet(
+  'believe bet feel guess hear hope know mean realise realize say suppose think wish',
+);
 
 function checkClauseComplement({ head: verb }: Phrase, { first }: Phrase): Outcome | boolean {
   const isMarked = /^(?:that|i|you|he|she|it|we|they|there)$/.test(first.text) || first.isCapitalized;
@@ -52,9 +54,14 @@ function checkVerbComplement({ head: verb }: Phrase, { head: complement }: Phras
   const isActivity = verb.lemma === 'go' && ACTIVITIES_AFTER_GO.has(complement.lemma);
   if (complement.form === 'gerund' && (hasTrait(verb, 'gerund') || isActivity)) return true;
   if (complement.form === 'base' && verb.lemma === 'help') return addCost(0.5);
-  if (complement.form === 'base' && /^(?:go|come)$/.test(verb.text)) return addDoubt(1, complement.lemma === 'work' ? 7 : 3);
-  if ((complement.form !== 'gerund' && complement.form !== 'base') || verb.last.next !== complement.first) return false;
-  return (hasTrait(verb, 'infinitive', 'gerund') || verb.text === 'going') && flagViolation('verbComplement', complement, verb);
+  if (complement.form === 'base' && /^(?:go|come)$/.test(verb.text))
+    return addDoubt(1, complement.lemma === 'work' ? 7 : 3);
+  if ((complement.form !== 'gerund' && complement.form !== 'base') || verb.last.next !== complement.first)
+    return false;
+  return (
+    (hasTrait(verb, 'infinitive', 'gerund') || verb.text === 'going') &&
+    flagViolation('verbComplement', complement, verb)
+  );
 }
 
 function checkObjectInfinitive(verb: Word, complement: Word): Outcome | boolean {

@@ -58,8 +58,16 @@ function checkCoordination({ head: first }: Phrase, { head: second }: Phrase): O
 /** After "be", a bare word that can be a verb usually is one: "I am work", "my dream is travel". */
 function checkPredicateNoun({ head, first }: Phrase): Outcome {
   if (hasTrait(head, 'subjectOnly')) return addDoubt(1, 3);
-  const mayBeVerb = head.wordClass === 'Noun' && head.first === first && (findReading(head.text, 'Verb')?.cost ?? Infinity) < 0.6;
-  if (mayBeVerb && head.form === 'base' && matchesText(first.previous?.previous, /^(?:i|you|he|she|we|they)$/)) return addDoubt(1, 6.5);
+  const mayBeVerb =
+    head.wordClass === 'Noun' &&
+    head.first === first &&
+    (findReading(head.text, 'Verb')?.cost ?? Infinity) < 0.6;
+  if (
+    mayBeVerb &&
+    head.form === 'base' &&
+    matchesText(first.previous?.previous, /^(?:i|you|he|she|we|they)$/)
+  )
+    return addDoubt(1, 6.5);
   return mayBeVerb && head.cost > 0.8 ? addDoubt(1, 4.5) : addCost(0.2);
 }
 
@@ -119,13 +127,18 @@ export const VERB_PHRASE_PRODUCTIONS = [
   defineProduction('Participial = *VerbPhrase', ({ head }) => head.form === 'gerund'),
   defineProduction(
     'Participial = *VerbPhrase/',
-    ({ head }) => head.form === 'participle' && head.wordClass === 'Verb' && !(hasTrait(head, 'intransitiveOnly') && hasTrait(head, 'motion', 'stative')),
+    ({ head }) =>
+      head.form === 'participle' &&
+      head.wordClass === 'Verb' &&
+      !(hasTrait(head, 'intransitiveOnly') && hasTrait(head, 'motion', 'stative')),
   ),
 
   defineProduction('Attribute = *AdjectivePhrase~'),
   defineProduction('Attribute = *NounPhrase~', checkPredicateNoun),
   defineProduction('Attribute = *PrepositionalPhrase~', (phrase) =>
-    phrase.hasGap || phrase.first.previous?.text === 'been' && phrase.head.text === 'to' || /^(?:about|for|against)$/.test(phrase.head.text)
+    phrase.hasGap ||
+    (phrase.first.previous?.text === 'been' && phrase.head.text === 'to') ||
+    /^(?:about|for|against)$/.test(phrase.head.text)
       ? addCost(0.5)
       : checkAttachment(phrase.head, phrase),
   ),
@@ -142,8 +155,7 @@ export const VERB_PHRASE_PRODUCTIONS = [
   defineProduction('Predicate = that|because *Clause', () => addDoubt(0.2, 0.7)),
   defineProduction(
     'Predicate = adjunct:Adverb *Predicate~',
-    ({ head }, predicate) =>
-      hasTrait(head, 'medial', 'focus') && addDoubt(hasTrait(head, 'manner') ? 0.6 : 0, 0.4),
+    ({ head }) => hasTrait(head, 'medial', 'focus') && addDoubt(hasTrait(head, 'manner') ? 0.6 : 0, 0.4),
   ),
   defineProduction('Predicate = all|both *Predicate', () => addCost(1)),
   defineProduction('Predicate = *Predicate [,] and|or|but [not] conjunct:Predicate', (first, second) =>

@@ -71,7 +71,12 @@ export function listContentReadings(word: string): Reading[] {
   const maxWeight = Math.max(...readings.map(({ weight }) => weight));
   return readings.map(({ reading, weight }) => ({
     ...reading,
-    cost: Math.min(reading.form === 'base' && hasTrait(reading, 'general', 'colour', 'countOnly') ? MAX_LISTED_READING_COST : MAX_READING_COST, 0.7 * Math.log(maxWeight / weight)),
+    cost: Math.min(
+      reading.form === 'base' && hasTrait(reading, 'general', 'colour', 'countOnly')
+        ? MAX_LISTED_READING_COST
+        : MAX_READING_COST,
+      0.7 * Math.log(maxWeight / weight),
+    ),
   }));
 }
 

@@ -33,7 +33,10 @@ export function applyProduction(production: Production, parts: Phrase[]): Phrase
     content: outcome.content ?? headPart.content,
     agreement: outcome.agreement ?? headPart.agreement,
     hasGap: gapCount === 1,
-    cost: cost + (outcome.cost ?? 0) + DISTANCE_COST * Math.max(0, lastPart.first.index - headPart.head.last.index),
+    cost:
+      cost +
+      (outcome.cost ?? 0) +
+      DISTANCE_COST * Math.max(0, lastPart.first.index - headPart.head.last.index),
     parts,
     production,
     outcome,

@@ -33,7 +33,10 @@ function createWord(reading: Reading, text: string, first: Token, last: Token, e
 }
 
 function isCommonReading(reading: Reading): boolean {
-  return reading.form !== 'base' || hasTrait(reading, 'countOnly', 'uncountable', 'modifier', 'relative', 'general');
+  return (
+    reading.form !== 'base' ||
+    hasTrait(reading, 'countOnly', 'uncountable', 'modifier', 'relative', 'general')
+  );
 }
 
 function listSingleWords(token: Token): Word[] {
@@ -56,7 +59,8 @@ function listSingleWords(token: Token): Word[] {
   // The tagger takes many capitalized first words for names: "Parents is happy."
   const isCommonWord = LISTED_READINGS.has(token.text) || readings.some(isCommonReading);
   const isLikelyName = isUnknown || (token.tag === 'PROPN' && !isCommonWord);
-  const isIntroduced = !isCommonWord && token.previous?.text === 'is' && token.previous.previous?.text === 'name';
+  const isIntroduced =
+    !isCommonWord && token.previous?.text === 'is' && token.previous.previous?.text === 'name';
   if (hasNameCapital || isIntroduced || (token.isCapitalized && isLikelyName)) {
     addWord(createReading('Name', token.text, isUnknown ? ['unknown'] : []), isInitial ? 0.5 : 0);
   } else if (isUnknown) {

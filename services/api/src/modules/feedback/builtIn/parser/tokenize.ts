@@ -16,7 +16,8 @@ const TOKEN_PATTERN = new RegExp(
   'giu',
 );
 /** Emoticons, and a speaker's hesitations. */
-const IGNORED_PATTERN = /[:;]-?[()DP]+(?!\p{L})|\^_?\^|(?:, )?(?<![\p{L}'-])(?:[Uu]h+|[Uu]m+|[Ee]rm?)(?![\p{L}'-]),?/gu;
+const IGNORED_PATTERN =
+  /[:;]-?[()DP]+(?!\p{L})|\^_?\^|(?:, )?(?<![\p{L}'-])(?:[Uu]h+|[Uu]m+|[Ee]rm?)(?![\p{L}'-]),?/gu;
 const STEMS_BEFORE_NEGATION = new Map([
   ['ca', 'can'],
   ['wo', 'will'],

@@ -14,7 +14,10 @@ function isNearStrain({ phrases, fragments }: ParsedSentence, { index }: Token):
   const isNear = (token: Token): boolean => Math.abs(token.index - index) <= 1;
   return (
     fragments.slice(1).some(({ first }) => isNear(first)) ||
-    phrases.some(({ outcome, parts }) => (outcome.cost ?? 0) >= MIN_STRAINED_COST && parts.some(({ head }) => isNear(head.first)))
+    phrases.some(
+      ({ outcome, parts }) =>
+        (outcome.cost ?? 0) >= MIN_STRAINED_COST && parts.some(({ head }) => isNear(head.first)),
+    )
   );
 }
 
@@ -26,14 +29,20 @@ function fitsNeighbors({ previous, next }: Token, text: string): boolean {
 function fitsMuchBetter(sentence: ParsedSentence, token: Token, alternative: string): boolean {
   if (!fitsNeighbors(token, alternative)) return false;
   const result = parseSentence(applyCorrections(sentence.text, [{ ...token, suggestion: alternative }]));
-  return result.isComplete && !isNearStrain(result, token) && result.cost <= sentence.cost - MIN_COST_DECREASE;
+  return (
+    result.isComplete && !isNearStrain(result, token) && result.cost <= sentence.cost - MIN_COST_DECREASE
+  );
 }
 
 /** Defines a rule that tries a word's alternatives where the parse is strained, and reports one that relieves it. */
-export function defineSubstitutionRule(kind: MistakeKind, listAlternatives: (text: string) => string[]): Rule {
+export function defineSubstitutionRule(
+  kind: MistakeKind,
+  listAlternatives: (text: string) => string[],
+): Rule {
   return defineWordRule(({ first: token, last, wordClass }, sentence) => {
     const alternatives = token === last && wordClass !== 'Name' ? listAlternatives(token.text) : [];
-    if (alternatives.length === 0 || fitsNeighbors(token, token.text) || !isNearStrain(sentence, token)) return null;
+    if (alternatives.length === 0 || fitsNeighbors(token, token.text) || !isNearStrain(sentence, token))
+      return null;
     const replacement = alternatives.find((alternative) => fitsMuchBetter(sentence, token, alternative));
     return replacement ? { kind, span: token, replacement } : null;
   });

@@ -57,11 +57,88 @@ import { mistypedWord } from './words/mistypedWord';
 import { wordFamily } from './words/wordFamily';
 import { wordForm } from './words/wordForm';
 
-const WORD_FORM_RULES = [missingApostrophe, irregularVerb, irregularPlural, irregularComparative, uncountablePlural, misspelling, capitalization, repeatedWord];
+const WORD_FORM_RULES = [
+  missingApostrophe,
+  irregularVerb,
+  irregularPlural,
+  irregularComparative,
+  uncountablePlural,
+  misspelling,
+  capitalization,
+  repeatedWord,
+];
 
-const PHRASE_RULES = [similarSpelling, age, thereIs, negatorPosition, toAfterModal, gerundAfterTo, usedTo, fixedPhrase, incompletePhrase, similarMeaning, possessivePronoun, relativePronoun, repeatedSubject, doubleNegative, doubleConjunction, misplacedAdverb, comparativeForm, missingComparative, comparisonWord, feelingAdjective, wordForm, extraPreposition, dependentPreposition, timePreposition, sinceOrFor, placePreposition, extraArticle, collocation, collocationPhrase, wrongAuxiliary, unrealPast, missingFeelingEnding, missingRelativePronoun, missingSubjectAfterOpener];
+const PHRASE_RULES = [
+  similarSpelling,
+  age,
+  thereIs,
+  negatorPosition,
+  toAfterModal,
+  gerundAfterTo,
+  usedTo,
+  fixedPhrase,
+  incompletePhrase,
+  similarMeaning,
+  possessivePronoun,
+  relativePronoun,
+  repeatedSubject,
+  doubleNegative,
+  doubleConjunction,
+  misplacedAdverb,
+  comparativeForm,
+  missingComparative,
+  comparisonWord,
+  feelingAdjective,
+  wordForm,
+  extraPreposition,
+  dependentPreposition,
+  timePreposition,
+  sinceOrFor,
+  placePreposition,
+  extraArticle,
+  collocation,
+  collocationPhrase,
+  wrongAuxiliary,
+  unrealPast,
+  missingFeelingEnding,
+  missingRelativePronoun,
+  missingSubjectAfterOpener,
+];
 
-const GRAMMAR_RULES = [pastTense, presentPerfect, futureTense, willInCondition, stativeContinuous, pluralAfterOf, adverbForm, adjectiveOrder, articleSound, missingPossessive, numberAfterDeterminer, pronounCase, missingPreposition, adverbBeforeObject, missingObject, missingSubject, missingDo, questionOrder, embeddedQuestionOrder, formAfterAuxiliary, formAfterBe, formAfterPreposition, formAfterTo, gerundOrInfinitive, missingBe, parallelVerbs, passiveParticiple, subjectVerbAgreement, verbAsSubject, missingArticle, mistypedWord, wordFamily];
+const GRAMMAR_RULES = [
+  pastTense,
+  presentPerfect,
+  futureTense,
+  willInCondition,
+  stativeContinuous,
+  pluralAfterOf,
+  adverbForm,
+  adjectiveOrder,
+  articleSound,
+  missingPossessive,
+  numberAfterDeterminer,
+  pronounCase,
+  missingPreposition,
+  adverbBeforeObject,
+  missingObject,
+  missingSubject,
+  missingDo,
+  questionOrder,
+  embeddedQuestionOrder,
+  formAfterAuxiliary,
+  formAfterBe,
+  formAfterPreposition,
+  formAfterTo,
+  gerundOrInfinitive,
+  missingBe,
+  parallelVerbs,
+  passiveParticiple,
+  subjectVerbAgreement,
+  verbAsSubject,
+  missingArticle,
+  mistypedWord,
+  wordFamily,
+];
 
 /**
  * A stage's findings are used only when the earlier stages have none, because a misspelling or a wrong set phrase

@@ -2,7 +2,14 @@ import { getSubjectAgreement } from '../../editing/conjugate';
 import { selectArticle } from '../../editing/selectArticle';
 import { agreesWith } from '../../grammar/agreement';
 import { hasTrait } from '../../lexicon/types';
-import { findDependent, findFirstWord, findSubject, joinSpans, listDependents, quoteSpan } from '../../parser/dependencies';
+import {
+  findDependent,
+  findFirstWord,
+  findSubject,
+  joinSpans,
+  listDependents,
+  quoteSpan,
+} from '../../parser/dependencies';
 import { isBoundary, matchesText } from '../../parser/tokenContext';
 import type { Word } from '../../parser/types';
 import { defineViolationRule } from '../defineRule';
@@ -14,7 +21,9 @@ const BARE_NOUN_PATTERN =
   /^(?:ambassador|president|captain|chairman|head|director|mayor|king|queen|god|sir|madam|dad|mom|mum|grandma|grandpa|mother|father|human|room|man)$/;
 
 function findNominalStart(noun: Word): Word {
-  const modifiers = listDependents(noun, 'modifier').filter((word) => word.wordClass !== 'Adverb' && word.start < noun.start);
+  const modifiers = listDependents(noun, 'modifier').filter(
+    (word) => word.wordClass !== 'Adverb' && word.start < noun.start,
+  );
   const start = modifiers.map(findFirstWord).sort((first, second) => first.start - second.start)[0] ?? noun;
   return start.previous && /^(?:first|second|third)$/.test(start.previous.text) ? start.previous : start;
 }
@@ -22,26 +31,42 @@ function findNominalStart(noun: Word): Word {
 /** "Day by day", "husband and wife", "Thanks, doctor", and the like take no article. */
 function mayStandBare(noun: Word, first: Word): boolean {
   const conjunct = findDependent(noun, 'conjunct');
-  const isPaired = noun.relation === 'conjunct' || (conjunct?.wordClass === 'Noun' && conjunct.form === 'base' && !findDependent(conjunct, 'determiner'));
+  const isPaired =
+    noun.relation === 'conjunct' ||
+    (conjunct?.wordClass === 'Noun' && conjunct.form === 'base' && !findDependent(conjunct, 'determiner'));
   const isRepeated = noun.next?.next?.text === noun.text || first.previous?.previous?.text === noun.text;
   const isLabel = ['Number', 'Name', 'Noun', 'Possessive'].includes(noun.next?.wordClass ?? '');
   const isName = noun.first.isCapitalized && noun.previous !== undefined && noun.text !== 'internet';
   const isDetached = !noun.parent || (isBoundary(first.previous) && isBoundary(noun.next));
-  return isPaired || isRepeated || isLabel || isName || isDetached || (first === noun && BARE_NOUN_PATTERN.test(noun.text));
+  return (
+    isPaired ||
+    isRepeated ||
+    isLabel ||
+    isName ||
+    isDetached ||
+    (first === noun && BARE_NOUN_PATTERN.test(noun.text))
+  );
 }
 
 /** Returns the word that shows that the noun was meant to be plural: "they are student", "student are". */
 function findPluralCue(noun: Word): Word | undefined {
   const verb = noun.parent;
-  if (noun.relation === 'subject') return verb && !agreesWith(verb, 'singular') && !hasTrait(noun, 'unique', 'relative') ? verb : undefined;
-  const subject = noun.relation === 'complement' && verb?.lemma === 'be' && hasTrait(noun, 'person') && findSubject(verb);
+  if (noun.relation === 'subject')
+    return verb && !agreesWith(verb, 'singular') && !hasTrait(noun, 'unique', 'relative') ? verb : undefined;
+  const subject =
+    noun.relation === 'complement' && verb?.lemma === 'be' && hasTrait(noun, 'person') && findSubject(verb);
   return subject && subject.text !== 'you' && getSubjectAgreement(subject) === 'plural' ? subject : undefined;
 }
 
 /** "I am student", "we went to park", "it is best film". */
 export const missingArticle = defineViolationRule('missingArticle', ({ word: noun }, sentence) => {
   const first = findNominalStart(noun);
-  if (noun.wordClass === 'Noun' && (mayStandBare(noun, first) || matchesText(first, /^(?:last|next|own|other|favou?rite|best friend|so|too|first prize)\b/))) return null;
+  if (
+    noun.wordClass === 'Noun' &&
+    (mayStandBare(noun, first) ||
+      matchesText(first, /^(?:last|next|own|other|favou?rite|best friend|so|too|first prize)\b/))
+  )
+    return null;
   const definiteness = inferDefiniteness(noun, first);
   const pluralCue = noun.form === 'base' && definiteness !== 'definite' && findPluralCue(noun);
   if (pluralCue) return { kind: 'pluralNoun', ...pluralizeWord(noun), cue: pluralCue };
@@ -49,5 +74,11 @@ export const missingArticle = defineViolationRule('missingArticle', ({ word: nou
   if (!definiteness) return null;
   const following = quoteSpan(sentence, first.first);
   const article = definiteness === 'definite' ? 'the' : selectArticle(following);
-  return { kind: `${definiteness}Article`, span: first.first, replacement: `${article} ${following}`, cue: noun, underline: joinSpans(first, noun) };
+  return {
+    kind: `${definiteness}Article`,
+    span: first.first,
+    replacement: `${article} ${following}`,
+    cue: noun,
+    underline: joinSpans(first, noun),
+  };
 });

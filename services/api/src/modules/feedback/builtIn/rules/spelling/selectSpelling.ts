@@ -35,7 +35,10 @@ function computeSpellingCost(text: string, spelling: string): number {
 }
 
 function scoreSpelling({ text, previous, next }: Token, spelling: string): Candidate {
-  const pairFlags = [isAttestedWordPair(previous?.text ?? '', spelling), isAttestedWordPair(spelling, next?.text ?? '')];
+  const pairFlags = [
+    isAttestedWordPair(previous?.text ?? '', spelling),
+    isAttestedWordPair(spelling, next?.text ?? ''),
+  ];
   const likelihood = (LEXICON.get(spelling) ?? 0) + ATTESTED_PAIR_BONUS * pairFlags.filter(Boolean).length;
   return { spelling, score: computeSpellingCost(text, spelling) - likelihood };
 }
@@ -54,7 +57,8 @@ export function selectSpelling(token: Token, { text }: ParsedSentence, maxEditCo
     spelling,
     score: score + 0.5 * parseSentence(applyCorrections(text, [{ ...token, suggestion: spelling }])).cost,
   });
-  const [best, runnerUp] = closeCandidates.length > 1 ? sortCandidates(closeCandidates.map(addParseCost)) : closeCandidates;
+  const [best, runnerUp] =
+    closeCandidates.length > 1 ? sortCandidates(closeCandidates.map(addParseCost)) : closeCandidates;
   if (!best || (runnerUp && runnerUp.score - best.score < MIN_SCORE_MARGIN)) return null;
   return computeSpellingCost(token.text, best.spelling) <= maxEditCost ? best.spelling : null;
 }

@@ -21,7 +21,10 @@ export const formAfterAuxiliary = defineViolationRule(
     }
     // "I have work" has a noun, and "I have go" may mean "I have to go".
     const isNominal = (findReading(verb.text, 'Noun')?.cost ?? Infinity) < 1.5 || verb.cost > 1;
-    const isAmbiguous = verb.form === 'base' && isNominal && !matchesText(verb.previous, /^(?:never|ever|already|just|always)$/);
+    const isAmbiguous =
+      verb.form === 'base' &&
+      isNominal &&
+      !matchesText(verb.previous, /^(?:never|ever|already|just|always)$/);
     if (isAmbiguous || verb.form === 'thirdPerson' || matchesText(auxiliary.previous, /^(?:to|n't|not)$/))
       return null;
     if (verb.form === 'gerund') return null;

@@ -5,7 +5,7 @@ import { isFinite } from '../../grammar/agreement';
 import { findReading } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import { parseWordSet } from '../../lexicon/wordList';
-import { findDependent, findSubject, joinSpans, listAdjuncts } from '../../parser/dependencies';
+import { findSubject, joinSpans, listAdjuncts } from '../../parser/dependencies';
 import type { ParsedSentence, Word } from '../../parser/types';
 import { defineViolationRule, type Edit } from '../defineRule';
 import { findFutureTime } from './timeReference';
@@ -76,7 +76,11 @@ export const formAfterBe = defineViolationRule('verbAfterBe', ({ word: verb, tri
     };
   const isParticiple = findReading(verb.text, 'Verb', 'participle') !== undefined;
   if (isParticiple && verb.text !== verb.lemma && !hasTrait(verb, 'intransitiveOnly')) return null;
-  const lacksObject = !isFinite(be) && hasTrait(verb, 'transitive') && !hasOwnComplement(verb) && !hasTrait(subject, 'subjectOnly');
+  const lacksObject =
+    !isFinite(be) &&
+    hasTrait(verb, 'transitive') &&
+    !hasOwnComplement(verb) &&
+    !hasTrait(subject, 'subjectOnly');
   if (!isParticiple && (lacksObject || isMeantAsPassive(verb)))
     return { kind: 'participle', span: verb, replacement: inflectVerb(verb.lemma, 'participle'), cue: be };
   if (isMeantAsContinuous(be, verb) || be.text === 'been')

@@ -26,12 +26,31 @@ export const missingBe = defineViolationRule('missingBe', ({ word: predicate, tr
     predicate.parent.wordClass === 'Subordinator' ||
     findFirstWord(trigger).previous?.text === 'that' ||
     predicate.parent.lemma === 'think';
-  const isSimpleSubject = findLastWord(trigger) === trigger && (trigger.wordClass !== 'Noun' || trigger.form === 'plural' || findDependent(trigger, 'determiner'));
+  const isSimpleSubject =
+    findLastWord(trigger) === trigger &&
+    (trigger.wordClass !== 'Noun' || trigger.form === 'plural' || findDependent(trigger, 'determiner'));
   if (!isPersonalPronoun && !(isMainClause && isSimpleSubject) && trigger.text !== 'it') return null;
   // A word that can be a finite verb probably is one, in a construction that the grammar lacks.
-  const mayBeFinite = [first, predicate].some((word) => getReadings(word.text).some((reading) => reading.cost < 0.5 && /Verb|Auxiliary/.test(reading.wordClass) && reading.form !== 'gerund' && reading.form !== 'participle'));
-  if (mayBeFinite && predicate.wordClass !== 'Adjective' && findDependent(predicate, 'adjunct')?.text !== 'by') return null;
-  if (!['Noun', 'Name', 'Pronoun', 'Literal'].includes(trigger.wordClass) || findFirstWord(trigger).previous?.lemma === 'be') return null;
+  const mayBeFinite = [first, predicate].some((word) =>
+    getReadings(word.text).some(
+      (reading) =>
+        reading.cost < 0.5 &&
+        /Verb|Auxiliary/.test(reading.wordClass) &&
+        reading.form !== 'gerund' &&
+        reading.form !== 'participle',
+    ),
+  );
+  if (
+    mayBeFinite &&
+    predicate.wordClass !== 'Adjective' &&
+    findDependent(predicate, 'adjunct')?.text !== 'by'
+  )
+    return null;
+  if (
+    !['Noun', 'Name', 'Pronoun', 'Literal'].includes(trigger.wordClass) ||
+    findFirstWord(trigger).previous?.lemma === 'be'
+  )
+    return null;
   if (sentence.tokens.at(-1)?.text === '?') return null;
   const hasPastVerb = sentence.words.some(({ form }) => form === 'past');
   const isPast = predicate.text === 'born' || findPastTime(predicate) !== undefined || hasPastVerb;

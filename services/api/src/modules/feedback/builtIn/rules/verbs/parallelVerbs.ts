@@ -29,7 +29,11 @@ export const parallelVerbs = defineViolationRule(
       /^(?:live|work|plan)$/.test(verb.lemma) ||
       hasPresentTime(verb) ||
       findFutureTime(verb);
-    if (verb.previous?.previous?.text === 'nothing' || (firstVerb.form === 'gerund' && firstVerb.relation !== 'complement')) return null;
+    if (
+      verb.previous?.previous?.text === 'nothing' ||
+      (firstVerb.form === 'gerund' && firstVerb.relation !== 'complement')
+    )
+      return null;
     if (mayBeNoun || mayFollowOtherVerb || (firstVerb.form === 'past' && mayBePresent)) return null;
     return {
       kind: 'parallelVerbs',

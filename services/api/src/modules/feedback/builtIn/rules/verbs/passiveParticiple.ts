@@ -7,7 +7,9 @@ import { defineViolationRule } from '../defineRule';
 export const passiveParticiple = defineViolationRule('missingObject', ({ word: verb }) => {
   const be = verb.previous;
   const subject = findSubject(verb);
-  if (verb.form !== 'gerund' || !be || !/^(?:be|been)$/.test(be.text) || !hasTrait(verb, 'transitiveOnly')) return null;
-  if (subject?.wordClass !== 'Noun' || hasTrait(subject, 'person', 'group') || verb.lemma === 'build') return null;
+  if (verb.form !== 'gerund' || !be || !/^(?:be|been)$/.test(be.text) || !hasTrait(verb, 'transitiveOnly'))
+    return null;
+  if (subject?.wordClass !== 'Noun' || hasTrait(subject, 'person', 'group') || verb.lemma === 'build')
+    return null;
   return { kind: 'participle', span: verb, replacement: inflectVerb(verb.lemma, 'participle'), cue: be };
 });

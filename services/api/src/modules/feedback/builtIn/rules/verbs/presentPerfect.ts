@@ -1,6 +1,6 @@
 import { inflectVerb } from '../../../../../language/inflection/inflectVerb';
 import { conjugate, getSubjectAgreement } from '../../editing/conjugate';
-import { hasTrait } from '../../lexicon/types';
+
 import {
   findDependent,
   findSubject,

@@ -6,7 +6,6 @@ import { findDependent, findFirstWord, findLastWord, joinSpans } from '../../par
 import type { Word } from '../../parser/types';
 import { defineViolationRule } from '../defineRule';
 
-
 /** "Ten years is a long time", "a number of us are", "fish and chips is": meaning overrides the noun's form. */
 function allowsEitherNumber(subject: Word, verb: Word): boolean {
   const conjunct = findDependent(subject, 'conjunct');
@@ -31,28 +30,49 @@ function hasUncertainAntecedent(antecedent: Word, verb: Word): boolean {
 
 /** "The amount of air travel for business": the "verb" may be the last noun of a compound. */
 function mayBeCompound(subject: Word, verb: Word): boolean {
-  const hasComplement = verb.dependents.some(({ relation }) => relation !== 'subject' && relation !== 'adjunct' && relation !== 'marker');
+  const hasComplement = verb.dependents.some(
+    ({ relation }) => relation !== 'subject' && relation !== 'adjunct' && relation !== 'marker',
+  );
   const isUsualNoun = (findReading(verb.text, 'Noun')?.cost ?? Infinity) < 1.5;
-  return verb.previous?.wordClass === 'Noun' && isUsualNoun && !hasComplement && !hasTrait(subject, 'person', 'animal') && !findDependent(subject, 'determiner')?.traits.has('definite');
+  return (
+    verb.previous?.wordClass === 'Noun' &&
+    isUsualNoun &&
+    !hasComplement &&
+    !hasTrait(subject, 'person', 'animal') &&
+    !findDependent(subject, 'determiner')?.traits.has('definite')
+  );
 }
 
 /** "She like coffee", "there is many cars". */
-export const subjectVerbAgreement = defineViolationRule('agreement', ({ word: verb, trigger: subject }, { violations, words }) => {
+export const subjectVerbAgreement = defineViolationRule(
+  'agreement',
+  ({ word: verb, trigger: subject }, { violations, words }) => {
     // In "student are busy", the noun is as likely to be wrong as the verb.
     const isSubjectWrong = violations.some(({ word }) => word === subject) && subject.start < verb.start;
     // A subject with a clause or a list inside it is easily misread.
-    const isComplex = words.some(({ start, wordClass, text }) => start > subject.start && start < verb.start && (/Verb|Auxiliary/.test(wordClass) || text === ','));
+    const isComplex = words.some(
+      ({ start, wordClass, text }) =>
+        start > subject.start && start < verb.start && (/Verb|Auxiliary/.test(wordClass) || text === ','),
+    );
     const isUnknownName = hasTrait(subject, 'unknown') && subject.text.length < 3;
-    if (isSubjectWrong || isComplex || isUnknownName || mayBeCompound(subject, verb) || verb.previous?.text === 'to') return null;
-  const agreement = getSubjectAgreement(subject);
-  if (verb.text === "'s" || agreesWith(verb, agreement)) return null;
-  if (allowsEitherNumber(subject, verb) || hasUncertainAntecedent(subject, verb)) return null;
-  
-  const conjunct = findDependent(subject, 'conjunct');
-  return {
-    kind: agreement === 'singular' && verb.lemma !== 'be' ? 'thirdPerson' : 'agreement',
-    span: verb,
-    replacement: conjugate(verb.lemma, getTense(verb), agreement),
-    cue: joinSpans(findFirstWord(subject), conjunct ? findLastWord(conjunct) : subject),
-  };
-});
+    if (
+      isSubjectWrong ||
+      isComplex ||
+      isUnknownName ||
+      mayBeCompound(subject, verb) ||
+      verb.previous?.text === 'to'
+    )
+      return null;
+    const agreement = getSubjectAgreement(subject);
+    if (verb.text === "'s" || agreesWith(verb, agreement)) return null;
+    if (allowsEitherNumber(subject, verb) || hasUncertainAntecedent(subject, verb)) return null;
+
+    const conjunct = findDependent(subject, 'conjunct');
+    return {
+      kind: agreement === 'singular' && verb.lemma !== 'be' ? 'thirdPerson' : 'agreement',
+      span: verb,
+      replacement: conjugate(verb.lemma, getTense(verb), agreement),
+      cue: joinSpans(findFirstWord(subject), conjunct ? findLastWord(conjunct) : subject),
+    };
+  },
+);

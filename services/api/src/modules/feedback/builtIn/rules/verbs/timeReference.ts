@@ -2,13 +2,21 @@ import type { Span } from '@mynah/shared';
 import { isFinite } from '../../grammar/agreement';
 import { findReading } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
-import { findDependent, findFirstWord, getPhraseSpan, listAdjuncts, listVerbChain, quoteSpan } from '../../parser/dependencies';
+import {
+  findDependent,
+  findFirstWord,
+  getPhraseSpan,
+  listAdjuncts,
+  listVerbChain,
+  quoteSpan,
+} from '../../parser/dependencies';
 import type { Word } from '../../parser/types';
 import type { SentenceInContext } from '../defineRule';
 
 /** Years up to this one are in the past for every reader, so no clock is needed. */
 const LATEST_PAST_YEAR = 2024;
-const PRESENT_TIME_PATTERN = /^(?:now|right now|today|nowadays|these days|still|usually|always|often|sometimes|never|every|each|since)$/;
+const PRESENT_TIME_PATTERN =
+  /^(?:now|right now|today|nowadays|these days|still|usually|always|often|sometimes|never|every|each|since)$/;
 /** After a longer period, the present can be meant: "Last year I moved here, and I work in a bank." */
 const OCCASION_PATTERN = /^(?:yesterday|last (?:night|week|weekend|\w+day))\b/i;
 
@@ -21,7 +29,12 @@ export function isTensedVerb(word: Word): boolean {
 
 /** "Put" and "read" are also past forms, so they count as neither present nor past. */
 export function isPresentTense(verb: Word): boolean {
-  return isTensedVerb(verb) && verb.form !== 'past' && !hasTrait(verb, 'modal') && !findReading(verb.text, 'Verb', 'past');
+  return (
+    isTensedVerb(verb) &&
+    verb.form !== 'past' &&
+    !hasTrait(verb, 'modal') &&
+    !findReading(verb.text, 'Verb', 'past')
+  );
 }
 
 export function isPastTense(verb: Word | undefined): boolean {
@@ -35,7 +48,8 @@ export function isPerfect(verb: Word): boolean {
 /** Returns true for an event, as opposed to a state or an occupation, which can outlast a story. */
 export function isAction(verb: Word): boolean {
   const mainWord = listVerbChain(verb).at(-1) ?? verb;
-  const isLasting = hasTrait(mainWord, 'stative') || /^(?:live|work|plan|feel|look|learn|keep)$/.test(mainWord.lemma);
+  const isLasting =
+    hasTrait(mainWord, 'stative') || /^(?:live|work|plan|feel|look|learn|keep)$/.test(mainWord.lemma);
   return mainWord.wordClass === 'Verb' && (mainWord === verb || verb.lemma === 'do') && !isLasting;
 }
 
@@ -52,7 +66,11 @@ function isPastTime(adjunct: Word): boolean {
 }
 
 function isFutureTime(adjunct: Word): boolean {
-  return adjunct.text === 'tomorrow' || (findDependent(adjunct, 'determiner')?.text === 'next' && /^(?:week|weekend|month|year|summer)$/.test(adjunct.text));
+  return (
+    adjunct.text === 'tomorrow' ||
+    (findDependent(adjunct, 'determiner')?.text === 'next' &&
+      /^(?:week|weekend|month|year|summer)$/.test(adjunct.text))
+  );
 }
 
 /** Returns the words that place `verb` in the past, also from behind a second verb: "go fishing last Sunday". */
@@ -60,7 +78,10 @@ export function findPastTime(verb: Word): Span | undefined {
   const adjunct = listAdjuncts(verb).find(isPastTime);
   if (adjunct) return getPhraseSpan(adjunct);
   const mainWord = listVerbChain(verb).at(-1) ?? verb;
-  const secondVerb = mainWord.dependents.find(({ wordClass, relation }) => wordClass === 'Verb' && (relation === 'complement' || relation === 'adjunct'));
+  const secondVerb = mainWord.dependents.find(
+    ({ wordClass, relation }) =>
+      wordClass === 'Verb' && (relation === 'complement' || relation === 'adjunct'),
+  );
   return mainWord.wordClass === 'Verb' && secondVerb ? findPastTime(secondVerb) : undefined;
 }
 
@@ -76,7 +97,9 @@ export function hasPresentTime(verb: Word): boolean {
 /** Returns the past time that the answer last named, up to `lastWord`, unless it has since left the past. */
 export function findStoryTime(sentence: SentenceInContext, lastWord?: Word): string | undefined {
   let { storyTime } = sentence;
-  for (const verb of sentence.words.filter((word) => word.start <= (lastWord?.start ?? Infinity) && isTensedVerb(word))) {
+  for (const verb of sentence.words.filter(
+    (word) => word.start <= (lastWord?.start ?? Infinity) && isTensedVerb(word),
+  )) {
     const pastTime = findPastTime(verb);
     if (pastTime) storyTime = quoteSpan(sentence, pastTime);
     else if (verb.form !== 'past' && (hasPresentTime(verb) || findFutureTime(verb))) storyTime = undefined;

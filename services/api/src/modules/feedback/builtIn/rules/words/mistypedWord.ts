@@ -13,4 +13,7 @@ const INTENDED_WORDS = parseWordMap(`accept:except affect:effect bye:buy by:buy 
   witch:which you:your`);
 
 /** "In out city", "I want to by a car": a slip that happens to spell another word. */
-export const mistypedWord = defineSubstitutionRule('similarSpelling', (text) => INTENDED_WORDS.get(text)?.split('/') ?? []);
+export const mistypedWord = defineSubstitutionRule(
+  'similarSpelling',
+  (text) => INTENDED_WORDS.get(text)?.split('/') ?? [],
+);

@@ -12,14 +12,18 @@ const WORD_FAMILIES = parseWordList(`active/activity advice/advise agree/agreeme
   lose/loss luck/lucky natural/nature noise/noisy patience/patient peace/peaceful pollute/pollution
   popular/popularity possibility/possible pride/proud proof/prove protect/protection reduce/reduction
   responsibility/responsible safe/safety silence/silent solution/solve strength/strong succeed/success/successful
-  talent/talented tradition/traditional true/truth violence/violent weigh/weight`).map((family) => family.split('/'));
+  talent/talented tradition/traditional true/truth violence/violent weigh/weight`).map((family) =>
+  family.split('/'),
+);
 
 const FAMILIES_BY_WORD = new Map(WORD_FAMILIES.flatMap((family) => family.map((word) => [word, family])));
 
 function listRelatives(text: string): string[] {
   if (!text.endsWith('ly')) return FAMILIES_BY_WORD.get(text)?.filter((word) => word !== text) ?? [];
   const stems = [text.slice(0, -2), text.replace(/ily$/, 'y'), text.replace(/ly$/, 'le')];
-  return /^(?:only|especially|hardly|nearly|lately|mostly)$/.test(text) ? [] : stems.filter((stem) => stem !== text && findReading(stem, 'Adjective'));
+  return /^(?:only|especially|hardly|nearly|lately|mostly)$/.test(text)
+    ? []
+    : stems.filter((stem) => stem !== text && findReading(stem, 'Adjective'));
 }
 
 /** "The true is", "his idea was successfully": the right word in the wrong part of speech. */

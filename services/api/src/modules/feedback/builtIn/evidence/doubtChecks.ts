@@ -1,0 +1,9 @@
+import type { Word } from '../parser/types';
+import type { SentenceInContext } from '../rules/defineRule';
+import { TENSE_DOUBTS } from './tenseDoubts';
+import { WORD_DOUBTS } from './wordDoubts';
+
+/** Returns how much `word` adds to the doubt about its sentence. A total of 1 prevents verification. */
+type DoubtCheck = (word: Word, sentence: SentenceInContext) => number;
+
+export const DOUBT_CHECKS: readonly DoubtCheck[] = [...WORD_DOUBTS, ...TENSE_DOUBTS];
