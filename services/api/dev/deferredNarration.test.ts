@@ -20,7 +20,7 @@ async function startWithoutNarration(synthesizeSpeech = toneSynthesizer.synthesi
   const lines: string[] = [];
   // A new synthesizer id starts with an empty cache.
   const speech = createCachingSpeechService(
-    { id: randomUUID(), synthesizeSpeech },
+    { ...toneSynthesizer, id: randomUUID(), synthesizeSpeech },
     api.environment.MEDIA_DIRECTORY,
   );
   const dependencies = {

@@ -1,6 +1,6 @@
 import { normalizeHeadword } from '@mynah/shared';
+import { groupBy } from 'es-toolkit';
 import { rowCellsSchema } from '../src/admin/dictionary/csv/rowCellsSchema';
-import { groupBy } from '../src/admin/dictionary/groupBy';
 import { saveCoreRecords } from '../src/admin/dictionary/queries';
 import type { Database } from '../src/db/database';
 import type { SenseRow } from '../src/modules/dictionary/types';
@@ -15,6 +15,10 @@ export async function insertTestEntries(
     pos: row.pos ?? 'noun',
   }));
   const sensesByKey = groupBy(senses, ({ headword }) => normalizeHeadword(headword));
-  const records = Array.from(sensesByKey, ([key, group]) => ({ key, senses: group, publishedSenses: group }));
+  const records = Object.entries(sensesByKey).map(([key, group]) => ({
+    key,
+    senses: group,
+    publishedSenses: group,
+  }));
   await database.transaction((transaction) => saveCoreRecords(transaction, records));
 }

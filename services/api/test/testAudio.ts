@@ -20,6 +20,7 @@ export function createTone(durationMs: number, amplitude = 8000): Pcm {
 /** Speaks a tone of 10 ms a character. */
 export const toneSynthesizer: SpeechSynthesizer = {
   id: 'tone',
+  getInputText: ({ text }) => text,
   synthesizeSpeech: async ({ text }) => createTone(text.length * 10),
 };
 

@@ -1,15 +1,10 @@
-import {
-  feedbackRequestSchema,
-  type FeedbackResponse,
-  reportRequestSchema,
-  type TranscriptResponse,
-} from '@mynah/shared';
+import { feedbackRequestSchema, reportRequestSchema, type TranscriptResponse } from '@mynah/shared';
 import { Router } from 'express';
 import { ApiError } from '../../src/errors';
 import { parseRequest } from '../../src/middleware/parseRequest';
+import { buildFeedbackResponse } from '../../src/modules/feedback/buildFeedbackResponse';
 import { createBuiltInFeedbackEngine } from '../../src/modules/feedback/builtIn/createBuiltInFeedbackEngine';
 import { runFeedbackPipeline } from '../../src/modules/feedback/runFeedbackPipeline';
-import { createSpeechUrl } from '../../src/modules/speech/speechUrl';
 import { parseAudioUpload } from '../../src/modules/transcription/parseAudioUpload';
 import { transcribeRecording } from '../../src/modules/transcription/transcribeRecording';
 import { addUnsureSwitch } from '../devSettings';
@@ -23,28 +18,14 @@ export function createFakePracticeRouter(
 ): Router {
   const engine = addUnsureSwitch(createBuiltInFeedbackEngine(), settingsStore);
   const transcriber = createFakeTranscriber(() => settingsStore.getSettings().isSampleTranscriptEnabled);
-  const getSpeechUrl = (text: string): string => createSpeechUrl(config.SERVER_SECRET, text);
 
   return Router()
     .post('/feedback', async (request, response) => {
       const { lessonId, ...answer } = parseRequest(feedbackRequestSchema, request.body);
       const { targetPhrases, speakingPrompt, writingPrompt } = await getAccessibleLesson(request, lessonId);
       const prompt = answer.mode === 'speak' ? speakingPrompt : writingPrompt;
-      const result = await runFeedbackPipeline(engine, { ...answer, prompt, targetPhrases });
-      if (!result) return response.json({ verified: false, feedback: null } satisfies FeedbackResponse);
-
-      const errors = result.errors.map((error) => ({
-        ...error,
-        exampleAudioUrl: getSpeechUrl(error.example),
-      }));
-      const upgrade = result.upgrade && {
-        ...result.upgrade,
-        audioUrl: getSpeechUrl(result.upgrade.improved),
-      };
-      return response.json({
-        verified: true,
-        feedback: { ...result, errors, upgrade },
-      } satisfies FeedbackResponse);
+      const feedback = await runFeedbackPipeline(engine, { ...answer, prompt, targetPhrases });
+      response.json(buildFeedbackResponse(feedback, config.SERVER_SECRET));
     })
     .post('/transcribe', parseAudioUpload, async (request, response) => {
       if (!request.file) throw new ApiError('invalid_request', 'audio: A multipart file is required');

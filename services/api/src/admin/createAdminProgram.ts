@@ -1,9 +1,7 @@
 import { calendarDateSchema } from '@mynah/shared';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { pino } from 'pino';
-import { parseStorageConfig, type StorageConfig } from '../config/config';
+import type { StorageConfig } from '../config/config';
 import type { Environment } from '../config/parseEnvironment';
-import { type Database, openDatabase } from '../db/database';
 import { getWeekStart } from '../modules/dailyRead/calendar';
 import type { SpeechService } from '../modules/speech/types';
 import { loadContent } from './content/loadContent';
@@ -12,6 +10,7 @@ import { describeStatus } from './publication/describeStatus';
 import { publishContent, type PublishDependencies } from './publication/publishContent';
 import { unpublishContent } from './publication/unpublishContent';
 import { createReportsCommand } from './reports/createReportsCommand';
+import { createWithDatabase } from './withDatabase';
 
 interface AdminDependencies extends Pick<PublishDependencies, 'clock' | 'print' | 'baseDictionary'> {
   environment: Environment;
@@ -34,19 +33,7 @@ function parseMonday(value: string): string {
 
 export function createAdminProgram(dependencies: AdminDependencies): Command {
   const { environment, clock, print, createSpeechService } = dependencies;
-
-  /** Reads the configuration per command, because `validate` and `--help` need none. */
-  async function withDatabase<T>(
-    action: (database: Database, config: StorageConfig) => Promise<T>,
-  ): Promise<T> {
-    const config = parseStorageConfig(environment);
-    const database = await openDatabase(config.DATABASE_URL, pino({ level: 'warn' }, process.stderr));
-    try {
-      return await action(database, config);
-    } finally {
-      await database.$client.end();
-    }
-  }
+  const withDatabase = createWithDatabase(environment);
 
   const program = new Command('admin').description("Mynah's content tool. See docs/content-editing.md.");
   const contentOption = new Option('--content <directory>', 'the content directory').default('content');

@@ -26,6 +26,7 @@ export function createEndpointSynthesizer(
 
   return {
     id: JSON.stringify(['endpoint', endpoint.model, voiceNames]),
+    getInputText: ({ text }) => text,
     async synthesizeSpeech(utterance) {
       const wav = await requestWav(utterance).catch((error: Error) => {
         // The endpoint's own message can repeat the text, which can be a learner's.

@@ -51,7 +51,7 @@ describe('a Flite narration of 30 sentences', async () => {
 });
 
 describe('Flite', () => {
-  const { synthesizeSpeech } = createFliteSynthesizer({});
+  const { getInputText, synthesizeSpeech } = createFliteSynthesizer({});
   const countSamples = async (text: string, voice = VOICES[0]) =>
     (await synthesizeSpeech({ text, voice })).samples.length;
 
@@ -63,6 +63,23 @@ describe('Flite', () => {
 
   it('reads typographic text like plain text', async () => {
     expect(await countSamples('The café isn’t open.')).toBe(await countSamples("The cafe isn't open."));
+  });
+
+  it.each([
+    ['It isn’t late.', 'It izent late.'],
+    ["We're sure they haven't.", 'weer sure they have-unt.'],
+    ["Ms. Park hasn't called.", 'Miz Park haz-unt called.'],
+    ['They were 5 ms. late.', 'They were 5 ms. late.'],
+  ])('reads "%s" as "%s"', (text, expectedText) => {
+    expect(getInputText({ text })).toBe(expectedText);
+  });
+
+  it('reads spokenText in place of text', async () => {
+    const speech = createSpeechService({}, config);
+
+    const fileName = await speech.createSpeechFile({ text: 'read', spokenText: 'reed' });
+
+    expect(fileName).toBe(await speech.createSpeechFile({ text: 'reed' }));
   });
 
   it('speaks text that looks like an option', async () => {
@@ -105,6 +122,23 @@ describe('TTS_BASE_URL', async () => {
     });
   });
 
+  it("receives a sentence without Flite's respellings", async () => {
+    endpoint.queueReplies(replyWithWav);
+    const utterance = { text: "It isn't Lima.", spokenText: "It isn't Leema.", voice: 'male' } as const;
+
+    await speech.createNarration({ utterances: [utterance], recording: null });
+
+    expect(JSON.parse(endpoint.requests[0]!.body).input).toBe("It isn't Lima.");
+  });
+
+  it("receives a headword without Flite's respelling", async () => {
+    endpoint.queueReplies(replyWithWav);
+
+    await speech.createSpeechFile({ text: 'combine', spokenText: 'kumbine' });
+
+    expect(JSON.parse(endpoint.requests[0]!.body).input).toBe('combine');
+  });
+
   it('is timed by counting samples, although its WAV header holds no size', async () => {
     endpoint.queueReplies(replyWithWav, replyWithWav);
 
@@ -134,7 +168,7 @@ describe('TTS_BASE_URL', async () => {
   it('reports a refusal by status, without the text that the endpoint echoes', async () => {
     endpoint.queueReplies(replyWithJson({ error: { message: 'Cannot say "My secret."' } }, 429));
 
-    await expect(speech.createSpeechFile('My secret.')).rejects.toThrow(
+    await expect(speech.createSpeechFile({ text: 'My secret.' })).rejects.toThrow(
       /^The request to TTS_BASE_URL failed \(HTTP 429\)$/,
     );
   });
@@ -142,6 +176,6 @@ describe('TTS_BASE_URL', async () => {
   it('fails on a 200 response that is not audio', async () => {
     endpoint.queueReplies(replyWithJson({ page: 'login' }));
 
-    await expect(speech.createSpeechFile('Login.')).rejects.toThrow('ffmpeg failed');
+    await expect(speech.createSpeechFile({ text: 'Login.' })).rejects.toThrow('ffmpeg failed');
   });
 });

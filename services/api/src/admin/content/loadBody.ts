@@ -68,7 +68,8 @@ export async function loadBody(
   }
 
   const utterances = source.sentences.map(({ text, spokenText, speaker = '' }) => ({
-    text: spokenText ?? text,
+    text,
+    spokenText,
     voice: source.speakers[speaker] ?? NARRATOR_VOICE,
   }));
   return {

@@ -48,7 +48,7 @@ it("narrates a sentence's spokenText in its speaker's voice", async () => {
 
   expect(lesson.script.utterances).toEqual([
     { text: 'Mina takes her time.', voice: 'male' },
-    { text: 'I pickt him up.', voice: 'female' },
+    { text: SENTENCE, spokenText: 'I pickt him up.', voice: 'female' },
   ]);
 });
 

@@ -1,14 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import { Command } from 'commander';
-import type { Database } from '../../db/database';
 import { OperatorError } from '../../errors';
+import type { WithDatabase } from '../withDatabase';
 import { exportDictionary } from './exportDictionary';
 import { importDictionary } from './importDictionary';
 
-/** `withDatabase` opens the database for the duration of one action. */
-export function createDictionaryCommand(
-  withDatabase: <T>(action: (database: Database) => Promise<T>) => Promise<T>,
-): Command {
+export function createDictionaryCommand(withDatabase: WithDatabase): Command {
   const command = new Command('dictionary').description('Import or export core dictionary entries');
   command
     .command('import')

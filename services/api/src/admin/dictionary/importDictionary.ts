@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { normalizeHeadword } from '@mynah/shared';
+import { groupBy } from 'es-toolkit';
 import type { Database } from '../../db/database';
 import { selectEntriesByKey } from '../../modules/dictionary/queries';
 import type { SenseRow, StoredEntry } from '../../modules/dictionary/types';
@@ -8,7 +9,6 @@ import { applyImportedRows, matchesSense } from './applyImportedRows';
 import type { SourceRow } from './csv/parseDictionaryCsv';
 import { readDictionaryFiles } from './csv/readDictionaryFiles';
 import { rowCellsSchema } from './csv/rowCellsSchema';
-import { groupBy } from './groupBy';
 import { type CoreRecord, lockDictionary, saveCoreRecords, selectCoreRecords } from './queries';
 
 interface ImportResult {
@@ -36,11 +36,11 @@ export async function importDictionary(database: Database, file: string): Promis
   return database.transaction(async (transaction) => {
     await lockDictionary(transaction);
     const records = await selectCoreRecords(transaction);
-    const newKeys = [...rowsByKey.keys()].filter((key) => !records.has(key));
+    const newKeys = Object.keys(rowsByKey).filter((key) => !records.has(key));
     const baseEntries = await selectEntriesByKey(transaction, newKeys);
 
     const updatedRecords: CoreRecord[] = [];
-    for (const [key, entryRows] of rowsByKey) {
+    for (const [key, entryRows] of Object.entries(rowsByKey)) {
       const record = records.get(key);
       const currentSenses = record?.senses ?? listInheritedSenses(baseEntries.get(key), entryRows);
       const { senses, problems: entryProblems } = applyImportedRows(currentSenses, entryRows);
@@ -54,7 +54,7 @@ export async function importDictionary(database: Database, file: string): Promis
     return {
       addedCount: newKeys.length,
       changedCount: updatedRecords.length - newKeys.length,
-      unchangedCount: rowsByKey.size - updatedRecords.length,
+      unchangedCount: Object.keys(rowsByKey).length - updatedRecords.length,
       warnings,
     };
   });

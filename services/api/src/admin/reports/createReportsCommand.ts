@@ -1,8 +1,8 @@
 import { reportRequestSchema } from '@mynah/shared';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import type { Database } from '../../db/database';
 import { listReports, type ReportFilter } from '../../modules/reports/queries';
 import type { Print } from '../print';
+import type { WithDatabase } from '../withDatabase';
 import { formatReport } from './formatReport';
 
 const DEFAULT_LIMIT = 50;
@@ -14,10 +14,7 @@ function parseLimit(value: string): number {
   return limit;
 }
 
-export function createReportsCommand(
-  withDatabase: <T>(action: (database: Database) => Promise<T>) => Promise<T>,
-  print: Print = console.log,
-): Command {
+export function createReportsCommand(withDatabase: WithDatabase, print: Print): Command {
   const command = new Command('reports').description('Read what learners reported as wrong or inappropriate');
   command
     .command('list')

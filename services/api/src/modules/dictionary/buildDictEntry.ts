@@ -10,7 +10,7 @@ export function buildDictEntry(entry: StoredEntry, serverSecret: string): DictEn
   return {
     headword,
     ipa,
-    audioUrl: createSpeechUrl(serverSecret, getSpokenText(headword, ipa)),
+    audioUrl: createSpeechUrl(serverSecret, headword, getSpokenText(headword, ipa)),
     pos,
     senses,
     collocations: [...new Set(senses.flatMap((sense) => sense.collocations))],

@@ -21,7 +21,7 @@ const RESPELLINGS = new Map(
   }),
 );
 
-/** Returns the text that a synthesizer pronounces as `ipa`: alone, "read" would be spoken like "red". */
-export function getSpokenText(headword: string, ipa: string): string {
-  return RESPELLINGS.get(`${headword} ${ipa}`) ?? headword;
+/** Returns the respelling that Flite needs in order to say `ipa`, if any: alone, "read" sounds like "red". */
+export function getSpokenText(headword: string, ipa: string): string | undefined {
+  return RESPELLINGS.get(`${headword} ${ipa}`);
 }

@@ -1,6 +1,6 @@
 import { normalizeHeadword } from '@mynah/shared';
 import { removeDiacritics } from '../../language/spelling/removeDiacritics';
-import { listLemmaCandidates } from './listLemmaCandidates';
+import { listHeadwordCandidates } from './listHeadwordCandidates';
 
 /** A key that a query may refer to, and the inflection that was undone to get it, if any. */
 export interface CandidateKey {
@@ -26,7 +26,7 @@ function listInflectionKeys(phrase: string): CandidateKey[] {
   // A phrase inflects at either end: "picked up", "credit cards".
   const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
   const lemmaKeys = outerWords.flatMap(({ 0: form, index }) =>
-    listLemmaCandidates(form).map((lemma) => ({
+    listHeadwordCandidates(form).map((lemma) => ({
       key: phrase.slice(0, index) + lemma + phrase.slice(index + form.length),
       inflection: { form, lemma },
     })),

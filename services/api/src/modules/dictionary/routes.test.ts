@@ -112,7 +112,7 @@ describe('GET /dictionary', () => {
   it('speaks a heteronym as its first sense', async () => {
     const { entries } = await searchDictionary('read');
 
-    expect(entries[0]?.audioUrl).toBe(createSpeechUrl(dependencies.config.SERVER_SECRET, 'reed'));
+    expect(entries[0]?.audioUrl).toBe(createSpeechUrl(dependencies.config.SERVER_SECRET, 'read', 'reed'));
   });
 
   it.each([

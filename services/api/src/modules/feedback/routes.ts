@@ -1,25 +1,12 @@
-import { type Feedback, feedbackRequestSchema, type FeedbackResponse } from '@mynah/shared';
+import { feedbackRequestSchema } from '@mynah/shared';
 import { Router } from 'express';
 import type { ApiDependencies } from '../../dependencies';
 import { parseRequest } from '../../middleware/parseRequest';
 import { requireLessonAccess } from '../billing/access';
 import { getLessonPractice } from '../catalog/queries';
 import { createQuotaLimiter } from '../generation/quotas';
-import { createSpeechUrl } from '../speech/speechUrl';
-import type { VerifiedFeedback } from './applyVerification';
+import { buildFeedbackResponse } from './buildFeedbackResponse';
 import { runFeedbackPipeline } from './runFeedbackPipeline';
-
-function addAudioUrls(serverSecret: string, feedback: VerifiedFeedback): Feedback {
-  const { errors, upgrade } = feedback;
-  return {
-    ...feedback,
-    errors: errors.map((error) => ({
-      ...error,
-      exampleAudioUrl: createSpeechUrl(serverSecret, error.example),
-    })),
-    upgrade: upgrade && { ...upgrade, audioUrl: createSpeechUrl(serverSecret, upgrade.improved) },
-  };
-}
 
 export function createFeedbackRouter(dependencies: ApiDependencies): Router {
   const { config, database, feedbackEngine, logger } = dependencies;
@@ -34,10 +21,6 @@ export function createFeedbackRouter(dependencies: ApiDependencies): Router {
     const prompt = answer.mode === 'speak' ? lesson.speakingPrompt : lesson.writingPrompt;
     const task = { ...answer, prompt, targetPhrases: lesson.targetPhrases };
     const feedback = await runFeedbackPipeline(feedbackEngine, task, { onFailure: logFailure });
-
-    const body: FeedbackResponse = feedback
-      ? { verified: true, feedback: addAudioUrls(config.SERVER_SECRET, feedback) }
-      : { verified: false, feedback: null };
-    response.json(body);
+    response.json(buildFeedbackResponse(feedback, config.SERVER_SECRET));
   });
 }

@@ -15,6 +15,7 @@ import {
   type Recording,
   type SpeechService,
   type SpeechSynthesizer,
+  type SpeechText,
   type Utterance,
 } from './types';
 
@@ -49,6 +50,13 @@ export function createCachingSpeechService(
     computeHash(JSON.stringify([PIPELINE_VERSION, source]));
   const getNarrationPath = (fileName: string): string => getMediaPath(mediaDirectory, 'narration', fileName);
 
+  function listInputUtterances({ utterances }: NarrationScript): Utterance[] {
+    return utterances.map((utterance) => ({
+      text: synthesizer.getInputText(utterance),
+      voice: utterance.voice,
+    }));
+  }
+
   async function synthesizeUtterances(utterances: Utterance[]): Promise<TimedAudio> {
     return joinSentences(await limit.map(utterances, (utterance) => synthesizer.synthesizeSpeech(utterance)));
   }
@@ -62,7 +70,8 @@ export function createCachingSpeechService(
     await writeMediaFile(filePath, await limit(() => encodeAudio(audio, options)));
   }
 
-  async function createSpeechFile(text: string): Promise<string> {
+  async function createSpeechFile(speechText: SpeechText): Promise<string> {
+    const text = synthesizer.getInputText(speechText);
     const fileName = `${computeCacheKey([synthesizer.id, text])}.m4a`;
     const filePath = getMediaPath(mediaDirectory, 'speech', fileName);
     if (!existsSync(filePath) && !pendingSpeechFiles.has(fileName)) {
@@ -73,11 +82,10 @@ export function createCachingSpeechService(
     return fileName;
   }
 
-  function getNarrationKey({ utterances, recording }: NarrationScript): string {
-    return computeCacheKey([
-      utterances,
-      recording ? [recording.audioHash, recording.ranges] : synthesizer.id,
-    ]);
+  function getNarrationKey(script: NarrationScript): string {
+    const { utterances, recording } = script;
+    if (recording) return computeCacheKey([utterances, recording.audioHash, recording.ranges]);
+    return computeCacheKey([listInputUtterances(script), synthesizer.id]);
   }
 
   async function findCachedNarration(script: NarrationScript): Promise<Narration | null> {
@@ -91,8 +99,9 @@ export function createCachingSpeechService(
     const cachedNarration = await findCachedNarration(script);
     if (cachedNarration) return cachedNarration;
 
-    const { recording, utterances } = script;
-    const audio = await (recording ? loadRecording(recording) : synthesizeUtterances(utterances));
+    const audio = script.recording
+      ? await loadRecording(script.recording)
+      : await synthesizeUtterances(listInputUtterances(script));
     const encodedAudio = await limit(() => encodeAudio(audio, options));
     const narration = buildNarration(`${computeHash(encodedAudio)}.m4a`, audio);
     await writeMediaFile(getNarrationPath(narration.audioFile), encodedAudio);

@@ -12,7 +12,7 @@ const createUrl = (text: string) => createSpeechUrl(environment.SERVER_SECRET, t
 
 function createClientWith(synthesizeSpeech: SpeechSynthesizer['synthesizeSpeech']) {
   return createClient({
-    speech: createCachingSpeechService({ id: 'test', synthesizeSpeech }, environment.MEDIA_DIRECTORY),
+    speech: createCachingSpeechService({ ...toneSynthesizer, synthesizeSpeech }, environment.MEDIA_DIRECTORY),
   });
 }
 

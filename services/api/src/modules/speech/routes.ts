@@ -17,10 +17,10 @@ export function createSpeechRouter({ config, speech }: Pick<ApiDependencies, 'co
 
   const router = Router().get('/speech/:signature.m4a', async (request, response) => {
     const query = parseRequest(speechQuerySchema, request.query);
-    const text = decodeSpeechText(config.SERVER_SECRET, query.text, request.params.signature);
-    if (text === null) throw new ApiError('access_required', 'The signature does not match text');
+    const speechText = decodeSpeechText(config.SERVER_SECRET, query.text, request.params.signature);
+    if (!speechText) throw new ApiError('access_required', 'The signature does not match text');
 
-    const fileName = await speech.createSpeechFile(text).catch((cause: unknown) => {
+    const fileName = await speech.createSpeechFile(speechText).catch((cause: unknown) => {
       throw new ApiError('speech_unavailable', 'Speech synthesis failed', { cause });
     });
     response.sendFile(fileName, { root, headers: { 'Cache-Control': CACHE_CONTROL } });

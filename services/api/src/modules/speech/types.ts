@@ -7,15 +7,22 @@ export type Voice = (typeof VOICES)[number];
 /** The voice of everything but a dialogue's speakers. */
 export const NARRATOR_VOICE: Voice = 'male';
 
-export interface Utterance {
+export interface SpeechText {
   text: string;
+  /** A respelling of `text` that corrects Flite's pronunciation. Other synthesizers ignore it. */
+  spokenText?: string;
+}
+
+export interface Utterance extends SpeechText {
   voice: Voice;
 }
 
 export interface SpeechSynthesizer {
   /** Names the engine and its voices. It is part of every cache key. */
   id: string;
-  /** Every result of one synthesizer has the same sample rate. */
+  /** Returns the spelling that this engine pronounces best. It is part of the cache key. */
+  getInputText(speechText: SpeechText): string;
+  /** Speaks `text`, a result of `getInputText`. Every result of one synthesizer has the same sample rate. */
   synthesizeSpeech(utterance: Utterance): Promise<Pcm>;
 }
 
@@ -43,8 +50,8 @@ export interface Narration {
 }
 
 export interface SpeechService {
-  /** Returns the name of the media file, of the kind `speech`, that speaks `text`. Synthesizes it once. */
-  createSpeechFile(text: string): Promise<string>;
+  /** Returns the name of the media file, of the kind `speech`, of `speechText`. Synthesizes it once. */
+  createSpeechFile(speechText: SpeechText): Promise<string>;
   /** Returns the hash of everything that determines the narration of `script`. */
   getNarrationKey(script: NarrationScript): string;
   findCachedNarration(script: NarrationScript): Promise<Narration | null>;

@@ -1,6 +1,6 @@
 import { normalizeHeadword } from '@mynah/shared';
+import { groupBy } from 'es-toolkit';
 import type { ContentProblem } from '../../contentProblem';
-import { groupBy } from '../groupBy';
 import { type Column, COLUMNS } from './columns';
 import type { ParsedRows, SourceRow } from './parseDictionaryCsv';
 import type { RowCells } from './rowCellsSchema';
@@ -35,9 +35,11 @@ export function listConflicts(rows: SourceRow[]): ContentProblem[] {
 export function mergeDuplicateRows(rows: SourceRow[]): Omit<ParsedRows, 'warnings'> {
   const getIdentity = ({ cells }: SourceRow): string =>
     IDENTITY_COLUMNS.map((column) => normalizeHeadword(cells[column])).join('\n');
-  const groups = [...groupBy(rows, getIdentity).values()];
+  const groups = Object.values(groupBy(rows, getIdentity));
   return {
-    rows: groups.map((group) => ({ ...group[0], cells: group.map(({ cells }) => cells).reduce(applyCells) })),
+    rows: groups.map((group) =>
+      group.reduce((mergedRow, { cells }) => ({ ...mergedRow, cells: applyCells(mergedRow.cells, cells) })),
+    ),
     problems: groups.flatMap(listConflicts),
   };
 }

@@ -1,10 +1,10 @@
 import type { Sense } from '@mynah/shared';
+import { groupBy } from 'es-toolkit';
 import { listInflections } from '../../../language/inflection/listInflections';
 import { isOffensiveTerm } from '../../../language/spelling/isOffensiveTerm';
 import { LEXICON } from '../../../language/spelling/lexicon';
-import { listLemmaCandidates } from '../../../modules/dictionary/listLemmaCandidates';
+import { listHeadwordCandidates } from '../../../modules/dictionary/listHeadwordCandidates';
 import type { StoredEntry } from '../../../modules/dictionary/types';
-import { groupBy } from '../groupBy';
 import { labelDefinition } from '../labelDefinition';
 import { findIpa } from '../pronunciation/findIpa';
 import type { WordNetSense } from './readWordNetSenses';
@@ -45,7 +45,7 @@ function compareSenses(first: WordNetSense, second: WordNetSense): number {
 
 /** Returns the most frequent senses, grouped by part of speech, the most frequent group first. */
 function selectSenses(senses: WordNetSense[]): WordNetSense[] {
-  return [...groupBy(senses.toSorted(compareSenses), ({ pos }) => pos).values()]
+  return Object.values(groupBy(senses.toSorted(compareSenses), ({ pos }) => pos))
     .sort((first, second) => estimateUseCount(second) - estimateUseCount(first))
     .flatMap((group) => group.slice(0, MAX_SENSES_PER_POS))
     .slice(0, MAX_SENSE_COUNT);
@@ -76,7 +76,7 @@ function computePriority(key: string, headword: string, senses: WordNetSense[]):
   const zipf = LEXICON.get(key) ?? 0;
   const isInflectedForm =
     zipf > 0 &&
-    listLemmaCandidates(key).some(
+    listHeadwordCandidates(key).some(
       (lemma) => (LEXICON.get(lemma) ?? 0) > zipf - 0.5 && listInflections(lemma, 'verb').includes(key),
     );
   const penalty =

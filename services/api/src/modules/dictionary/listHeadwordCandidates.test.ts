@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { listInflections } from '../../language/inflection/listInflections';
 import { LEXICON } from '../../language/spelling/lexicon';
-import { listLemmaCandidates } from './listLemmaCandidates';
+import { listHeadwordCandidates } from './listHeadwordCandidates';
 
 const COMMON_WORDS = [...LEXICON]
   .filter(([word, zipf]) => word.length > 1 && zipf >= 3)
@@ -10,7 +10,7 @@ const COMMON_WORDS = [...LEXICON]
 it.each(['noun', 'verb', 'adjective'])('reverses every real %s inflection of the common words', (pos) => {
   const missedForms = COMMON_WORDS.flatMap((lemma) =>
     listInflections(lemma, pos).filter(
-      (form) => form !== lemma && LEXICON.has(form) && !listLemmaCandidates(form).includes(lemma),
+      (form) => form !== lemma && LEXICON.has(form) && !listHeadwordCandidates(form).includes(lemma),
     ),
   );
 
