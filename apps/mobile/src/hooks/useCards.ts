@@ -16,3 +16,9 @@ export function useWordCard(headword: string): WordCard | undefined {
   const { cardStore } = useRuntime();
   return useSyncExternalStore(cardStore.subscribe, () => cardStore.findWordCard(headword));
 }
+
+/** Returns the current version of `card`, which a sync can replace, or `card` itself once it is deleted. */
+export function useLatestCard(card: Card): Card {
+  const { cardStore } = useRuntime();
+  return useSyncExternalStore(cardStore.subscribe, () => cardStore.findCard(card.id) ?? card);
+}

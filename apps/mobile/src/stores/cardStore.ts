@@ -16,6 +16,7 @@ export interface CardStore {
   subscribe(listener: () => void): () => void;
   /** Returns the same array until a card changes. */
   listCards(): readonly Card[];
+  findCard(cardId: string): Card | undefined;
   findWordCard(headword: string): WordCard | undefined;
   findMistakeCard(mistake: MistakeKey): MistakeCard | undefined;
   /** Saving a word that was unsaved restores its review history. */
@@ -71,6 +72,11 @@ export function createCardStore(
     editCard,
     deleteCard: (cardId) => editCard(cardId, (card) => ({ ...card, deleted: true })),
     restoreCard: (cardId) => editCard(cardId, (card) => ({ ...card, deleted: false })),
+
+    findCard(cardId) {
+      const card = repository.findRecord(cardId)?.card;
+      return card?.deleted ? undefined : card;
+    },
 
     saveWord: (draft) =>
       writeCard((now) => {

@@ -11,13 +11,14 @@ function selectVariant(text: string, isPhrase: boolean): TextVariant {
 }
 
 /** A phrase wraps between its words. A single word shrinks instead, so that it is never broken. */
-export function Headword({ text }: { text: string }): ReactNode {
+export function Headword({ text, align }: { text: string; align?: 'center' }): ReactNode {
   const isPhrase = text.includes(' ');
   return (
     <AppText
       role="heading"
       accessibilityLanguage="en"
       variant={selectVariant(text, isPhrase)}
+      align={align}
       numberOfLines={isPhrase ? undefined : 1}
       adjustsFontSizeToFit={!isPhrase}
       maxFontSizeMultiplier={1.5}

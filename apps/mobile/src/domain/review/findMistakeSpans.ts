@@ -1,4 +1,5 @@
 import { type MistakeCard, normalizeQuotes, type Span } from '@mynah/shared';
+import { countCommonPrefix, countCommonSuffix, countContextTokens } from './compareTokens';
 
 interface MistakeSpans {
   wrongSpan: Span;
@@ -18,26 +19,13 @@ function listTokens(sentence: string): Token[] {
   }));
 }
 
-function countCommonPrefix(first: readonly string[], second: readonly string[]): number {
-  const mismatchIndex = first.findIndex((item, index) => item !== second[index]);
-  return mismatchIndex === -1 ? first.length : mismatchIndex;
-}
-
-function countCommonSuffix(first: readonly string[], second: readonly string[]): number {
-  return countCommonPrefix([...first].reverse(), [...second].reverse());
-}
-
 function findDifferingTokens(wrong: string, correct: string): MistakeSpans {
   const wrongTokens = listTokens(wrong);
   const correctTokens = listTokens(correct);
-  const wrongTexts = wrongTokens.map(({ text }) => text);
-  const correctTexts = correctTokens.map(({ text }) => text);
-  let prefixCount = countCommonPrefix(wrongTexts, correctTexts);
-  let suffixCount = countCommonSuffix(wrongTexts.slice(prefixCount), correctTexts.slice(prefixCount));
-
-  const isOneSpanEmpty = prefixCount + suffixCount === Math.min(wrongTokens.length, correctTokens.length);
-  if (isOneSpanEmpty && suffixCount > 0) suffixCount -= 1;
-  else if (isOneSpanEmpty && prefixCount > 0) prefixCount -= 1;
+  const { prefixCount, suffixCount } = countContextTokens(
+    wrongTokens.map(({ text }) => text),
+    correctTokens.map(({ text }) => text),
+  );
 
   const getSpan = (tokens: readonly Token[]): Span => ({
     start: tokens[prefixCount]?.start ?? 0,

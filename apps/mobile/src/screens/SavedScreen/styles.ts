@@ -4,9 +4,6 @@ import { GUTTER } from '@/theme';
 export const styles = StyleSheet.create({
   controls: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
   sectionHeader: { flexDirection: 'row', alignItems: 'baseline', gap: 8, paddingTop: 18, paddingBottom: 2 },
-  dueLabel: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingTop: 2 },
-  dueText: { flexShrink: 1 },
-  sentences: { gap: 16 },
   actions: { flexDirection: 'row', gap: 10 },
   action: { flex: 1 },
 });
