@@ -12,7 +12,8 @@ days:
       - You go to bed worn out, and then you cannot fall asleep.
       - Psychologists who study work have found that free hours are only part of recovery.
       - People also need to switch off and think about something else.
-      - Those who cannot do it tend to sleep worse and feel more tired the next day.
+      - text: Those who cannot do it tend to sleep worse and feel more tired the next day.
+        lemmas: { tired: tired }
       - The body reacts to a remembered argument a little like a real one.
       - Sadly, you cannot just order your thoughts to slow down.
       - It works better to give them another job.
