@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useReminderNavigation } from '@/hooks/useReminderNavigation';
+import { useRevocationNotice } from '@/hooks/useRevocationNotice';
 import { DictionaryScreen } from '@/screens/DictionaryScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { LibraryScreen } from '@/screens/LibraryScreen';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function Tabs(): ReactNode {
   useReminderNavigation();
+  useRevocationNotice();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -21,6 +21,8 @@ export interface CardRepository {
    * A record becomes visible only once its shard is stored.
    */
   writeRecords(computeRecords: () => readonly CardRecord[]): Promise<void>;
+  /** Removes every record, and leaves no tombstones. */
+  clearRecords(): Promise<void>;
   /** Calls `listener` with the records of each write. Returns a function that unsubscribes. */
   subscribe(listener: (records: readonly CardRecord[]) => void): () => void;
 }
@@ -37,11 +39,19 @@ export async function openCardRepository(storage: AppStorage): Promise<CardRepos
   const findWordCards = (headword: string): WordCard[] =>
     wordCardsByHeadword.get(normalizeHeadword(headword)) ?? [];
 
+  const findOtherCards = (card: WordCard): WordCard[] =>
+    findWordCards(card.headword).filter(({ id }) => id !== card.id);
+
   function indexCard(card: Card, shardIndex: number): void {
     shardIndexByCardId.set(card.id, shardIndex);
     if (card.type !== 'word') return;
-    const otherCards = findWordCards(card.headword).filter(({ id }) => id !== card.id);
-    wordCardsByHeadword.set(normalizeHeadword(card.headword), [...otherCards, card]);
+    wordCardsByHeadword.set(normalizeHeadword(card.headword), [...findOtherCards(card), card]);
+  }
+
+  function unindexCard(card: Card): void {
+    shardIndexByCardId.delete(card.id);
+    if (card.type !== 'word') return;
+    wordCardsByHeadword.set(normalizeHeadword(card.headword), findOtherCards(card));
   }
 
   /** Replaces a shard in memory, and returns its records that changed. */
@@ -91,6 +101,19 @@ export async function openCardRepository(storage: AppStorage): Promise<CardRepos
           }
         } finally {
           if (storedRecords.length > 0) listeners.forEach((listener) => listener(storedRecords));
+        }
+      }),
+
+    clearRecords: () =>
+      storage.enqueueWrite(async (writeValue) => {
+        try {
+          for (const [shardIndex, shard] of [...shards]) {
+            await writeValue(SHARD_KEY_PREFIX + shardIndex, []);
+            shards.delete(shardIndex);
+            shard.forEach(({ card }) => unindexCard(card));
+          }
+        } finally {
+          listeners.forEach((listener) => listener([]));
         }
       }),
 

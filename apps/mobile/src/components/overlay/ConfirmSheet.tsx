@@ -10,6 +10,8 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   isDestructive?: boolean;
   onConfirm(): void;
+  /** Details below the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -18,6 +20,7 @@ export function ConfirmSheet({
   confirmLabel,
   isDestructive = false,
   onConfirm,
+  children,
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
@@ -40,6 +43,7 @@ export function ConfirmSheet({
       }
     >
       <AppText color="textSecondary">{message}</AppText>
+      {children}
     </SheetContent>
   );
 }

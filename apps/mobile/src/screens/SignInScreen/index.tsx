@@ -1,11 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Header, Screen } from '@/components/common';
+import { isSignedIn } from '@/domain/account/Account';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useRuntime } from '@/hooks/useRuntime';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { SignedInStep } from './SignedInStep';
+import { useSignIn } from './useSignIn';
 
-// SCAFFOLD
 export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useStore(useRuntime().accountStore);
+  const { pendingSignIn, lastEmail, sendCode, changeEmail } = useSignIn();
+  const isAwaitingCode = pendingSignIn !== null && !isSignedIn(account);
+  useHardwareBack(useIsFocused() && isAwaitingCode, changeEmail);
+
+  function renderStep(): ReactNode {
+    if (isSignedIn(account)) return <SignedInStep email={account.email} />;
+    if (pendingSignIn) return <CodeStep pendingSignIn={pendingSignIn} sendCode={sendCode} />;
+    return <EmailStep lastEmail={lastEmail} sendCode={sendCode} />;
+  }
+
   return (
-    <Screen>
-      <TabHeader title="SignIn" />
+    <Screen avoidsKeyboard>
+      <Header title={t('account.title')} onDismiss={isAwaitingCode ? changeEmail : undefined} />
+      {renderStep()}
     </Screen>
   );
 }
