@@ -2,7 +2,8 @@ import { type DictEntry, findWordSpans, normalizeHeadword, sliceSpan, type Span 
 
 export const POSSESSIVES = new Set(['my', 'your', 'his', 'her', 'its', 'our', 'their', "one's", "someone's"]);
 
-function listWords(text: string): string[] {
+/** Returns the normalized words of `text`. */
+export function listWords(text: string): string[] {
   return findWordSpans(text).map((span) => normalizeHeadword(sliceSpan(text, span)));
 }
 

@@ -44,3 +44,7 @@ export function selectStarterWords(level: Level, now: Date): readonly string[] {
   const wordSets = STARTER_WORD_SETS[level];
   return wordSets[getDayOfYear(now) % wordSets.length] ?? [];
 }
+
+export function listStarterWords(level: Level): string[] {
+  return STARTER_WORD_SETS[level].flat();
+}

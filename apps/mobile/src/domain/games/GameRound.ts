@@ -1,7 +1,7 @@
 import { MAX_STORY_WORD_COUNT, timestampSchema } from '@mynah/shared';
 import { z } from 'zod';
 
-export const GAMES = ['match', 'spell', 'quiz', 'collocation', 'story'] as const;
+const GAMES = ['match', 'spell', 'quiz', 'collocation', 'story'] as const;
 export type Game = (typeof GAMES)[number];
 
 /** A round that the learner finished. It records no score. */

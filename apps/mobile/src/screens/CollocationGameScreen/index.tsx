@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { BoardSkeleton } from '@/components/game/BoardSkeleton';
+import { GameScreen } from '@/components/game/GameScreen';
+import { buildCollocationRound } from '@/domain/games/collocation';
+import { CollocationBoard } from './CollocationBoard';
 
-// SCAFFOLD
 export function CollocationGameScreen(): ReactNode {
   return (
-    <Screen>
-      <TabHeader title="CollocationGame" />
-    </Screen>
+    <GameScreen
+      game="collocation"
+      buildRound={buildCollocationRound}
+      Board={CollocationBoard}
+      skeleton={<BoardSkeleton promptHeight={160} rowCount={4} />}
+    />
   );
 }

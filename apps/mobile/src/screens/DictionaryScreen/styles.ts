@@ -8,8 +8,6 @@ export const styles = StyleSheet.create({
   introduction: { gap: 4 },
   illustration: { aspectRatio: 1.9, marginBottom: 12 },
   notice: { paddingTop: 8, paddingBottom: 4 },
-  skeleton: { gap: 0 },
-  skeletonRow: { gap: 10, paddingVertical: 15 },
   emptyResult: { paddingTop: 12 },
   suggestions: { gap: 12 },
   suggestion: { flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: BUTTON_HEIGHT },

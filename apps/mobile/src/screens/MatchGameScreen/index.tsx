@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { BoardSkeleton } from '@/components/game/BoardSkeleton';
+import { GameScreen } from '@/components/game/GameScreen';
+import { buildMatchRound } from '@/domain/games/match';
+import { MatchBoard } from './MatchBoard';
 
-// SCAFFOLD
 export function MatchGameScreen(): ReactNode {
   return (
-    <Screen>
-      <TabHeader title="MatchGame" />
-    </Screen>
+    <GameScreen
+      game="match"
+      buildRound={buildMatchRound}
+      Board={MatchBoard}
+      skeleton={<BoardSkeleton rowCount={5} />}
+    />
   );
 }

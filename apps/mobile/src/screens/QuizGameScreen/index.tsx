@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { BoardSkeleton } from '@/components/game/BoardSkeleton';
+import { GameScreen } from '@/components/game/GameScreen';
+import { buildQuizRound } from '@/domain/games/quiz';
+import { QuizBoard } from './QuizBoard';
 
-// SCAFFOLD
 export function QuizGameScreen(): ReactNode {
   return (
-    <Screen>
-      <TabHeader title="QuizGame" />
-    </Screen>
+    <GameScreen
+      game="quiz"
+      buildRound={buildQuizRound}
+      Board={QuizBoard}
+      skeleton={<BoardSkeleton promptHeight={220} rowCount={2} />}
+    />
   );
 }

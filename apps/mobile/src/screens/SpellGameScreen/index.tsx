@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { BoardSkeleton } from '@/components/game/BoardSkeleton';
+import { GameScreen } from '@/components/game/GameScreen';
+import { buildSpellRound } from '@/domain/games/spell';
+import { SpellBoard } from './SpellBoard';
 
-// SCAFFOLD
 export function SpellGameScreen(): ReactNode {
   return (
-    <Screen>
-      <TabHeader title="SpellGame" />
-    </Screen>
+    <GameScreen
+      game="spell"
+      buildRound={buildSpellRound}
+      Board={SpellBoard}
+      skeleton={<BoardSkeleton promptHeight={260} rowCount={1} />}
+    />
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Skeleton, SkeletonBlock } from '@/components/common';
-import { styles } from './styles';
+import { StyleSheet, View } from 'react-native';
+import { Skeleton, SkeletonBlock } from '../common';
 
 const HEADWORD_WIDTHS = ['32%', '44%', '26%', '38%'] as const;
 
@@ -17,3 +16,8 @@ export function EntryRowsSkeleton(): ReactNode {
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: 0 },
+  skeletonRow: { gap: 10, paddingVertical: 15 },
+});
