@@ -43,10 +43,18 @@ const TOAST_CONFIG: ToastConfig = { notice: (params) => <ToastNotice {...params}
 const HEADER_CLEARANCE = 56;
 
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} type="notice" topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+  const styles = useStyles();
+  const topOffset = useSafeAreaInsets().top + HEADER_CLEARANCE;
+  return (
+    <View style={styles.host}>
+      <Toast config={TOAST_CONFIG} type="notice" topOffset={topOffset} />
+    </View>
+  );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  // react-native-modal gives the sheet a zIndex of 2.
+  host: { position: 'absolute', inset: 0, zIndex: 3, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

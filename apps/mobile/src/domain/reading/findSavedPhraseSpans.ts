@@ -7,7 +7,7 @@ const OBJECT_PRONOUN_PATTERN = /^(?:me|you|him|her|it|us|them)$/i;
 const SEPARABLE_PHRASE_PATTERN = /^\S+ (?:away|back|down|off|out|up)$/;
 
 /** Maps the words that stand for any person to one form, so "take my time" matches "takes her time". */
-function normalizeWord(word: string): string {
+export function normalizeWord(word: string): string {
   return normalizeQuotes(word)
     .toLowerCase()
     .replace(POSSESSIVE_PATTERN, 'my')

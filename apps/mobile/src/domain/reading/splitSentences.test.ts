@@ -19,7 +19,7 @@ const formatHighlights = (segments: Segment[]) =>
 
 describe('words', () => {
   it('finds four tappable words in "She can\'t work part-time."', () => {
-    expect(listWords(splitText("She can't work part-time."))).toEqual(['She', "can't", 'work', 'part-time']);
+    expect(listWords(splitText("She can't work part-time."))).toEqual(['She', 'can’t', 'work', 'part-time']);
   });
 
   it('excludes the quotes around a word', () => {

@@ -1,8 +1,11 @@
 import { type PhraseSpan, type Sentence, sliceSpan, type Span, type Token } from '@mynah/shared';
+import { curlQuotes } from './curlQuotes';
 import { findSavedPhraseSpans } from './findSavedPhraseSpans';
+import type { SavedWords } from './savedWords';
 
 /** A word of a sentence, or the spaces and punctuation between two words. */
 export interface Segment extends Span {
+  /** As displayed, with typographic quotes. */
   text: string;
   /** Null between words. */
   token: Token | null;
@@ -11,12 +14,6 @@ export interface Segment extends Span {
   /** Every target or saved phrase that contains the segment. */
   phrases: string[];
   isSaved: boolean;
-}
-
-interface SavedWords {
-  isSaved(headword: string): boolean;
-  /** The saved headwords of more than one word. */
-  phrases: readonly string[];
 }
 
 const NO_SAVED_WORDS: SavedWords = { isSaved: () => false, phrases: [] };
@@ -39,19 +36,20 @@ function listContainingPhrases(phraseSpans: readonly PhraseSpan[], span: Span): 
 /** Splits each sentence into segments that cover its whole text, and marks phrases and saved words. */
 export function splitSentences(sentences: readonly Sentence[], savedWords = NO_SAVED_WORDS): Segment[][] {
   const savedPhraseSpans = findSavedPhraseSpans(sentences, savedWords.phrases);
-  return sentences.map((sentence, index) =>
-    listSpans(sentence).map((span) => {
+  return sentences.map((sentence, index) => {
+    const displayText = curlQuotes(sentence.text);
+    return listSpans(sentence).map((span) => {
       const targetPhrases = listContainingPhrases(sentence.phraseSpans, span);
       const savedPhrases = listContainingPhrases(savedPhraseSpans[index] ?? [], span);
       const phrases = [...new Set([...targetPhrases, ...savedPhrases])];
       const lemmas = span.token && span.token.pos !== 'name' ? [span.token.lemma] : [];
       return {
         ...span,
-        text: sliceSpan(sentence.text, span),
+        text: sliceSpan(displayText, span),
         targetPhrase: targetPhrases[0] ?? null,
         phrases,
         isSaved: [...lemmas, ...phrases].some(savedWords.isSaved),
       };
-    }),
-  );
+    });
+  });
 }
