@@ -22,6 +22,8 @@ interface ReaderProps {
   /** `header` and `footer` scroll with the text. They span the full width, and apply their own gutters. */
   header: ReactNode;
   footer: ReactNode;
+  /** The height of a bar that overlays the top. The current sentence is kept below it. */
+  topInset?: number;
   /** Replaces Word Detail for a word within one of the reading's own phrases. */
   onPhrasePress?(phrase: string, sentence: Sentence, token: Token): void;
   /** Called once, when the learner has scrolled or listened to the last sentence. */
@@ -44,6 +46,7 @@ function ReaderBody({
   reading,
   header,
   footer,
+  topInset = 0,
   onPhrasePress,
   onReachEnd,
   onScrollOffsetChange,
@@ -61,7 +64,7 @@ function ReaderBody({
     isPlaybackActive(status) || (status !== 'ended' && positionMs > 0) ? sentenceIndex : null,
   );
   const scrollRef = useRef<ScrollView>(null);
-  const sentenceScroll = useSentenceScroll(scrollRef, currentIndex);
+  const sentenceScroll = useSentenceScroll(scrollRef, currentIndex, topInset);
 
   const lastIndex = sentences.length - 1;
   const [hasReachedEnd, setHasReachedEnd] = useState(false);

@@ -18,15 +18,17 @@ interface SentenceScroll {
 }
 
 /** Returns the offset that puts a row's top within the top third, and higher if the row needs the room. */
-function getFollowOffset(row: LayoutRectangle, viewportHeight: number): number {
-  const topMargin = Math.max(Math.min(viewportHeight / 4, viewportHeight - row.height), MIN_TOP_MARGIN);
-  return Math.max(row.y - topMargin, 0);
+function getFollowOffset(row: LayoutRectangle, viewportHeight: number, topInset: number): number {
+  const visibleHeight = viewportHeight - topInset;
+  const topMargin = Math.max(Math.min(visibleHeight / 4, visibleHeight - row.height), MIN_TOP_MARGIN);
+  return Math.max(row.y - topInset - topMargin, 0);
 }
 
 /** Keeps the sentence at `currentIndex` near the top. Null follows none. */
 export function useSentenceScroll(
   scrollRef: RefObject<ScrollView | null>,
   currentIndex: number | null,
+  topInset: number,
 ): SentenceScroll {
   const isMotionReduced = useReducedMotion();
   const commandCount = usePlayback((state) => state.commandCount);
@@ -37,7 +39,8 @@ export function useSentenceScroll(
 
   const isFollowing = stoppedAtCommandCount !== commandCount;
   const currentRow = currentIndex === null ? undefined : rowLayouts[currentIndex];
-  const targetOffset = currentRow && isFollowing ? getFollowOffset(currentRow, viewportHeight) : null;
+  const targetOffset =
+    currentRow && isFollowing ? getFollowOffset(currentRow, viewportHeight, topInset) : null;
   const stopFollowing = (): void => setStoppedAtCommandCount(commandCount);
 
   useEffect(() => {

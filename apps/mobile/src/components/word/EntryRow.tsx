@@ -1,6 +1,7 @@
 import type { DictEntry } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { WordDraft } from '@/domain/review/createCard';
 import { useCardActions } from '@/hooks/useCardActions';
 import { useWordCard } from '@/hooks/useCards';
 import { useOpenWord } from '@/hooks/useOpenWord';
@@ -9,14 +10,13 @@ import { AppText, IconButton } from '../common';
 import { ActionRow } from './ActionRow';
 import { WordSummary } from './WordSummary';
 
-interface EntryRowProps {
-  headword: string;
+interface EntryRowProps extends Pick<WordDraft, 'headword' | 'source'> {
   entry?: DictEntry;
   note?: string;
 }
 
 /** A word with its short meaning and a one-tap save. */
-export function EntryRow({ headword, entry, note }: EntryRowProps): ReactNode {
+export function EntryRow({ headword, source, entry, note }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openWord = useOpenWord();
@@ -31,7 +31,7 @@ export function EntryRow({ headword, entry, note }: EntryRowProps): ReactNode {
           label={t(card ? 'dictionary.save.unsaveHeadword' : 'dictionary.save.saveHeadword', { headword })}
           color={card ? 'accent' : 'textSecondary'}
           style={card && { backgroundColor: colors.accentContainer }}
-          onPress={() => (card ? deleteCard(card) : saveWord({ headword }))}
+          onPress={() => (card ? deleteCard(card) : saveWord({ headword, source }))}
         />
       }
     >

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-const STALE_TIME_MS = 5 * 60_000;
+export const STALE_TIME_MS = 5 * 60_000;
 
 /** Queries also read local files, so they run offline too. A failure is shown at once, with a retry button. */
 export function createQueryClient(): QueryClient {

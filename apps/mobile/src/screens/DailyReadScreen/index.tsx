@@ -1,11 +1,31 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@/components/common';
+import { Header, Screen } from '@/components/common';
+import { WeekErrorState } from '@/components/dailyRead/WeekErrorState';
+import { findArticle } from '@/domain/dailyRead/articles';
+import { parseCalendarDate } from '@/domain/dailyRead/calendar';
+import type { ScreenProps } from '@/navigation/routes';
+import { ArticleView } from './ArticleView';
+import { MissingArticleView } from './MissingArticleView';
+import { WeekSkeleton } from './Skeletons';
+import { useDailyRead } from './useDailyRead';
 
-// SCAFFOLD
-export function DailyReadScreen(): ReactNode {
+export function DailyReadScreen({ route }: ScreenProps<'DailyRead'>): ReactNode {
+  const { query, date, selectDate } = useDailyRead(parseCalendarDate(route.params?.date));
+  const { week, isPending, error, refetch } = query;
+
+  if (week && date) {
+    const article = findArticle(week, date);
+    return article ? (
+      <ArticleView key={date} week={week} article={article} onSelectDate={selectDate} />
+    ) : (
+      <MissingArticleView week={week} date={date} query={query} onSelectDate={selectDate} />
+    );
+  }
+  if (isPending) return <WeekSkeleton />;
   return (
     <Screen>
-      <TabHeader title="DailyRead" />
+      <Header />
+      <WeekErrorState error={error} onRetry={refetch} />
     </Screen>
   );
 }

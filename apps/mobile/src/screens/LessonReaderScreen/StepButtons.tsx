@@ -1,16 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
-import { Button, type IconName } from '@/components/common';
+import { Button } from '@/components/common';
+import { STEP_ICONS } from '@/components/lesson/stepIcons';
 import { findNextStep, type LessonStep } from '@/domain/lessonSteps';
 import { styles } from './styles';
 import type { PracticeStep } from './useLessonReader';
 
-const STEPS: { step: PracticeStep; icon: IconName }[] = [
-  { step: 'shadow', icon: 'graphic-eq' },
-  { step: 'speak', icon: 'mic' },
-  { step: 'write', icon: 'edit' },
-];
+const STEPS: PracticeStep[] = ['shadow', 'speak', 'write'];
 
 interface StepButtonsProps {
   completedSteps: readonly LessonStep[];
@@ -29,10 +26,10 @@ export function StepButtons({ completedSteps, onStepPress }: StepButtonsProps): 
 
   return (
     <View style={styles.steps}>
-      {STEPS.map(({ step, icon }) => {
+      {STEPS.map((step) => {
         const label = t(`reader.steps.${step}`);
         const isDone = completedSteps.includes(step);
-        const stateIcon = isDone ? 'check' : icon;
+        const stateIcon = isDone ? 'check' : STEP_ICONS[step];
         return (
           <Button
             key={step}

@@ -6,11 +6,10 @@ import type { LessonStep } from '@/domain/lessonSteps';
 import type { Reading } from '@/domain/reading/Reading';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useRuntime } from '@/hooks/useRuntime';
+import { STEP_ROUTES } from '@/navigation/stepRoutes';
 import { createLessonReading } from '@/stores/playback/lessonSource';
 
-const STEP_ROUTES = { shadow: 'Shadowing', speak: 'Speaking', write: 'Writing' } as const;
-
-export type PracticeStep = keyof typeof STEP_ROUTES;
+export type PracticeStep = Exclude<LessonStep, 'read'>;
 
 interface LessonReaderState {
   reading: Reading;

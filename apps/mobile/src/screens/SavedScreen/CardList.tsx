@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common';
+import { CardRow } from '@/components/saved/CardRow';
 import { type CardSection, groupSavedCards } from '@/domain/saved/groupSavedCards';
 import { useNow } from '@/hooks/useDevice';
 import { GUTTER } from '@/theme';
-import { CardRow } from './CardRow';
 import { styles } from './styles';
 
 function SectionRow({ section }: { section: CardSection }): ReactNode {

@@ -1,9 +1,8 @@
 import type { Card } from '@mynah/shared';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '@/components/common';
 import { useDueLabel } from '@/hooks/useDueLabel';
-import { styles } from './styles';
 
 export function DueLabel({ card }: { card: Card }): ReactNode {
   const label = useDueLabel(card);
@@ -18,3 +17,8 @@ export function DueLabel({ card }: { card: Card }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  dueLabel: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingTop: 2 },
+  dueText: { flexShrink: 1 },
+});

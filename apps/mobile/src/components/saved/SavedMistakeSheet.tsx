@@ -1,14 +1,13 @@
 import type { MistakeCard } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common';
 import { SheetContent } from '@/components/overlay/SheetContent';
 import { MistakeNotes } from '@/components/word/MistakeNotes';
 import { useCardActions } from '@/hooks/useCardActions';
 import { useSheet } from '@/hooks/useSheet';
 import { DueLabel } from './DueLabel';
-import { styles } from './styles';
 
 export function SavedMistakeSheet({ card }: { card: MistakeCard }): ReactNode {
   const { t } = useTranslation();
@@ -38,3 +37,8 @@ export function SavedMistakeSheet({ card }: { card: MistakeCard }): ReactNode {
     </SheetContent>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 10 },
+  action: { flex: 1 },
+});

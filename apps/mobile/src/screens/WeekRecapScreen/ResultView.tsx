@@ -1,0 +1,71 @@
+import type { DailyReadWeek } from '@mynah/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, BottomBar, Button, Header, Screen, ScrollBody, SectionHeader } from '@/components/common';
+import { WeekCover } from '@/components/dailyRead/WeekCover';
+import { WeekQuestion } from '@/components/dailyRead/WeekQuestion';
+import { EntryRow } from '@/components/word/EntryRow';
+import { createPhraseDraft } from '@/domain/dailyRead/keyPhrases';
+import type { RecapQuestion } from '@/domain/dailyRead/recap';
+import { styles } from './styles';
+import { usePhraseSaving } from './usePhraseSaving';
+import type { RecapState } from './useRecap';
+
+const COVER_HEIGHT = 204;
+
+export function ResultView({ recap, week }: { recap: RecapState; week: DailyReadWeek }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { countUnsaved, savePhrases } = usePhraseSaving();
+  const { questions, getStatus, findEntry } = recap;
+  const recalledQuestions = questions.filter(({ phrase }) => getStatus(phrase) === 'recalled');
+  const otherQuestions = questions.filter(({ phrase }) => getStatus(phrase) !== 'recalled');
+  const unsavedCount = countUnsaved(questions);
+  const hasUnsavedInBothGroups = countUnsaved(otherQuestions) > 0 && countUnsaved(recalledQuestions) > 0;
+  const saveOthersAction = { label: t('daily.recap.saveGroup'), onPress: () => savePhrases(otherQuestions) };
+
+  const renderRow = (question: RecapQuestion): ReactNode => (
+    <EntryRow key={question.phrase} {...createPhraseDraft(question)} entry={findEntry(question.phrase)} />
+  );
+
+  return (
+    <Screen>
+      <Header title={t('daily.recap.title')} dismissal="close" />
+      <ScrollBody>
+        <WeekCover url={week.coverUrl} minHeight={COVER_HEIGHT} style={styles.cover}>
+          <WeekQuestion week={week} />
+        </WeekCover>
+        {otherQuestions.length > 0 && (
+          <View>
+            <SectionHeader
+              title={t('daily.recap.toPractise', { count: otherQuestions.length })}
+              action={hasUnsavedInBothGroups ? saveOthersAction : undefined}
+            />
+            {otherQuestions.map(renderRow)}
+          </View>
+        )}
+        {recalledQuestions.length > 0 && (
+          <View>
+            <SectionHeader title={t('daily.recap.recalled', { count: recalledQuestions.length })} />
+            {recalledQuestions.map(renderRow)}
+          </View>
+        )}
+      </ScrollBody>
+      <BottomBar isRaised>
+        {unsavedCount > 0 ? (
+          <Button
+            label={t(unsavedCount === questions.length ? 'daily.recap.saveAll' : 'daily.recap.saveRest', {
+              count: unsavedCount,
+            })}
+            icon="bookmark-border"
+            onPress={() => savePhrases(questions)}
+          />
+        ) : (
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        )}
+      </BottomBar>
+    </Screen>
+  );
+}
