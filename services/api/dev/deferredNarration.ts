@@ -3,7 +3,7 @@ import { Router } from 'express';
 import type { Content } from '../src/admin/content/loadContent';
 import type { Print } from '../src/admin/print';
 import { listUnnarratedDrafts } from '../src/admin/publication/prepareMedia';
-import type { Database } from '../src/db/database';
+import { type Database, runTransaction } from '../src/db/database';
 import { lessons } from '../src/db/schema/catalog';
 import { dailyReads } from '../src/db/schema/dailyRead';
 import type { ApiDependencies } from '../src/dependencies';
@@ -24,7 +24,7 @@ interface DeferredNarration {
 
 /** Attaches audio and timings in one step, and only to the version of the text that they belong to. */
 function attachNarration(database: Database, narrationKey: string, narration: Narration): Promise<void> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await incrementContentVersion(transaction);
     for (const table of [lessons, dailyReads]) {
       await transaction.update(table).set({ narration }).where(eq(table.narrationKey, narrationKey));

@@ -2,7 +2,7 @@ import { normalizeHeadword } from '@mynah/shared';
 import { groupBy } from 'es-toolkit';
 import { rowCellsSchema } from '../src/admin/dictionary/csv/rowCellsSchema';
 import { saveCoreRecords } from '../src/admin/dictionary/queries';
-import type { Database } from '../src/db/database';
+import { type Database, runTransaction } from '../src/db/database';
 import type { SenseRow } from '../src/modules/dictionary/types';
 
 /** Stores core entries, one row a sense. A row defaults to a noun; `collocations` are separated by `|`. */
@@ -20,5 +20,5 @@ export async function insertTestEntries(
     senses: group,
     publishedSenses: group,
   }));
-  await database.transaction((transaction) => saveCoreRecords(transaction, records));
+  await runTransaction(database, (transaction) => saveCoreRecords(transaction, records));
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Database } from '../src/db/database';
+import { type Database, runTransaction } from '../src/db/database';
 import { type CourseRow, courses, type LessonRow, lessons } from '../src/db/schema/catalog';
 import { incrementContentVersion } from '../src/modules/catalog/contentCache';
 
@@ -33,7 +33,7 @@ export async function insertTestLesson(database: Database, overrides: Partial<Le
     narration: null,
     ...overrides,
   };
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await incrementContentVersion(transaction);
     await transaction.insert(courses).values(COURSE).onConflictDoNothing();
     await transaction.insert(lessons).values(lesson).onConflictDoUpdate({ target: lessons.id, set: lesson });

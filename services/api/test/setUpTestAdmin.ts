@@ -1,5 +1,6 @@
 import { beforeEach } from 'vitest';
 import { createAdminProgram } from '../src/admin/createAdminProgram';
+import { runTransaction } from '../src/db/database';
 import { courses } from '../src/db/schema/catalog';
 import { dailyReadWeeks } from '../src/db/schema/dailyRead';
 import { incrementContentVersion } from '../src/modules/catalog/contentCache';
@@ -17,11 +18,15 @@ export async function setUpTestAdmin() {
   /** Returns the lines that the command printed. */
   async function runAdmin(
     commandArguments: string[],
-    { synthesizer = toneSynthesizer, baseDictionary = EMPTY_BASE_DICTIONARY } = {},
+    {
+      synthesizer = toneSynthesizer,
+      baseDictionary = EMPTY_BASE_DICTIONARY,
+      databaseUrl = api.environment.DATABASE_URL,
+    } = {},
   ) {
     const lines: string[] = [];
     const program = createAdminProgram({
-      environment: api.environment,
+      environment: { ...api.environment, DATABASE_URL: databaseUrl },
       clock: api.clock,
       baseDictionary,
       print: (line) => lines.push(line),
@@ -39,7 +44,7 @@ export async function setUpTestAdmin() {
   }
 
   beforeEach(() =>
-    api.database.transaction(async (transaction) => {
+    runTransaction(api.database, async (transaction) => {
       await incrementContentVersion(transaction);
       await transaction.delete(courses);
       await transaction.delete(dailyReadWeeks);

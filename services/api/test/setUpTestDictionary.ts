@@ -8,7 +8,7 @@ import { importDictionary } from '../src/admin/dictionary/importDictionary';
 import { loadCoreDictionary } from '../src/admin/dictionary/loadCoreDictionary';
 import { publishDictionary } from '../src/admin/dictionary/publishDictionary';
 import { buildBaseEntry } from '../src/admin/dictionary/wordnet/buildBaseEntry';
-import { openDatabase } from '../src/db/database';
+import { openDatabase, runTransaction } from '../src/db/database';
 import { baseVersions, coreEntries, dictionaryEntries } from '../src/db/schema/dictionary';
 import { selectEntriesByKey } from '../src/modules/dictionary/queries';
 import { buildWordNetSense } from './buildWordNetSense';
@@ -42,7 +42,7 @@ export async function setUpTestDictionary() {
   async function publishCsv(csv: string, options: Parameters<typeof publishDictionary>[2] = {}) {
     const { entries } = await loadCoreDictionary(path.dirname(writeCsv(csv)));
     const base = buildTestBase(['tea', 'otter']);
-    return database.transaction((transaction) =>
+    return runTransaction(database, (transaction) =>
       publishDictionary(transaction, entries, { base, ...options }),
     );
   }

@@ -14,8 +14,9 @@ export type WithDatabase = <T>(
 export function createWithDatabase(environment: Environment): WithDatabase {
   return async (action) => {
     const config = parseStorageConfig(environment);
-    const database = await openDatabase(config.DATABASE_URL, pino({ level: 'silent' }));
+    let database: Database | undefined;
     try {
+      database = await openDatabase(config.DATABASE_URL, pino({ level: 'silent' }));
       return await action(database, config);
     } catch (error) {
       if (!isConnectionError(error)) throw error;
@@ -23,7 +24,7 @@ export function createWithDatabase(environment: Environment): WithDatabase {
         'The database connection was lost. The command applied completely or not at all. Run it again.',
       );
     } finally {
-      await database.$client.end();
+      await database?.$client.end();
     }
   };
 }

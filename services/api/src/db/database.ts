@@ -6,10 +6,14 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../errors';
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** Start a transaction with `runTransaction`. */
+export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Frees a connection whose server vanished without closing it. */
+const QUERY_TIMEOUT_MS = 60_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 const MIGRATION_LOCK_ID = 1;
 const PACKAGE_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('@mynah/api/package.json'));
 
@@ -21,23 +25,50 @@ export function createConnectionError(databaseUrl: string, cause: unknown): Oper
   );
 }
 
-/** Connects to PostgreSQL and applies pending migrations. Close it with `database.$client.end()`. */
-export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
-  // Without listeners a lost connection would end the process. The pool replaces it on the next query.
-  const logLostConnection = (error: Error): void => logger.warn(`Database connection lost: ${error.message}`);
-  pool.on('error', logLostConnection);
-  pool.on('connect', (client) => client.on('error', logLostConnection));
-
-  const client = await pool.connect().catch((error: unknown) => {
-    throw createConnectionError(databaseUrl, error);
-  });
+async function applyMigrations(client: pg.Client): Promise<void> {
   try {
-    // Instances that start together migrate one at a time. Destroying the connection releases the lock.
+    // Instances that start together migrate one at a time. Ending the connection releases the lock.
     await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await migrate(drizzle(client), { migrationsFolder: path.join(PACKAGE_DIRECTORY, 'migrations') });
   } finally {
-    client.release(true);
+    await client.end();
   }
-  return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Connects to PostgreSQL and applies pending migrations. Close it with `database.$client.end()`. */
+export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const clientConfig = { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
+  // Without listeners a lost connection would end the process. The pool replaces it on the next query.
+  const logLostConnection = (error: Error): void => logger.warn(`Database connection lost: ${error.message}`);
+
+  const migrationClient = new pg.Client(clientConfig).on('error', logLostConnection);
+  await migrationClient.connect().catch((error: unknown) => {
+    throw createConnectionError(databaseUrl, error);
+  });
+  await applyMigrations(migrationClient);
+
+  const pool = new pg.Pool({ ...clientConfig, query_timeout: QUERY_TIMEOUT_MS });
+  pool.on('error', logLostConnection);
+  pool.on('connect', (client) => client.on('error', logLostConnection));
+  return drizzle(pool, DRIZZLE_CONFIG);
+}
+
+/**
+ * Runs `action` in a transaction. Given a pool, Drizzle never releases a connection that is lost at `BEGIN`,
+ * which would exhaust the pool, so this function holds the connection itself.
+ */
+export async function runTransaction<T>(
+  database: Database,
+  action: (transaction: Transaction) => Promise<T>,
+): Promise<T> {
+  const client = await database.$client.connect();
+  try {
+    const result = await drizzle(client, DRIZZLE_CONFIG).transaction(action);
+    client.release();
+    return result;
+  } catch (error) {
+    // The rollback may have failed too, so the connection is destroyed.
+    client.release(true);
+    throw error;
+  }
 }

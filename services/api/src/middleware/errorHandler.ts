@@ -3,6 +3,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { isConnectionError } from '../db/isConnectionError';
 import { ApiError } from '../errors';
 
 const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
@@ -29,18 +30,28 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   service_unavailable: 503,
 };
 
+/** A message can quote the request. */
+const MAX_MESSAGE_LENGTH = 1000;
+
 /** Express and its body parser report a malformed request as an error with a 4xx `status`. */
-const clientErrorSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
+const clientErrorSchema = z.object({
+  status: z.int().min(400).max(499),
+  message: z.string(),
+  limit: z.int().optional(),
+});
 
 function convertError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isConnectionError(error)) {
+    return new ApiError('service_unavailable', 'The database does not answer', { cause: error });
+  }
   const { data: clientError } = clientErrorSchema.safeParse(error);
   if (!clientError) return new ApiError('internal_error', 'Internal server error', { cause: error });
   if (clientError.status === 404) return new ApiError('not_found', 'File not found');
-  return new ApiError(
-    clientError.status === 413 ? 'payload_too_large' : 'invalid_request',
-    clientError.message,
-  );
+  if (clientError.status === 413) {
+    return new ApiError('payload_too_large', `body: Must be at most ${clientError.limit} bytes`);
+  }
+  return new ApiError('invalid_request', clientError.message);
 }
 
 /** Returns the stack alone: an error's other fields, like a query's parameters, can hold learner text. */
@@ -59,6 +70,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       .status(status)
       .set('Cache-Control', 'no-store')
       .type('json')
-      .json({ error: { code, message } } satisfies ApiErrorResponse);
+      .json({ error: { code, message: message.slice(0, MAX_MESSAGE_LENGTH) } } satisfies ApiErrorResponse);
   };
 }

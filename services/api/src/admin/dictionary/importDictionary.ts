@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { normalizeHeadword } from '@mynah/shared';
 import { groupBy } from 'es-toolkit';
-import type { Database } from '../../db/database';
+import { type Database, runTransaction } from '../../db/database';
 import { selectEntriesByKey } from '../../modules/dictionary/queries';
 import type { SenseRow, StoredEntry } from '../../modules/dictionary/types';
 import { type ContentProblem, ContentProblemsError } from '../contentProblem';
@@ -33,7 +33,7 @@ export async function importDictionary(database: Database, file: string): Promis
   const { rows, problems, warnings } = readDictionaryFiles([file]);
   const rowsByKey = groupBy(rows, ({ cells }) => normalizeHeadword(cells.headword));
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockDictionary(transaction);
     const records = await selectCoreRecords(transaction);
     const newKeys = Object.keys(rowsByKey).filter((key) => !records.has(key));

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { StorageConfig } from '../../config/config';
-import type { Database } from '../../db/database';
+import { type Database, runTransaction } from '../../db/database';
 import { getCalendarDate } from '../../modules/dailyRead/calendar';
 import type { SpeechService } from '../../modules/speech/types';
 import type { Content } from '../content/loadContent';
@@ -64,7 +64,7 @@ async function commitContent(
   const articles = await buildNarratedRows(content.articles, speech);
   const today = getCalendarDate(clock.getNow());
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await transaction.execute(sql`SELECT pg_advisory_xact_lock(${PUBLICATION_LOCK_ID})`);
     const publishedRows = await selectCatalogRows(transaction);
     const weeks = scheduleWeeks(content.weeks, publishedRows.weeks, { today, firstMonday });

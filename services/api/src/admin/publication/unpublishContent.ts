@@ -1,5 +1,5 @@
 import { inArray } from 'drizzle-orm';
-import type { Database } from '../../db/database';
+import { type Database, runTransaction } from '../../db/database';
 import { courses, lessons } from '../../db/schema/catalog';
 import { dailyReadWeeks } from '../../db/schema/dailyRead';
 import { OperatorError } from '../../errors';
@@ -10,7 +10,7 @@ const TABLES_BY_KIND = { lesson: lessons, course: courses, week: dailyReadWeeks 
 
 /** Removes lessons, courses with their lessons, and weeks: all of `ids` or none. Returns a line for each. */
 export function unpublishContent(database: Database, ids: string[]): Promise<string[]> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await incrementContentVersion(transaction);
     const removedItems: { kind: string; id: string }[] = [];
     for (const [kind, table] of Object.entries(TABLES_BY_KIND)) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { VerifyResponse } from '@mynah/shared';
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
-import type { Database, Transaction } from '../../db/database';
+import { type Database, runTransaction, type Transaction } from '../../db/database';
 import { accounts, installations, signInCodes } from '../../db/schema/auth';
 import { rateLimits } from '../../db/schema/rateLimits';
 import type { CoreDependencies } from '../../dependencies';
@@ -36,7 +36,7 @@ export function signIn(
 ): Promise<VerifyResponse> {
   const now = clock.getNow();
   const installationId = session?.installationId ?? randomUUID();
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const accountId = await upsertAccount(transaction, email, now);
     await linkSubscriptionToAccount(transaction, installationId, accountId);
     await revokeOldestSessions(transaction, installationId, accountId);
@@ -47,7 +47,7 @@ export function signIn(
 
 /** Deletes every row about the account. Its cards and installations go by cascade. */
 export async function deleteAccount(database: Database, accountId: string): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const account = await lockAccount(transaction, accountId);
     await deleteAccountSubscriptions(transaction, accountId);
     await transaction.delete(accounts).where(eq(accounts.id, accountId));

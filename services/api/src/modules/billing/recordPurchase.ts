@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { PurchaseRequest } from '@mynah/shared';
 import { secondsInDay } from 'date-fns/constants';
+import { runTransaction } from '../../db/database';
 import type { ApiDependencies } from '../../dependencies';
 import { consumeRateLimit } from '../../middleware/rateLimit';
 import { lockAccount } from '../auth/queries';
@@ -37,7 +38,7 @@ export async function recordPurchase(
 
   const now = clock.getNow();
   const entitlement = applyPeriodLimits(purchase.entitlement, now);
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // Sign-in and account deletion also lock the account before its subscriptions, which prevents deadlocks.
     if (accountId) await lockAccount(transaction, accountId);
     const subscriptionId = await upsertSubscription(transaction, { ...purchase, entitlement }, now);

@@ -4,6 +4,7 @@ import { insertTestEntries } from '../../../test/insertTestEntries';
 import { setUpTestApi } from '../../../test/setUpTestApi';
 import { buildTestBase } from '../../../test/setUpTestDictionary';
 import { insertAbsentEntries } from '../../admin/dictionary/queries';
+import { runTransaction } from '../../db/database';
 import { createSpeechUrl } from '../speech/speechUrl';
 
 const { client, database, dependencies } = await setUpTestApi();
@@ -40,7 +41,7 @@ const base = buildTestBase([
   'ship',
   'shit',
 ]);
-await database.transaction((transaction) => insertAbsentEntries(transaction, base.loadEntries()));
+await runTransaction(database, (transaction) => insertAbsentEntries(transaction, base.loadEntries()));
 
 const listHeadwords = ({ entries }: EntriesResponse) => entries.map(({ headword }) => headword);
 

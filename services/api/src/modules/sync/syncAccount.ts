@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Card, MAX_SYNC_BATCH_SIZE, type Profile, selectNewest } from '@mynah/shared';
-import type { Database } from '../../db/database';
+import { type Database, runTransaction } from '../../db/database';
 import { lockAccount } from '../auth/queries';
 import { findCardsById, listCardsAfter, updateSyncState, upsertCards } from './queries';
 
@@ -35,7 +35,7 @@ export function syncAccount(
   accountId: string,
   push: SyncBatch,
 ): Promise<SyncBatch & { hasMore: boolean }> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // The lock makes revisions commit in order, so a cursor never passes an uncommitted one.
     const account = await lockAccount(transaction, accountId);
 
