@@ -3,17 +3,11 @@ import { listOpenedArticles } from './articles';
 import { isolatePhrase, listKeyPhrases, listOccurrences, type PhraseOccurrence } from './keyPhrases';
 
 const DISTRACTOR_COUNT = 3;
-/** The first wrong choice gets a hint, and the second one gets the answer. */
-const MAX_CHOICE_COUNT = 2;
-const BLANK = '______';
 
 export interface RecapQuestion extends PhraseOccurrence {
   /** `phrase` and its distractors, in alphabetical order. */
   options: string[];
 }
-
-/** `recalled`: correct at the first choice. `corrected`: correct after the hint. */
-export type QuestionStatus = 'unanswered' | 'hinted' | 'recalled' | 'corrected' | 'revealed';
 
 /** Prefers an opened article, then a sentence that does not show another question's answer. */
 function selectOccurrence(
@@ -37,22 +31,11 @@ export function createRecapQuestions(week: DailyReadWeek, openedDates: readonly 
   });
 }
 
-/** Returns the sentence with a blank for each part of the phrase: "put it off" has two. */
-export function createClozeText(occurrence: PhraseOccurrence): string {
+/** Returns the sentence with `blank` for each part of the phrase: "put it off" has two. */
+export function createClozeText(occurrence: PhraseOccurrence, blank: string): string {
   const { text, phraseSpans } = isolatePhrase(occurrence);
   return phraseSpans.reduceRight(
-    (cloze, { start, end }) => cloze.slice(0, start) + BLANK + cloze.slice(end),
+    (cloze, { start, end }) => cloze.slice(0, start) + blank + cloze.slice(end),
     text,
   );
-}
-
-export function getQuestionStatus(phrase: string, choices: readonly string[]): QuestionStatus {
-  if (choices.length === 0) return 'unanswered';
-  if (choices[0] === phrase) return 'recalled';
-  if (choices.includes(phrase)) return 'corrected';
-  return choices.length < MAX_CHOICE_COUNT ? 'hinted' : 'revealed';
-}
-
-export function isQuestionOpen(status: QuestionStatus): boolean {
-  return status === 'unanswered' || status === 'hinted';
 }

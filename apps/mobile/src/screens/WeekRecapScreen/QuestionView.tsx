@@ -1,22 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  AppText,
-  BottomBar,
-  Button,
-  Header,
-  Notice,
-  Panel,
-  Screen,
-  ScrollBody,
-  StepBar,
-} from '@/components/common';
+import { AppText, BottomBar, Button, Header, Panel, Screen, ScrollBody, StepBar } from '@/components/common';
 import { SentenceAudioButton } from '@/components/dailyRead/SentenceAudioButton';
+import { Hint } from '@/components/game/Hint';
+import { OptionGrid } from '@/components/game/OptionGrid';
+import { TurnNote } from '@/components/game/TurnNote';
 import { MarkedSentence } from '@/components/reader/MarkedSentence';
+import { SenseBody } from '@/components/word/SenseBody';
 import { isolatePhrase } from '@/domain/dailyRead/keyPhrases';
-import { createClozeText, isQuestionOpen, type RecapQuestion } from '@/domain/dailyRead/recap';
-import { OptionButton } from './OptionButton';
+import { createClozeText, type RecapQuestion } from '@/domain/dailyRead/recap';
+import { BLANK } from '@/domain/games/cloze';
 import { styles } from './styles';
 import type { RecapState } from './useRecap';
 
@@ -25,38 +18,51 @@ interface QuestionViewProps {
   question: RecapQuestion;
 }
 
-/** Another option may also be good English, so the feedback says only what the article used. */
-function ChoiceFeedback({ recap, question: { phrase } }: QuestionViewProps): ReactNode {
+function FeedbackBar({ recap, question }: QuestionViewProps): ReactNode {
   const { t } = useTranslation();
-  const meaning = recap.findEntry(phrase)?.senses[0].def;
-  switch (recap.getStatus(phrase)) {
-    case 'unanswered':
-      return null;
-    case 'hinted':
-      return (
-        <Notice
-          icon="lightbulb"
-          message={meaning ? t('daily.recap.hint', { meaning }) : t('daily.recap.tryAgain')}
-        />
-      );
-    case 'revealed':
-      return <Notice icon="auto-stories" tone="primary" message={t('daily.recap.answer', { phrase })} />;
-    default:
-      return <Notice icon="check-circle" tone="success" message={t('daily.recap.correct')} />;
+  const { phrase, sentence } = question;
+  const { status } = recap.getTurn(phrase);
+  const sense = recap.findEntry(phrase)?.senses[0];
+  // The entry's example would give the answer away.
+  const meaning = sense && <SenseBody sense={{ ...sense, example: null }} />;
+
+  if (status === 'open') {
+    return (
+      <BottomBar isRaised>
+        {/* Another option may also be good English, so the hint does not call it wrong. */}
+        <Hint message={t('daily.recap.hint')} onReveal={() => recap.revealAnswer(phrase)}>
+          {meaning}
+        </Hint>
+      </BottomBar>
+    );
   }
+  return (
+    <BottomBar isRaised>
+      <TurnNote
+        status={status}
+        announcement={sentence.text}
+        action={<SentenceAudioButton occurrence={question} variant="text" />}
+      >
+        {meaning ?? <AppText variant="study">{phrase}</AppText>}
+      </TurnNote>
+      <Button label={t('common.continue')} onPress={recap.showNextQuestion} />
+    </BottomBar>
+  );
 }
 
 export function QuestionView({ recap, question }: QuestionViewProps): ReactNode {
   const { t } = useTranslation();
   const { questions, questionIndex } = recap;
   const { phrase, article, options } = question;
-  const isOpen = isQuestionOpen(recap.getStatus(phrase));
+  const { status, wrongAnswers } = recap.getTurn(phrase);
+  const isOpen = status === 'open';
+  const hasFeedback = !isOpen || wrongAnswers.length > 0;
 
   return (
     <Screen>
       <Header title={t('daily.recap.title')} dismissal="close">
         <Button
-          label={t('daily.recap.skip')}
+          label={t('daily.recap.finish')}
           variant="text"
           size="small"
           onPress={recap.showResult}
@@ -64,45 +70,39 @@ export function QuestionView({ recap, question }: QuestionViewProps): ReactNode 
         />
       </Header>
       <StepBar
-        steps={questions.map((_, index) => index <= questionIndex)}
+        steps={questions.map((item) => recap.getTurn(item.phrase).status !== 'open')}
         label={t('common.position', { current: questionIndex + 1, total: questions.length })}
         style={styles.progress}
       />
-      <ScrollBody key={phrase} contentContainerStyle={styles.questionBody}>
-        <AppText role="heading" variant="section">
+      <ScrollBody key={phrase} hasBottomInset={!hasFeedback}>
+        <AppText role="heading" color="textSecondary">
           {t('daily.recap.prompt')}
         </AppText>
-        <Panel style={styles.sentence}>
-          <View style={styles.source}>
-            <AppText variant="caption" color="textSecondary" style={styles.sourceText}>
-              {`${t('daily.day', { day: article.dayIdx })} · ${article.title}`}
-            </AppText>
-            {!isOpen && <SentenceAudioButton occurrence={question} />}
-          </View>
+        <Panel tone="primary" style={styles.card}>
           {isOpen ? (
-            <AppText variant="reading" accessibilityLanguage="en">
-              {createClozeText(question)}
+            <AppText
+              aria-label={createClozeText(question, t('games.blank'))}
+              accessibilityLanguage="en"
+              style={styles.sentence}
+            >
+              {createClozeText(question, BLANK)}
             </AppText>
           ) : (
-            <MarkedSentence sentence={isolatePhrase(question)} />
+            <MarkedSentence sentence={isolatePhrase(question)} style={styles.sentence} />
           )}
+          <AppText variant="label" color="primary" align="center">
+            {`${t('daily.day', { day: article.dayIdx })} · ${article.title}`}
+          </AppText>
         </Panel>
-        <View style={styles.options}>
-          {options.map((option) => (
-            <OptionButton
-              key={option}
-              text={option}
-              isAnswer={!isOpen && option === phrase}
-              disabled={isOpen ? recap.listChoices(phrase).includes(option) : option !== phrase}
-              onPress={() => recap.chooseOption(phrase, option)}
-            />
-          ))}
-        </View>
+        {isOpen && (
+          <OptionGrid
+            options={options}
+            wrongAnswers={wrongAnswers}
+            onSelect={(option) => recap.submitAnswer(phrase, option)}
+          />
+        )}
       </ScrollBody>
-      <BottomBar>
-        <ChoiceFeedback recap={recap} question={question} />
-        {!isOpen && <Button label={t('common.continue')} onPress={recap.showNextQuestion} />}
-      </BottomBar>
+      {hasFeedback && <FeedbackBar recap={recap} question={question} />}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, BottomBar, Button, Header, Screen, ScrollBody, SectionHeader } from '@/components/common';
+import { BottomBar, Button, Header, Screen, ScrollBody, SectionHeader } from '@/components/common';
 import { WeekCover } from '@/components/dailyRead/WeekCover';
 import { WeekQuestion } from '@/components/dailyRead/WeekQuestion';
 import { EntryRow } from '@/components/word/EntryRow';
@@ -19,9 +19,11 @@ export function ResultView({ recap, week }: { recap: RecapState; week: DailyRead
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { countUnsaved, savePhrases } = usePhraseSaving();
-  const { questions, getStatus, findEntry } = recap;
-  const recalledQuestions = questions.filter(({ phrase }) => getStatus(phrase) === 'recalled');
-  const otherQuestions = questions.filter(({ phrase }) => getStatus(phrase) !== 'recalled');
+  const { questions, getTurn, findEntry } = recap;
+  const isRecalled = ({ phrase }: RecapQuestion): boolean =>
+    getTurn(phrase).status === 'solved' && getTurn(phrase).wrongAnswers.length === 0;
+  const recalledQuestions = questions.filter(isRecalled);
+  const otherQuestions = questions.filter((question) => !isRecalled(question));
   const unsavedCount = countUnsaved(questions);
   const hasUnsavedInBothGroups = countUnsaved(otherQuestions) > 0 && countUnsaved(recalledQuestions) > 0;
   const saveOthersAction = { label: t('daily.recap.saveGroup'), onPress: () => savePhrases(otherQuestions) };

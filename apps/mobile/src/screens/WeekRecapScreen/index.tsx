@@ -2,16 +2,15 @@ import type { DailyReadWeek } from '@mynah/shared';
 import { daysInWeek } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen, Skeleton, SkeletonBlock, StateView } from '@/components/common';
+import { Header, Screen, StateView } from '@/components/common';
 import { WeekErrorState } from '@/components/dailyRead/WeekErrorState';
+import { BoardSkeleton } from '@/components/game/BoardSkeleton';
 import { getWeekEnd, parseCalendarDate } from '@/domain/dailyRead/calendar';
 import { useWeek } from '@/hooks/queries/useWeek';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
-import { BUTTON_HEIGHT, RADII } from '@/theme';
 import { QuestionView } from './QuestionView';
 import { ResultView } from './ResultView';
-import { styles } from './styles';
 import { useRecap } from './useRecap';
 
 function Recap({ week }: { week: DailyReadWeek }): ReactNode {
@@ -44,15 +43,7 @@ export function WeekRecapScreen({ navigation, route }: ScreenProps<'WeekRecap'>)
       );
     }
     if (!isPending) return <WeekErrorState error={error} onRetry={refetch} />;
-    return (
-      <Skeleton style={styles.skeleton}>
-        <SkeletonBlock height={20} width="70%" />
-        <SkeletonBlock height={140} radius={RADII.card} />
-        <SkeletonBlock height={BUTTON_HEIGHT} radius={RADII.button} />
-        <SkeletonBlock height={BUTTON_HEIGHT} radius={RADII.button} />
-        <SkeletonBlock height={BUTTON_HEIGHT} radius={RADII.button} />
-      </Skeleton>
-    );
+    return <BoardSkeleton promptHeight={220} rowCount={2} />;
   }
 
   if (week?.days.length === daysInWeek) return <Recap key={week.weekStart} week={week} />;

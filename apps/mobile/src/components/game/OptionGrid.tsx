@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStylesHook, RADII } from '@/theme';
+import { AppText, Touchable } from '../common';
+
+interface OptionGridProps {
+  options: readonly string[];
+  /** Shown disabled. */
+  wrongAnswers: readonly string[];
+  onSelect(option: string): void;
+}
+
+/** The English options of a multiple-choice question, two to a row where they fit. */
+export function OptionGrid({ options, wrongAnswers, onSelect }: OptionGridProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.options}>
+      {options.map((option) => (
+        <Touchable
+          key={option}
+          disabled={wrongAnswers.includes(option)}
+          onPress={() => onSelect(option)}
+          style={styles.option}
+        >
+          <AppText variant="reading" align="center" accessibilityLanguage="en">
+            {option}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  option: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minWidth: '47%',
+    maxWidth: '100%',
+    minHeight: 60,
+    padding: 10,
+    borderRadius: RADII.button,
+    borderWidth: 1.5,
+    borderBottomWidth: 4,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));
