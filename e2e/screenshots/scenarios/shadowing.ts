@@ -37,6 +37,15 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'no-audio',
+    async run(app, captureScreen) {
+      await app.page.route(/\.m4a/, (route) => route.abort());
+      await app.openPath(SHADOWING_PATH);
+      await app.waitForText(app.t('common.audioUnavailable'));
+      await captureScreen('audio-unavailable');
+    },
+  },
+  {
     name: 'loading',
     async run(app, captureScreen) {
       await stallRequests(app, '/lessons/a-slow-morning');

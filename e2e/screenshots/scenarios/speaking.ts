@@ -6,11 +6,15 @@ import type { Scenario } from '../Scenario';
 const SPEAKING_PATH = '/lessons/a-slow-morning/speak';
 const ANSWER = 'I used to waking up late. Now I take my time and my sister make coffee for us.';
 
+const LONG_ANSWER =
+  'Five years ago I live with my parents, and I was always in a hurry. He have two brother, so the bathroom was never free. Now I am agree that a slow morning is more better. I look forward to drink my coffee. At first it was difficult for me.';
+
 const HIDE_PAGE_SCRIPT = `for (const value of ['hidden', 'visible']) {
   Object.defineProperty(document, 'visibilityState', { value, configurable: true });
   document.dispatchEvent(new Event('visibilitychange'));
 }`;
-const MUTE_METER_SCRIPT = 'void (AnalyserNode.prototype.getFloatTimeDomainData = (samples) => samples.fill(0))';
+const MUTE_METER_SCRIPT =
+  'void (AnalyserNode.prototype.getFloatTimeDomainData = (samples) => samples.fill(0))';
 
 async function submitAnswer(app: AppSession, text: string): Promise<void> {
   await app.page.getByRole('textbox', { name: app.t('speaking.answerLabel') }).fill(text);
@@ -59,6 +63,16 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'long-answer',
+    async run(app, captureScreen) {
+      await app.openPath(SPEAKING_PATH);
+      await app.pressControl(app.t('speaking.type'));
+      await submitAnswer(app, LONG_ANSWER);
+      await app.waitForText(app.t('feedback.tapHint'));
+      await captureScreen('long-answer');
+    },
+  },
+  {
     name: 'frames',
     async run(app, captureScreen) {
       await app.openPath(SPEAKING_PATH);
@@ -97,10 +111,15 @@ export const SCENARIOS: Scenario[] = [
       await app.pressControl(app.t('speaking.transcript.start'));
       await app.waitForText(app.t('errors.request.transcription_unavailable'));
       await captureScreen('transcription-failed');
+      await stubRefusal(app, '/transcribe', 'audio_silent');
+      await app.pressControl(app.t('common.retry'));
+      await app.waitForText(app.t('speaking.transcript.recordAgain'));
+      await captureScreen('no-speech');
 
       await app.page.evaluate(MUTE_METER_SCRIPT);
       await app.pressControl(app.t('speaking.recordInstead'));
       await app.pressControl(app.t('recording.record'));
+      await captureScreen('replace-draft');
       await app.pressControl(app.t('speaking.draft.replace'));
       await app.page.waitForTimeout(1000);
       await app.pressControl(app.t('recording.stop'));

@@ -32,7 +32,11 @@ export const SCENARIOS: Scenario[] = [
       await submitSentence(app, 'I used to be very tired every morning.', 'feedback.noErrors');
       await captureScreen('no-errors');
       await app.pressControl(app.t('common.retry'));
-      await submitSentence(app, 'Yesterday I go to school, what with the bus and all that I late anyhow.', 'feedback.partial');
+      await submitSentence(
+        app,
+        'Yesterday I go to school, what with the bus and all that I late anyhow.',
+        'feedback.partial',
+      );
       await captureScreen('partly-checked');
       await app.pressControl(app.t('common.retry'));
       await app.page.getByRole('button', { name: /She don’t like/ }).scrollIntoViewIfNeeded();
@@ -62,6 +66,9 @@ export const SCENARIOS: Scenario[] = [
       await app.page.context().setOffline(true);
       await submitSentence(app, sentence, 'errors.offlineTitle');
       await captureScreen('offline');
+      await app.pressControl(app.t('feedback.editAnswer'));
+      await app.pressControl(/Buổi sáng/);
+      await captureScreen('unchecked-answer');
     },
   },
 ];

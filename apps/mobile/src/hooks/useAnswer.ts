@@ -19,6 +19,8 @@ export type AnswerResult =
 export interface AnswerControls {
   mode: PracticeMode;
   draft: Draft;
+  /** The draft holds text or a recording. */
+  hasUnsentAnswer: boolean;
   /** This exercise's attempts, newest first. */
   attempts: readonly Attempt[];
   /** Null while the learner composes an answer. */
@@ -42,6 +44,7 @@ export function useAnswer(lessonId: string, mode: PracticeMode): AnswerControls 
   const { renewSignal, abortSignal } = useAbortController();
   const [result, setResult] = useState<AnswerResult | null>(null);
   const exercise = { lessonId, mode };
+  const draft = useSyncExternalStore(drafts.subscribe, () => drafts.getDraft(exercise));
 
   async function requestResult(
     input: string,
@@ -70,7 +73,8 @@ export function useAnswer(lessonId: string, mode: PracticeMode): AnswerControls 
 
   return {
     mode,
-    draft: useSyncExternalStore(drafts.subscribe, () => drafts.getDraft(exercise)),
+    draft,
+    hasUnsentAnswer: draft.text.trim() !== '' || draft.recording !== null,
     attempts: useAttempts(lessonId).data?.filter((attempt) => attempt.mode === mode) ?? [],
     result,
     updateDraft: (changes) => runAction(() => drafts.updateDraft(exercise, changes)),

@@ -1,13 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore } from 'zustand/vanilla';
 import { showToast } from '@/interaction/toast';
 import type { Clip } from '@/stores/playback/clips';
+import type { ReadonlyStore } from '@/stores/persistedStore';
 import { useAbortController } from './useAbortController';
 import { useRuntime } from './useRuntime';
 
+interface ClipPosition {
+  url: string;
+  elapsedMs: number;
+}
+
 export interface ClipSequence {
-  /** Returns the time played of `clip`, or null unless it is the one playing. */
-  getElapsedMs(clip: Clip): number | null;
+  /** Null while nothing plays. Changes many times a second, so only the tracks subscribe to it. */
+  position: ReadonlyStore<ClipPosition | null>;
   /** Plays `clips` back to back. One that fails is skipped; any other sound ends the sequence. */
   playClips(clips: readonly Clip[]): void;
   stopClips(): void;
@@ -17,27 +24,27 @@ export function useClipSequence(): ClipSequence {
   const { t } = useTranslation();
   const { playbackStore } = useRuntime();
   const { renewSignal, abortSignal } = useAbortController();
-  const [position, setPosition] = useState<{ url: string; elapsedMs: number } | null>(null);
+  const [position] = useState(() => createStore<ClipPosition | null>(() => null));
 
   async function playClips(clips: readonly Clip[]): Promise<void> {
     const signal = renewSignal();
     for (const clip of clips) {
-      const onProgress = (elapsedMs: number): void => setPosition({ url: clip.url, elapsedMs });
+      const onProgress = (elapsedMs: number): void => position.setState({ url: clip.url, elapsedMs });
       onProgress(0);
       const result = await playbackStore.playClip(clip, { signal, onProgress });
       if (signal.aborted) return;
       if (result === 'interrupted') break;
       if (result === 'failed') showToast(t('common.audioUnavailable'));
     }
-    setPosition(null);
+    position.setState(null);
   }
 
   return {
-    getElapsedMs: (clip) => (position?.url === clip.url ? position.elapsedMs : null),
+    position,
     playClips: (clips) => void playClips(clips),
     stopClips() {
       abortSignal();
-      setPosition(null);
+      position.setState(null);
     },
   };
 }

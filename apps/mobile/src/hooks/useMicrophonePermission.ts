@@ -4,8 +4,8 @@ import { useRunAction } from './useRunAction';
 import { useRuntime } from './useRuntime';
 
 export interface PermissionControls {
-  /** Undefined until it has been read. */
-  permission: MicrophonePermission | undefined;
+  /** `granted` until it has been read, so that the usual case shows no explanation for a frame. */
+  permission: MicrophonePermission;
   refreshPermission(): Promise<MicrophonePermission | undefined>;
   /** Shows the system's dialog. */
   requestPermission(): void;
@@ -23,7 +23,7 @@ export function useMicrophonePermission(): PermissionControls {
   });
 
   return {
-    permission: isError ? 'undetermined' : data,
+    permission: isError ? 'undetermined' : (data ?? 'granted'),
     refreshPermission: async () => (await refetch()).data,
     requestPermission: () => runAction(() => microphone.requestPermission().then(() => refetch())),
     openSettings: () => runAction(() => systemLinks.openSettings()),

@@ -21,10 +21,11 @@ export interface AttemptStore extends ReadonlyStore<{ revision: number }> {
   /** Builds an attempt from the exercise's draft, without storing it. */
   createAttempt(exercise: Exercise, feedback: Feedback | null): Attempt;
   /**
-   * Stores a new attempt, in place of unverified ones with the same input. A verified attempt takes the
+   * Stores a new attempt, replacing unverified ones with the same input. A verified attempt takes the
    * draft's recording and clears the draft; an unverified one leaves both for the next try.
    */
   addAttempt(attempt: Attempt): Promise<void>;
+  /** Ignores an attempt that is not stored, such as a deleted one. */
   updateAttempt(attempt: Attempt): Promise<void>;
   /** Also deletes its recording. */
   deleteAttempt(attempt: Attempt): Promise<void>;
@@ -95,6 +96,7 @@ export async function openAttemptStore(core: CoreRuntime): Promise<AttemptStore>
     },
 
     async updateAttempt(attempt) {
+      if (!repository.hasAttempt(attempt)) return;
       await repository.writeAttempt(attempt);
       publishChange();
     },

@@ -6,6 +6,9 @@ import { deleteOrphanedAudio } from '@/storage/recordingFiles';
 import type { CoreRuntime } from './coreRuntime';
 import { openPersistedStore } from './persistedStore';
 
+/** Far above every answer limit. It keeps a huge paste from making the stored value unreadable on Android. */
+const MAX_STORED_TEXT_LENGTH = 10_000;
+
 const draftSchema = z.object({
   text: z.string(),
   /** `text` began as a transcript, so the limit on typed answers does not apply. */
@@ -34,9 +37,20 @@ function hasContent({ text, recording, blankValuesByFrame }: Draft): boolean {
   return text !== '' || recording !== null || Object.keys(blankValuesByFrame).length > 0;
 }
 
+function mapDrafts(drafts: Record<string, Draft>, mapDraft: (draft: Draft) => Draft): Record<string, Draft> {
+  return Object.fromEntries(Object.entries(drafts).map(([key, draft]) => [key, mapDraft(draft)]));
+}
+
+function truncateText(draft: Draft): Draft {
+  return { ...draft, text: draft.text.slice(0, MAX_STORED_TEXT_LENGTH) };
+}
+
 export async function openDraftStore({ storage, services: { fileStore } }: CoreRuntime): Promise<DraftStore> {
   const persistedStore = await openPersistedStore(storage, 'drafts', z.record(z.string(), draftSchema), {});
-  const store = createStore(() => persistedStore.getState());
+  // A restore to a new phone brings back the drafts, but not their audio.
+  const omitMissingRecording = (draft: Draft): Draft =>
+    draft.recording && !fileStore.hasFile(draft.recording.path) ? { ...draft, recording: null } : draft;
+  const store = createStore(() => mapDrafts(persistedStore.getState(), omitMissingRecording));
   const getDraft = (exercise: Exercise): Draft => store.getState()[getKey(exercise)] ?? EMPTY_DRAFT;
 
   const recordingPaths = Object.values(store.getState()).flatMap((draft) => draft.recording?.path ?? []);
@@ -50,7 +64,7 @@ export async function openDraftStore({ storage, services: { fileStore } }: CoreR
       const { [getKey(exercise)]: previousDraft = EMPTY_DRAFT, ...otherDrafts } = store.getState();
       const draft = { ...previousDraft, ...changes };
       store.setState(hasContent(draft) ? { ...otherDrafts, [getKey(exercise)]: draft } : otherDrafts, true);
-      await persistedStore.updateState(() => store.getState());
+      await persistedStore.updateState(() => mapDrafts(store.getState(), truncateText));
 
       const previousPath = previousDraft.recording?.path;
       if (previousPath && previousPath !== draft.recording?.path) fileStore.deleteFile(previousPath);

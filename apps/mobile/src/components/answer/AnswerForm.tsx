@@ -8,6 +8,9 @@ import { BottomBar, Button, type ButtonProps, ScrollBody, TextField } from '../c
 import { useFeedbackConsent } from './useFeedbackConsent';
 import { useFieldScroll } from './useFieldScroll';
 
+/** The return key closes the keyboard, instead of adding a line. */
+const SINGLE_SENTENCE_PROPS = { returnKeyType: 'done', submitBehavior: 'blurAndSubmit' } as const;
+
 interface AnswerFormProps extends Pick<TextInputProps, 'placeholder' | 'autoFocus'> {
   answer: AnswerControls;
   kind: AnswerKind;
@@ -19,7 +22,7 @@ interface AnswerFormProps extends Pick<TextInputProps, 'placeholder' | 'autoFocu
   footer: ReactNode;
   /** A round button beside the submit button. */
   leadingButton?: ReactNode;
-  /** Takes the place of the submit button. */
+  /** Replaces the submit button. */
   mainAction?: ButtonProps;
 }
 
@@ -64,6 +67,7 @@ export function AnswerForm({
           <TextField
             {...fieldProps}
             ref={ref}
+            {...(kind === 'write' && SINGLE_SENTENCE_PROPS)}
             multiline
             isPractice
             characterLimit={limit}

@@ -16,6 +16,8 @@ interface AnswerResultViewProps {
   result: AnswerResult;
   /** An offer of help, shown whether or not feedback arrived. */
   offer?: ReactNode;
+  /** Leaves the result for the draft's text field. */
+  onEdit(): void;
   onTryAgain(attempt: Attempt): void;
   /** Opens the lesson's next step. */
   onContinue(): void;
@@ -26,12 +28,13 @@ function ResultBody({
   answer,
   result,
   offer,
+  onEdit,
   onTryAgain,
   onContinue,
 }: AnswerResultViewProps): ReactNode {
   const { t } = useTranslation();
   if (result.status === 'checking')
-    return <CheckingState mode={answer.mode} input={result.input} onCancel={answer.closeResult} />;
+    return <CheckingState mode={answer.mode} input={result.input} onCancel={onEdit} />;
 
   const { attempt } = result;
   const { feedback } = attempt;
@@ -40,9 +43,10 @@ function ResultBody({
     return (
       <NoFeedbackState
         lessonId={lesson.id}
-        answer={answer}
         error={error}
         offer={offer}
+        onEdit={onEdit}
+        onRetry={answer.checkAnswer}
         onContinue={onContinue}
       />
     );
@@ -58,7 +62,7 @@ function ResultBody({
           onChange={answer.replaceFeedback}
         />
       </ScrollBody>
-      <BottomBar style={styles.buttons}>
+      <BottomBar isRaised style={styles.buttons}>
         <Button
           label={t('common.retry')}
           variant="tonal"
@@ -74,9 +78,9 @@ function ResultBody({
 /** The whole screen from sending an answer onwards: waiting, its feedback, or why there is none. */
 export function AnswerResultView(props: AnswerResultViewProps): ReactNode {
   const { t } = useTranslation();
-  const { lesson, answer, result } = props;
+  const { lesson, answer, result, onEdit } = props;
   if (result.status === 'reopened')
-    return <ReopenedAttempt lesson={lesson} answer={answer} attempt={result.attempt} />;
+    return <ReopenedAttempt lesson={lesson} answer={answer} attempt={result.attempt} onEdit={onEdit} />;
   return (
     <Screen>
       <Header title={t('feedback.title')} dismissal="close" />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attempt } from '@/domain/feedback/Attempt';
 import type { AnswerControls } from '@/hooks/useAnswer';
+import { useDescribeFeedback } from '@/hooks/useDescribeFeedback';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import { AppText, Button, Icon, ListGroup, Touchable } from '../common';
 import { SpanText } from '../word/SpanText';
@@ -11,16 +12,9 @@ const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 10;
 
 function AttemptRow({ attempt, onPress }: { attempt: Attempt; onPress(): void }): ReactNode {
-  const { t } = useTranslation();
+  const describeFeedback = useDescribeFeedback();
   const formatDate = useFormatDate();
   const { input, feedback, createdAt } = attempt;
-
-  function describeFeedback(): string {
-    if (!feedback) return t('feedback.history.unchecked');
-    if (feedback.isCorrect) return t('feedback.noErrors');
-    const count = feedback.errors.length;
-    return count > 0 ? t('feedback.history.corrections', { count }) : t('feedback.history.partlyChecked');
-  }
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -33,7 +27,7 @@ function AttemptRow({ attempt, onPress }: { attempt: Attempt; onPress(): void })
           numberOfLines={2}
         />
         <AppText variant="caption" color="textSecondary">
-          {`${formatDate(new Date(createdAt), 'dayAndTime')} · ${describeFeedback()}`}
+          {`${formatDate(new Date(createdAt), 'dayAndTime')} · ${describeFeedback(feedback)}`}
         </AppText>
       </View>
       <Icon name="chevron-right" color="textSecondary" />

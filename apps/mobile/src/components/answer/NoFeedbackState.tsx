@@ -2,17 +2,17 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/RequestError';
-import type { AnswerControls } from '@/hooks/useAnswer';
 import { useIsOnline } from '@/hooks/useDevice';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { BottomBar, Button, type ButtonProps, ScrollBody, StateView } from '../common';
 
 interface NoFeedbackStateProps {
   lessonId: string;
-  answer: AnswerControls;
   /** Why the request failed. Null when the API answered, but could not verify any feedback. */
   error: unknown;
   offer: ReactNode;
+  onEdit(): void;
+  onRetry(): void;
   onContinue(): void;
 }
 
@@ -25,9 +25,10 @@ interface StateDescription extends Pick<
 
 export function NoFeedbackState({
   lessonId,
-  answer,
   error,
   offer,
+  onEdit,
+  onRetry,
   onContinue,
 }: NoFeedbackStateProps): ReactNode {
   const { t } = useTranslation();
@@ -36,8 +37,8 @@ export function NoFeedbackState({
   // Kept from the time of the failure, so that reconnecting does not turn it into a server error.
   const [wasOnline] = useState(useIsOnline());
 
-  const editAction = { label: t('feedback.editAnswer'), onPress: answer.closeResult };
-  const retryAction = { label: t('common.retry'), onPress: answer.checkAnswer };
+  const editAction = { label: t('feedback.editAnswer'), onPress: onEdit };
+  const retryAction = { label: t('common.retry'), onPress: onRetry };
   const continueAction = { label: t('common.continue'), onPress: onContinue };
   const unlockAction = {
     label: t('feedback.failure.unlock'),
@@ -79,10 +80,14 @@ export function NoFeedbackState({
   const [mainAction, secondaryAction] = actions;
   return (
     <>
-      <ScrollBody contentContainerStyle={{ justifyContent: 'center' }}>
-        <StateView isInline {...stateProps} />
-        {offer}
-      </ScrollBody>
+      {offer ? (
+        <ScrollBody contentContainerStyle={{ justifyContent: 'center' }}>
+          <StateView isInline {...stateProps} />
+          {offer}
+        </ScrollBody>
+      ) : (
+        <StateView {...stateProps} />
+      )}
       <BottomBar>
         <Button {...mainAction} />
         <Button {...secondaryAction} variant="text" />

@@ -8,23 +8,23 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheet } from '@/hooks/useSheet';
-import { Header, IconButton, Notice, Screen, ScrollBody } from '../common';
-import { AnswerCard } from '../feedback/AnswerCard';
+import { Header, IconButton, Screen, ScrollBody } from '../common';
 import { FeedbackContent } from '../feedback/FeedbackContent';
 import { ConfirmSheet } from '../overlay/ConfirmSheet';
+import { UncheckedAttempt } from './UncheckedAttempt';
 
 interface ReopenedAttemptProps {
   lesson: Lesson;
   answer: AnswerControls;
   attempt: Attempt;
+  onEdit(): void;
 }
 
-export function ReopenedAttempt({ lesson, answer, attempt }: ReopenedAttemptProps): ReactNode {
+export function ReopenedAttempt({ lesson, answer, attempt, onEdit }: ReopenedAttemptProps): ReactNode {
   const { t } = useTranslation();
   const { attemptStore } = useRuntime();
   const { openSheet } = useSheet();
   const runAction = useRunAction();
-  const { mode, input, feedback } = attempt;
   useHardwareBack(useIsFocused(), answer.closeResult);
 
   const confirmDeletion = (): void =>
@@ -43,21 +43,18 @@ export function ReopenedAttempt({ lesson, answer, attempt }: ReopenedAttemptProp
       <Header title={t('feedback.history.attemptTitle')} onDismiss={answer.closeResult}>
         <IconButton icon="delete-outline" label={t('feedback.history.delete')} onPress={confirmDeletion} />
       </Header>
-      <ScrollBody hasBottomInset>
-        {feedback ? (
+      {attempt.feedback ? (
+        <ScrollBody hasBottomInset>
           <FeedbackContent
             lesson={lesson}
             attempt={attempt}
-            feedback={feedback}
+            feedback={attempt.feedback}
             onChange={answer.replaceFeedback}
           />
-        ) : (
-          <>
-            <AnswerCard mode={mode} input={input} />
-            <Notice icon="info-outline" tone="info" message={t('feedback.history.uncheckedMessage')} />
-          </>
-        )}
-      </ScrollBody>
+        </ScrollBody>
+      ) : (
+        <UncheckedAttempt answer={answer} attempt={attempt} onEdit={onEdit} />
+      )}
     </Screen>
   );
 }

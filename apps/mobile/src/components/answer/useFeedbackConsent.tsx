@@ -33,7 +33,7 @@ function ConsentSheet({ onConsent }: { onConsent(): void }): ReactNode {
         title={t('feedback.consent.title')}
         message={t('feedback.consent.message')}
       />
-      <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="caption" color="textSecondary" align="center" style={{ marginTop: -16 }}>
         {t('feedback.consent.withdrawal')}
       </AppText>
     </SheetContent>

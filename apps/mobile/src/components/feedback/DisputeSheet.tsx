@@ -11,13 +11,14 @@ import { SheetContent } from '../overlay/SheetContent';
 
 interface DisputeSheetProps {
   title: string;
+  message: string;
   /** Shown in full, and sent only if the learner chooses to. */
   report: ReportRequest;
   onRemove(): Promise<void>;
   onRestore(): Promise<void>;
 }
 
-export function DisputeSheet({ title, report, onRemove, onRestore }: DisputeSheetProps): ReactNode {
+export function DisputeSheet({ title, message, report, onRemove, onRestore }: DisputeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useRuntime();
   const { closeSheet } = useSheet();
@@ -58,7 +59,7 @@ export function DisputeSheet({ title, report, onRemove, onRestore }: DisputeShee
         </>
       }
     >
-      <AppText color="textSecondary">{t('feedback.dispute.message')}</AppText>
+      <AppText color="textSecondary">{message}</AppText>
       <Panel style={{ gap: 6 }}>
         <AppText variant="study">{report.input}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -1,18 +1,16 @@
-import type { Feedback, FeedbackError, Lesson, ReportRequest, Upgrade } from '@mynah/shared';
+import type { Feedback, Lesson } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attempt } from '@/domain/feedback/Attempt';
-import { dismissError } from '@/domain/feedback/dismissError';
-import { createCorrectionReport, createUpgradeReport } from '@/domain/feedback/reports';
 import { useSheet } from '@/hooks/useSheet';
 import { AnswerCard } from './AnswerCard';
 import { AttemptAudioChip } from './AttemptAudioChip';
-import { DisputeSheet } from './DisputeSheet';
 import { FeedbackSection } from './FeedbackSection';
 import { MistakeList } from './MistakeList';
 import { MistakeSheet } from './MistakeSheet';
 import { PhraseChips } from './PhraseChips';
 import { UpgradeCard } from './UpgradeCard';
+import { useDisputes } from './useDisputes';
 import { Verdict } from './Verdict';
 
 interface FeedbackContentProps {
@@ -39,26 +37,9 @@ export function FeedbackContent({
   // One written sentence is not expected to hold every phrase.
   const phrasesMissed = mode === 'speak' ? feedback.phrasesMissed : [];
 
-  const openDispute = (title: string, report: ReportRequest, remainingFeedback: Feedback): void =>
-    openSheet(
-      <DisputeSheet
-        title={title}
-        report={report}
-        onRemove={() => onChange(attempt, remainingFeedback)}
-        onRestore={() => onChange(attempt, feedback)}
-      />,
-    );
-  const disputeError = (error: FeedbackError): void =>
-    openDispute(
-      t('feedback.dispute.correction'),
-      createCorrectionReport(input, error),
-      dismissError(input, feedback, error),
-    );
-  const disputeUpgrade = (disputedUpgrade: Upgrade): void =>
-    openDispute(t('feedback.dispute.upgrade'), createUpgradeReport(disputedUpgrade), {
-      ...feedback,
-      upgrade: null,
-    });
+  const { disputeError, disputeUpgrade } = useDisputes(input, feedback, (remainingFeedback) =>
+    onChange(attempt, remainingFeedback),
+  );
   const openMistake = (index: number): void =>
     openSheet(<MistakeSheet input={input} errors={errors} initialIndex={index} onDispute={disputeError} />);
 

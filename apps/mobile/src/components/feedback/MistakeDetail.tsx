@@ -2,19 +2,22 @@ import { type FeedbackError, sliceSpan } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { MistakeDraft } from '@/domain/review/createCard';
+import { findMistakeSpans } from '@/domain/review/findMistakeSpans';
 import { FONTS } from '@/theme';
 import { ClipButton } from '../audio/ClipButton';
 import { AppText, Icon, Notice } from '../common';
+import { SpanText } from '../word/SpanText';
 
 interface MistakeDetailProps {
   input: string;
   error: FeedbackError;
-  /** Shown under the change. */
-  subtitle?: ReactNode;
+  /** The error's card, whose corrected text is shown under the change. */
+  draft: MistakeDraft;
 }
 
 /** Teaches one mistake: the change, why, a memory tip and a correct example. Its parent spaces the parts. */
-export function MistakeDetail({ input, error, subtitle }: MistakeDetailProps): ReactNode {
+export function MistakeDetail({ input, error, draft }: MistakeDetailProps): ReactNode {
   const { t } = useTranslation();
   const wrong = sliceSpan(input, error);
   return (
@@ -34,7 +37,16 @@ export function MistakeDetail({ input, error, subtitle }: MistakeDetailProps): R
             {error.suggestion}
           </AppText>
         </View>
-        {subtitle}
+        {draft.correct !== error.suggestion && (
+          <SpanText
+            text={draft.correct}
+            spans={[findMistakeSpans(draft).correctSpan]}
+            emphasis="correction"
+            variant="study"
+            color="textSecondary"
+            accessibilityLanguage="en"
+          />
+        )}
       </View>
       <AppText>{error.explanation}</AppText>
       {error.tip !== '' && <Notice icon="lightbulb" message={error.tip} />}

@@ -21,15 +21,18 @@ export function MistakeList({ input, errors, onDispute }: MistakeListProps): Rea
   if (errors.length === 0) return null;
   return (
     <FeedbackSection title={t('feedback.mistake.listTitle')}>
-      {errors.map((error) => (
-        <Panel key={error.start} style={styles.mistake}>
-          <MistakeDetail input={input} error={error} />
-          <View style={styles.buttons}>
-            <SaveMistakeButton draft={createMistakeDraft(input, errors, error)} variant="tonal" />
-            <DisputeButton label={t('feedback.dispute.correction')} onPress={() => onDispute(error)} />
-          </View>
-        </Panel>
-      ))}
+      {errors.map((error) => {
+        const draft = createMistakeDraft(input, errors, error);
+        return (
+          <Panel key={error.start} style={styles.mistake}>
+            <MistakeDetail input={input} error={error} draft={draft} />
+            <View style={styles.buttons}>
+              <SaveMistakeButton draft={draft} variant="tonal" />
+              <DisputeButton label={t('feedback.dispute.correction')} onPress={() => onDispute(error)} />
+            </View>
+          </Panel>
+        );
+      })}
     </FeedbackSection>
   );
 }

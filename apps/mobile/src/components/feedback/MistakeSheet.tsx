@@ -3,10 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createMistakeDraft } from '@/domain/feedback/createMistakeDraft';
-import { findMistakeSpans } from '@/domain/review/findMistakeSpans';
 import { BUTTON_HEIGHT, GUTTER } from '@/theme';
 import { AppText, BottomBar, IconButton, ScrollBody } from '../common';
-import { SpanText } from '../word/SpanText';
 import { DisputeButton } from './DisputeButton';
 import { MistakeDetail } from './MistakeDetail';
 import { SaveMistakeButton } from './SaveMistakeButton';
@@ -46,22 +44,7 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
       )}
       {/* The key starts each mistake at the top, while the buttons keep a screen reader's focus. */}
       <ScrollBody key={index} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <MistakeDetail
-          input={input}
-          error={error}
-          subtitle={
-            draft.correct !== error.suggestion && (
-              <SpanText
-                text={draft.correct}
-                spans={[findMistakeSpans(draft).correctSpan]}
-                emphasis="correction"
-                variant="study"
-                color="textSecondary"
-                accessibilityLanguage="en"
-              />
-            )
-          }
-        />
+        <MistakeDetail input={input} error={error} draft={draft} />
         <DisputeButton label={t('feedback.dispute.correction')} onPress={() => onDispute(error)} />
       </ScrollBody>
       <BottomBar style={styles.footer}>

@@ -25,8 +25,8 @@ export function SaveMistakeButton({ draft, variant, style }: SaveMistakeButtonPr
   return (
     <Button
       label={t(isSaved ? 'feedback.mistake.saved' : 'feedback.mistake.save')}
-      icon={isSaved ? 'bookmark' : 'bookmark-border'}
-      variant={isSaved ? 'neutral' : variant}
+      icon={isSaved ? 'bookmark-added' : 'bookmark-border'}
+      variant={isSaved ? 'tonal' : variant}
       onPress={isSaved ? () => deleteCard(card) : saveMistake}
       style={style}
     />

@@ -57,6 +57,6 @@ export function UpgradeCard({ mode, upgrade, onDispute }: UpgradeCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2 },
+  card: { gap: 4 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8 },
 });

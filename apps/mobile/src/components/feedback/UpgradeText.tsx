@@ -1,26 +1,24 @@
 import type { Upgrade } from '@mynah/shared';
 import type { ReactNode } from 'react';
-import { type StyleProp, Text, type TextStyle } from 'react-native';
-import { splitUpgrade } from '@/domain/feedback/upgrade';
-import { AppText } from '../common';
-import { useSegmentStyles } from '../reader/segmentStyles';
+import type { StyleProp, TextStyle } from 'react-native';
+import { findNewWordSpans } from '@/domain/feedback/upgrade';
+import { SpanText } from '../word/SpanText';
 
-/** The improved sentence. Its new words look like target phrases, never like corrections. */
-export function UpgradeText({
-  upgrade,
-  style,
-}: {
+interface UpgradeTextProps {
   upgrade: Upgrade;
   style?: StyleProp<TextStyle>;
-}): ReactNode {
-  const segmentStyles = useSegmentStyles();
+}
+
+/** The improved sentence. Its new words look like target phrases, never like corrections. */
+export function UpgradeText({ upgrade, style }: UpgradeTextProps): ReactNode {
   return (
-    <AppText variant="reading" accessibilityLanguage="en" style={style}>
-      {splitUpgrade(upgrade).map(({ text, isNew }, index) => (
-        <Text key={index} style={isNew && segmentStyles.targetPhrase}>
-          {text}
-        </Text>
-      ))}
-    </AppText>
+    <SpanText
+      text={upgrade.improved}
+      spans={findNewWordSpans(upgrade)}
+      emphasis="phrase"
+      variant="reading"
+      accessibilityLanguage="en"
+      style={style}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { WAVEFORM_BAR_COUNT } from '@mynah/shared';
 import type { ComponentProps, ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { computeLiveLevel } from '@/domain/recording/levels';
+import { computeLiveLevels } from '@/domain/recording/levels';
 import type { RecordingControls } from '@/hooks/useRecording';
 import { Waveform } from './Waveform';
 
@@ -11,8 +11,8 @@ type LiveWaveformProps = Pick<RecordingControls, 'meter'> &
 /** The microphone's latest levels. It fills from the left, and then scrolls. */
 export function LiveWaveform({ meter, ...props }: LiveWaveformProps): ReactNode {
   const samples = useStore(meter).decibelSamples.slice(-WAVEFORM_BAR_COUNT);
-  const levels = Array.from({ length: WAVEFORM_BAR_COUNT }, (_, index) =>
-    computeLiveLevel(samples[index] ?? -Infinity),
+  const levels = computeLiveLevels(
+    Array.from({ length: WAVEFORM_BAR_COUNT }, (_, index) => samples[index] ?? -Infinity),
   );
   return <Waveform {...props} levels={levels} activeBarCount={samples.length} />;
 }

@@ -21,7 +21,7 @@ interface RecorderControlsProps {
 
 function RecorderStatus({ recorder, purpose, children }: RecorderControlsProps): ReactNode {
   const { t } = useTranslation();
-  const { permission = 'granted', problem } = recorder;
+  const { permission, problem } = recorder;
   if (permission !== 'granted') {
     const key = permission === 'undetermined' ? 'permission' : 'denied';
     return (
@@ -45,7 +45,7 @@ function RecorderStatus({ recorder, purpose, children }: RecorderControlsProps):
 function MainButton({ recorder }: Pick<RecorderControlsProps, 'recorder'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { permission = 'granted', isRecording } = recorder;
+  const { permission, isRecording } = recorder;
   if (permission === 'undetermined')
     return (
       <Button label={t('common.continue')} onPress={recorder.requestPermission} style={styles.wideButton} />
@@ -67,12 +67,12 @@ function MainButton({ recorder }: Pick<RecorderControlsProps, 'recorder'>): Reac
   );
 }
 
-/** The record button. Until the permission is granted, an explanation and its next step take that place. */
+/** The record button. Until the permission is granted, an explanation and its next step replace it. */
 export function RecorderControls(props: RecorderControlsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { recorder, leadingButton, trailingButton } = props;
-  const { permission = 'granted' } = recorder;
+  const { permission } = recorder;
   // Keeps the round record button centred.
   const spacer = permission === 'granted' && <View style={styles.spacer} />;
   return (

@@ -50,6 +50,7 @@ export function ShadowingTracks({
   const { recorder, player, modelClip, recording, isSlow } = shadowing;
   const modelDurationMs = (modelClip?.endMs ?? 0) - (modelClip?.startMs ?? 0);
   const timelineMs = Math.max(modelDurationMs, recording?.durationMs ?? 0);
+  const hasOwnTrack = recording !== undefined || recorder.permission === 'granted';
   const canPlayModel = modelClip !== null && !recorder.isRecording;
 
   return (
@@ -68,7 +69,7 @@ export function ShadowingTracks({
       {recording && !recorder.isRecording ? (
         <RecordingTrack recording={recording} player={player} timelineMs={timelineMs} />
       ) : (
-        <MicrophoneTrack recorder={recorder} />
+        hasOwnTrack && <MicrophoneTrack recorder={recorder} />
       )}
       <View style={styles.buttons}>
         <Button
@@ -81,14 +82,16 @@ export function ShadowingTracks({
           onPress={shadowing.toggleSlow}
           style={styles.slowButton}
         />
-        <Button
-          label={t('shadowing.playBoth')}
-          icon="compare-arrows"
-          variant="tonal"
-          disabled={!canPlayModel || !recording}
-          onPress={shadowing.playBoth}
-          style={styles.compareButton}
-        />
+        {hasOwnTrack && (
+          <Button
+            label={t('shadowing.playBoth')}
+            icon="compare-arrows"
+            variant="tonal"
+            disabled={!canPlayModel || !recording}
+            onPress={shadowing.playBoth}
+            style={styles.compareButton}
+          />
+        )}
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { ClipSequence } from '@/hooks/useClipSequence';
 import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import type { Clip } from '@/stores/playback/clips';
@@ -39,7 +40,9 @@ export function Track({
   isDisabled = false,
 }: TrackProps): ReactNode {
   const { t } = useTranslation();
-  const elapsedMs = clip && player.getElapsedMs(clip);
+  const elapsedMs = useStore(player.position, (position) =>
+    position && position.url === clip?.url ? position.elapsedMs : null,
+  );
   const isPlaying = elapsedMs !== null;
   return (
     <TrackPanel

@@ -10,7 +10,7 @@ interface TrackPanelProps {
   button: ReactNode;
   /** A duration or a timer, opposite the label. */
   time?: ReactNode;
-  /** A waveform, or a hint in its place. */
+  /** A waveform, or a hint instead. */
   children: ReactNode;
 }
 

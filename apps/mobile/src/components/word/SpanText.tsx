@@ -10,7 +10,7 @@ interface SpanTextProps extends Omit<ComponentProps<typeof AppText>, 'children'>
   text: string;
   /** In text order, and not overlapping. */
   spans: readonly Span[];
-  emphasis: 'highlight' | 'bold' | 'mistake' | 'correction';
+  emphasis: 'highlight' | 'bold' | 'mistake' | 'correction' | 'phrase';
 }
 
 function getBoldFont(variant: TextVariant): string {
@@ -21,7 +21,12 @@ function getBoldFont(variant: TextVariant): string {
 export function SpanText({ text, spans, emphasis, variant = 'body', ...props }: SpanTextProps): ReactNode {
   const styles = useStyles();
   const boldStyle = { fontFamily: getBoldFont(variant) };
-  const spanStyles = { ...styles, bold: boldStyle, correction: [styles.correction, boldStyle] };
+  const spanStyles = {
+    ...styles,
+    bold: boldStyle,
+    correction: [styles.correction, boldStyle],
+    phrase: [styles.phrase, boldStyle],
+  };
   return (
     <AppText variant={variant} {...props}>
       {spans.map((span, index) => (
@@ -39,4 +44,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   highlight: { color: colors.textPrimary, backgroundColor: colors.highlight },
   mistake: { color: colors.error, backgroundColor: colors.errorContainer, textDecorationLine: 'underline' },
   correction: { color: colors.success },
+  phrase: { color: colors.primary },
 }));

@@ -1,4 +1,4 @@
-import { findWordSpans, normalizeHeadword, sliceSpan, type Upgrade } from '@mynah/shared';
+import { findWordSpans, normalizeHeadword, sliceSpan, type Span, type Upgrade } from '@mynah/shared';
 import { listWordKeys } from './listWordKeys';
 
 type UpgradeTexts = Pick<Upgrade, 'original' | 'improved'>;
@@ -8,16 +8,10 @@ export function isRewrite({ original, improved }: UpgradeTexts): boolean {
   return listWordKeys(original).join(' ') !== listWordKeys(improved).join(' ');
 }
 
-/** Splits the improved sentence into segments, and marks the words that the original does not have. */
-export function splitUpgrade({ original, improved }: UpgradeTexts): { text: string; isNew: boolean }[] {
+/** Returns the spans of the words in `improved` that `original` does not have. */
+export function findNewWordSpans({ original, improved }: UpgradeTexts): Span[] {
   const originalWords = new Set(listWordKeys(original));
-  const spans = findWordSpans(improved);
-  const segments = spans.flatMap((span, index) => {
-    const word = sliceSpan(improved, span);
-    return [
-      { text: improved.slice(spans[index - 1]?.end ?? 0, span.start), isNew: false },
-      { text: word, isNew: !originalWords.has(normalizeHeadword(word)) },
-    ];
-  });
-  return [...segments, { text: improved.slice(spans.at(-1)?.end ?? 0), isNew: false }];
+  return findWordSpans(improved).filter(
+    (span) => !originalWords.has(normalizeHeadword(sliceSpan(improved, span))),
+  );
 }

@@ -4,14 +4,18 @@ export const SAMPLE_INTERVAL_MS = 50;
 
 /** Below the API's threshold, so that the phone never discards speech that the API would transcribe. */
 const AUDIBLE_DECIBELS = -50;
-const LOUD_DECIBELS = -8;
+/** The lowest level that can fill a live bar, so that background noise stays flat. */
+const MIN_FULL_SCALE_DECIBELS = -24;
 /** Longer than a tap on the screen, shorter than a spoken "yes". */
 const MIN_AUDIBLE_MS = 150;
 
-/** Maps a sample in dBFS to a bar height from 0 to 100, for the live waveform. */
-export function computeLiveLevel(decibels: number): number {
-  const fraction = (decibels - AUDIBLE_DECIBELS) / (LOUD_DECIBELS - AUDIBLE_DECIBELS);
-  return Math.round(100 * Math.min(Math.max(fraction, 0), 1));
+/**
+ * Maps samples in dBFS to bar heights from 0 to 100, relative to the loudest. A fixed scale would not suit
+ * both platforms: iOS meters the average power, and Android the peak.
+ */
+export function computeLiveLevels(decibelSamples: readonly number[]): number[] {
+  const fullScaleDecibels = Math.max(...decibelSamples, MIN_FULL_SCALE_DECIBELS);
+  return decibelSamples.map((decibels) => Math.round(100 * 10 ** ((decibels - fullScaleDecibels) / 20)));
 }
 
 export function isSilent(decibelSamples: readonly number[]): boolean {

@@ -4,23 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StepHeader } from '@/components/answer/StepHeader';
 import { StepSkeleton } from '@/components/answer/StepSkeleton';
-import { AppText, BottomBar, IconButton, ProgressBar, Screen, ScrollBody } from '@/components/common';
+import { AppText, IconButton, ProgressBar, Screen, ScrollBody } from '@/components/common';
 import { LessonGate } from '@/components/lesson/LessonGate';
 import { MarkedSentence } from '@/components/reader/MarkedSentence';
+import { Dock } from '@/components/recording/Dock';
 import { RecorderControls } from '@/components/recording/RecorderControls';
 import { ShadowingTracks } from '@/components/recording/ShadowingTracks';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { BUTTON_HEIGHT } from '@/theme';
 import { FinishedState } from './FinishedState';
 import { styles } from './styles';
 import { useLessonShadowing } from './useLessonShadowing';
 
-const MAX_SHORT_SENTENCE_LENGTH = 100;
+const MAX_LARGE_SENTENCE_LENGTH = 100;
 
 function LessonShadowing({ lesson, onContinue }: { lesson: Lesson; onContinue(): void }): ReactNode {
   const { t } = useTranslation();
   const { shadowing, isLastSentence, isFinished, goBack, goForward, restartLesson } =
     useLessonShadowing(lesson);
+  const isShortWindow = useIsShortWindow();
   const { recorder, sentenceIndex, recordedSentenceCount } = shadowing;
   const sentence = lesson.sentences[sentenceIndex];
   const position = { current: sentenceIndex + 1, total: lesson.sentences.length };
@@ -34,7 +37,7 @@ function LessonShadowing({ lesson, onContinue }: { lesson: Lesson; onContinue():
       />
     );
   }
-  const isShortSentence = sentence.text.length <= MAX_SHORT_SENTENCE_LENGTH;
+  const isSentenceLarge = !isShortWindow && sentence.text.length <= MAX_LARGE_SENTENCE_LENGTH;
   return (
     <Screen>
       <StepHeader title={t('shadowing.title')} onSkip={onContinue} />
@@ -53,7 +56,7 @@ function LessonShadowing({ lesson, onContinue }: { lesson: Lesson; onContinue():
           )}
           <MarkedSentence
             sentence={sentence}
-            style={isShortSentence ? styles.shortSentence : styles.longSentence}
+            style={isSentenceLarge ? styles.largeSentence : styles.compactSentence}
           />
         </View>
         <ShadowingTracks
@@ -62,7 +65,7 @@ function LessonShadowing({ lesson, onContinue }: { lesson: Lesson; onContinue():
           modelWaveform={sentence.waveform}
         />
       </ScrollBody>
-      <BottomBar>
+      <Dock>
         <RecorderControls
           recorder={recorder}
           purpose="shadowing"
@@ -87,7 +90,7 @@ function LessonShadowing({ lesson, onContinue }: { lesson: Lesson; onContinue():
             />
           }
         />
-      </BottomBar>
+      </Dock>
     </Screen>
   );
 }

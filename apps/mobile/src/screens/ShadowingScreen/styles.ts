@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
   progressBar: { flex: 1 },
   // The tracks stay in one position, near the thumb, however long the sentence is.
   sentenceArea: { flexGrow: 1, justifyContent: 'center', gap: 6 },
-  shortSentence: { fontSize: 26, lineHeight: 39 },
-  longSentence: { fontSize: 21, lineHeight: 32 },
+  largeSentence: { fontSize: 26, lineHeight: 39 },
+  compactSentence: { fontSize: 20, lineHeight: 30 },
 });

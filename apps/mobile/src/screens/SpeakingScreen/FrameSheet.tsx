@@ -1,3 +1,4 @@
+import { MAX_TYPED_ANSWER_LENGTH } from '@mynah/shared';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
@@ -49,6 +50,7 @@ export function FrameSheet({ frame, initialValues, onChange }: FrameSheetProps):
             isPractice
             autoFocus={index === 0}
             autoCapitalize="none"
+            maxLength={MAX_TYPED_ANSWER_LENGTH}
             label={
               blankCount > 1
                 ? t('speaking.frames.blankLabel', { number: index + 1 })

@@ -2,8 +2,9 @@ import { MAX_RECORDING_SECONDS } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, BottomBar, IconButton } from '@/components/common';
+import { AppText, IconButton } from '@/components/common';
 import { ConfirmSheet } from '@/components/overlay/ConfirmSheet';
+import { Dock } from '@/components/recording/Dock';
 import { LiveWaveform } from '@/components/recording/LiveWaveform';
 import { RecorderControls } from '@/components/recording/RecorderControls';
 import { RecordingTimer } from '@/components/recording/RecordingTimer';
@@ -29,13 +30,13 @@ function LiveMeter({ meter }: Pick<RecordingControls, 'meter'>): ReactNode {
 export function RecorderDock({ speaking }: { speaking: Speaking }): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useSheet();
-  const { recorder, hasUnsentAnswer, areFramesShown, filledFrames } = speaking;
+  const { answer, recorder, areFramesShown, filledFrames } = speaking;
 
   const confirmReplacement = (): void =>
     openSheet(
       <ConfirmSheet
         title={t('speaking.draft.replaceTitle')}
-        message={t('speaking.draft.replaceMessage')}
+        message={t('feedback.replacesDraft')}
         confirmLabel={t('speaking.draft.replace')}
         onConfirm={recorder.startRecording}
       />,
@@ -48,9 +49,9 @@ export function RecorderDock({ speaking }: { speaking: Speaking }): ReactNode {
   }
 
   return (
-    <BottomBar isRaised style={styles.dock}>
+    <Dock>
       <RecorderControls
-        recorder={hasUnsentAnswer ? { ...recorder, startRecording: confirmReplacement } : recorder}
+        recorder={answer.hasUnsentAnswer ? { ...recorder, startRecording: confirmReplacement } : recorder}
         purpose="speaking"
         leadingButton={
           recorder.isRecording ? (
@@ -82,6 +83,6 @@ export function RecorderDock({ speaking }: { speaking: Speaking }): ReactNode {
           </AppText>
         )}
       </RecorderControls>
-    </BottomBar>
+    </Dock>
   );
 }

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { AttemptHistory } from '@/components/answer/AttemptHistory';
 import { Prompt } from '@/components/answer/Prompt';
 import { TargetPhrases } from '@/components/answer/TargetPhrases';
-import { Button, Notice, ScrollBody } from '@/components/common';
+import { Notice, ScrollBody } from '@/components/common';
 import { FrameList } from './FrameList';
+import { FramesToggle } from './FramesToggle';
 import { RecorderDock } from './RecorderDock';
-import { styles } from './styles';
 import type { Speaking } from './useSpeaking';
 
 export function RecorderView({ speaking }: { speaking: Speaking }): ReactNode {
   const { t } = useTranslation();
-  const { lesson, answer, areFramesShown, hasUnsentAnswer } = speaking;
+  const { lesson, answer, areFramesShown } = speaking;
   const { isRecording } = speaking.recorder;
   return (
     <>
       <ScrollBody>
-        {hasUnsentAnswer && !isRecording && (
+        {answer.hasUnsentAnswer && !isRecording && (
           <Notice
             icon="edit-note"
             tone="info"
@@ -31,13 +31,9 @@ export function RecorderView({ speaking }: { speaking: Speaking }): ReactNode {
           <TargetPhrases lesson={lesson} isInert={isRecording} />
         )}
         {lesson.frames.length > 0 && !isRecording && (
-          <Button
-            label={t(areFramesShown ? 'speaking.frames.hide' : 'speaking.frames.show')}
-            icon={areFramesShown ? 'chat-bubble-outline' : 'lightbulb-outline'}
-            variant="text"
-            size="small"
-            onPress={() => speaking.setAreFramesShown(!areFramesShown)}
-            style={styles.framesToggle}
+          <FramesToggle
+            action={areFramesShown ? 'hide' : 'show'}
+            onPress={areFramesShown ? speaking.hideFrames : speaking.showFrames}
           />
         )}
         {!isRecording && <AttemptHistory answer={answer} />}

@@ -24,7 +24,7 @@ function LessonSpeaking({ lesson, onContinue }: { lesson: Lesson; onContinue(): 
   const { answer } = speaking;
 
   function acceptFrames(): void {
-    speaking.setAreFramesShown(true);
+    speaking.showFrames();
     speaking.startNextAttempt();
   }
 
@@ -35,6 +35,7 @@ function LessonSpeaking({ lesson, onContinue }: { lesson: Lesson; onContinue(): 
         answer={answer}
         result={answer.result}
         offer={speaking.areFramesOffered && <FramesOffer onAccept={acceptFrames} />}
+        onEdit={speaking.editAnswer}
         onTryAgain={speaking.startNextAttempt}
         onContinue={onContinue}
       />

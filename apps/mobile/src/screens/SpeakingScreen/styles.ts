@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { RADII } from '@/theme';
 
 export const styles = StyleSheet.create({
-  dock: { paddingTop: 18, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  transcriptHeading: { gap: 4 },
   meter: { gap: 4, paddingHorizontal: 16 },
   timer: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: 6 },
   framesToggle: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -8 },

@@ -15,26 +15,28 @@ export interface Speaking {
   transcription: Transcription;
   /** The text editor is shown, instead of the recorder. */
   isEditing: boolean;
-  /** The draft holds text or a recording. */
-  hasUnsentAnswer: boolean;
   /** How the draft's recording ended, if it was made on this visit. */
   endReason: EndReason | null;
   areFramesShown: boolean;
   areFramesOffered: boolean;
   /** The frames with no empty blank. */
   filledFrames: string[];
-  setAreFramesShown(areFramesShown: boolean): void;
+  /** Also opens the recorder, above which the frames are listed. */
+  showFrames(): void;
+  hideFrames(): void;
+  /** Also copies the filled frames into the text. */
   openEditor(): void;
+  /** Leaves the result for the editor. */
+  editAnswer(): void;
   openRecorder(): void;
-  /** Leaves the result for an empty recorder. The answer stays among the earlier attempts. */
+  /** Clears the draft and opens the recorder. A sent answer stays among the earlier attempts. */
   startNextAttempt(): void;
 }
 
 export function useSpeaking(lesson: Lesson): Speaking {
   const answer = useAnswer(lesson.id, 'speak');
   const { draft, result, updateDraft } = answer;
-  const hasUnsentAnswer = draft.text.trim() !== '' || draft.recording !== null;
-  const [isEditing, setIsEditing] = useState(hasUnsentAnswer);
+  const [isEditing, setIsEditing] = useState(answer.hasUnsentAnswer);
   const [areFramesShown, setAreFramesShown] = useState(Object.keys(draft.blankValuesByFrame).length > 0);
   const [endReason, setEndReason] = useState<EndReason | null>(null);
   const transcription = useTranscription(lesson.id, (text) => updateDraft({ text, isTranscript: true }));
@@ -60,14 +62,23 @@ export function useSpeaking(lesson: Lesson): Speaking {
     recorder,
     transcription,
     isEditing,
-    hasUnsentAnswer,
     endReason,
     areFramesShown,
     areFramesOffered:
       canOfferFrames && latestAttempt !== null && shouldOfferFrames(latestAttempt, answer.attempts),
     filledFrames: lesson.frames.filter((frame) => fillFrame(frame, draft.blankValuesByFrame[frame]) !== null),
-    setAreFramesShown,
+    hideFrames: () => setAreFramesShown(false),
     openRecorder: () => setIsEditing(false),
+
+    showFrames() {
+      setAreFramesShown(true);
+      setIsEditing(false);
+    },
+
+    editAnswer() {
+      setIsEditing(true);
+      answer.closeResult();
+    },
 
     openEditor() {
       if (areFramesShown && !draft.isTranscript)

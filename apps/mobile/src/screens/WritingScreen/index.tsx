@@ -30,6 +30,7 @@ function LessonWriting({ lesson, onContinue }: { lesson: Lesson; onContinue(): v
         lesson={lesson}
         answer={answer}
         result={answer.result}
+        onEdit={answer.closeResult}
         onTryAgain={startNextAttempt}
         onContinue={onContinue}
       />
