@@ -1,6 +1,7 @@
 import type { Card, WordCard } from '@mynah/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from './useRuntime';
 
 const skipSubscription = () => (): void => undefined;
@@ -15,6 +16,13 @@ export function useCards(): readonly Card[] {
 export function useWordCard(headword: string): WordCard | undefined {
   const { cardStore } = useRuntime();
   return useSyncExternalStore(cardStore.subscribe, () => cardStore.findWordCard(headword));
+}
+
+/** Returns `cardStore.findHeadwords(firstWordKeys)`, as the same array until its items change. */
+export function useSavedHeadwords(firstWordKeys: readonly string[]): readonly string[] {
+  const { cardStore } = useRuntime();
+  const findHeadwords = useShallow(cardStore.findHeadwords);
+  return useSyncExternalStore(cardStore.subscribe, () => findHeadwords(firstWordKeys));
 }
 
 /** Returns the current version of `card`, which a sync can replace, or `card` itself once it is deleted. */

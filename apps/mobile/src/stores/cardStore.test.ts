@@ -55,3 +55,21 @@ it('advances updatedAt when the clock was set back', async () => {
 
   expect(cardStore.listCards()[0]?.updatedAt).toBe('2030-01-01T00:00:00.001Z');
 });
+
+it('finds stored and newly saved headwords by their first word', async () => {
+  const cards = [buildWordCard({ headword: 'take' }), buildWordCard({ headword: 'ticket' })];
+  const { cardStore } = await openTestRuntime({ cards });
+
+  await cardStore.saveWord({ headword: 'Take care of' });
+
+  expect(cardStore.findHeadwords(['take', 'care'])).toEqual(['take', 'Take care of']);
+});
+
+it('does not find the headword of a deleted card', async () => {
+  const card = buildWordCard({ headword: 'take' });
+  const { cardStore } = await openTestRuntime({ cards: [card] });
+
+  await cardStore.deleteCard(card.id);
+
+  expect(cardStore.findHeadwords(['take'])).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { type Card, cardSchema, type MistakeCard, type WordCard } from '@mynah/shared';
+import { getFirstWordKey } from '@/domain/reading/savedWords';
 import {
   createMistakeCard,
   createWordCard,
@@ -8,6 +9,7 @@ import {
 import { getNextUpdatedAt } from '@/domain/timestamps';
 import type { AppServices } from '@/services/AppServices';
 import type { CardRepository } from '@/storage/cardRepository';
+import { createCardIndex } from './cardIndex';
 
 type MistakeKey = Pick<MistakeDraft, 'wrong' | 'correct'>;
 
@@ -18,6 +20,8 @@ export interface CardStore {
   listCards(): readonly Card[];
   findCard(cardId: string): Card | undefined;
   findWordCard(headword: string): WordCard | undefined;
+  /** Returns the saved headwords whose `getFirstWordKey` is among `firstWordKeys`. */
+  findHeadwords(firstWordKeys: readonly string[]): string[];
   findMistakeCard(mistake: MistakeKey): MistakeCard | undefined;
   /** Saving a word that was unsaved restores its review history. */
   saveWord(draft: WordDraft): Promise<void>;
@@ -29,8 +33,8 @@ export interface CardStore {
   restoreCard(cardId: string): Promise<void>;
 }
 
-function findMistake(cards: readonly Card[], { wrong, correct }: MistakeKey): MistakeCard | undefined {
-  return cards.find((card): card is MistakeCard => card.wrong === wrong && card.correct === correct);
+function serializeMistakeKey({ wrong, correct }: MistakeKey): string {
+  return JSON.stringify([wrong, correct]);
 }
 
 export function createCardStore(
@@ -44,6 +48,18 @@ export function createCardStore(
   const listCards = (): Card[] => (liveCards ??= listAllCards().filter((card) => !card.deleted));
   const findWordCard = (headword: string): WordCard | undefined =>
     repository.findWordCards(headword).find((card) => !card.deleted);
+
+  // Screens repeat these look-ups after every write, so they must not depend on the card count.
+  const findByFirstWord = createCardIndex(repository, (card) =>
+    card.type === 'word' ? getFirstWordKey(card.headword) : null,
+  );
+  const findByMistake = createCardIndex(repository, (card) =>
+    card.type === 'mistake' ? serializeMistakeKey(card) : null,
+  );
+  const findMistakeCards = (mistake: MistakeKey): MistakeCard[] =>
+    findByMistake(serializeMistakeKey(mistake)).filter((card) => card.type === 'mistake');
+  const findMistakeCard = (mistake: MistakeKey): MistakeCard | undefined =>
+    findMistakeCards(mistake).find((card) => !card.deleted);
 
   /** Stores the card that `computeCard` returns, if any, as a local edit. */
   function writeCard(computeCard: (now: Date) => Card | undefined): Promise<void> {
@@ -68,7 +84,7 @@ export function createCardStore(
     subscribe: repository.subscribe,
     listCards,
     findWordCard,
-    findMistakeCard: (mistake) => findMistake(listCards(), mistake),
+    findMistakeCard,
     editCard,
     deleteCard: (cardId) => editCard(cardId, (card) => ({ ...card, deleted: true })),
     restoreCard: (cardId) => editCard(cardId, (card) => ({ ...card, deleted: false })),
@@ -77,6 +93,11 @@ export function createCardStore(
       const card = repository.findRecord(cardId)?.card;
       return card?.deleted ? undefined : card;
     },
+
+    findHeadwords: (firstWordKeys) =>
+      firstWordKeys
+        .flatMap(findByFirstWord)
+        .flatMap((card) => (card.type === 'word' && !card.deleted ? card.headword : [])),
 
     saveWord: (draft) =>
       writeCard((now) => {
@@ -89,7 +110,7 @@ export function createCardStore(
 
     saveMistake: (draft) =>
       writeCard((now) => {
-        const card = findMistake(listCards(), draft) ?? findMistake(listAllCards(), draft);
+        const card = findMistakeCard(draft) ?? findMistakeCards(draft)[0];
         if (card && !card.deleted && card.state !== 'fixed') return undefined;
         return createMistakeCard(draft, card?.id ?? createUuid(), now);
       }),

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { listReminderTimes } from '@/domain/reminders/listReminderTimes';
-import { i18n } from '@/locales/i18n';
+import type { AppServices } from '@/services/AppServices';
 import type { CoreRuntime } from './coreRuntime';
 
 /**
@@ -9,9 +9,16 @@ import type { CoreRuntime } from './coreRuntime';
  */
 const CARD_CHANGE_DEBOUNCE_MS = 30_000;
 
+interface Dependencies extends Pick<
+  CoreRuntime,
+  'addCleanup' | 'cardStore' | 'deviceStore' | 'preferenceStore' | 'profileStore'
+> {
+  services: Pick<AppServices, 'clock' | 'crashReporter' | 'reminders'>;
+}
+
 /** Keeps the scheduled reminders in step with the cards, the reminder time and the interface language. */
-export function startReminderScheduling(core: CoreRuntime): void {
-  const { addCleanup, cardStore, deviceStore, profileStore } = core;
+export function startReminderScheduling(core: Dependencies): void {
+  const { addCleanup, cardStore, deviceStore, preferenceStore, profileStore } = core;
   const { clock, crashReporter, reminders } = core.services;
   const runInQueue = pLimit(1);
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
@@ -44,7 +51,13 @@ export function startReminderScheduling(core: CoreRuntime): void {
   );
   addCleanup(
     profileStore.subscribe((profile, previous) => {
-      if (profile?.reminderTime !== previous?.reminderTime) scheduleNow();
+      if (profile?.reminderTime !== previous?.reminderTime || profile?.nativeLang !== previous?.nativeLang)
+        scheduleNow();
+    }),
+  );
+  addCleanup(
+    preferenceStore.subscribe(({ isInterfaceEnglish }, previous) => {
+      if (isInterfaceEnglish !== previous.isInterfaceEnglish) scheduleNow();
     }),
   );
   addCleanup(
@@ -52,12 +65,10 @@ export function startReminderScheduling(core: CoreRuntime): void {
       if (isForeground !== previous.isForeground) scheduleNow();
     }),
   );
-  i18n.on('languageChanged', scheduleNow);
   addCleanup(() => {
     hasEnded = true;
     clearTimeout(debounceTimer);
     runInQueue.clearQueue();
-    i18n.off('languageChanged', scheduleNow);
   });
   scheduleNow();
 }

@@ -1,6 +1,7 @@
 import type { Card, WordCard } from '@mynah/shared';
 import { isCardDue } from '@/domain/review/isCardDue';
 import { compareTimestamps } from '@/domain/saved/compareTimestamps';
+import type { AppServices } from '@/services/AppServices';
 import type { CoreRuntime } from './coreRuntime';
 
 const BATCH_SIZE = 25;
@@ -8,6 +9,13 @@ const BATCH_SIZE = 25;
 const BATCH_INTERVAL_MS = 100;
 /** With this many failures the API is probably down, so the queue stops advancing by itself. */
 const MAX_FAILURE_COUNT = BATCH_SIZE;
+
+interface Dependencies extends Pick<
+  CoreRuntime,
+  'addCleanup' | 'cardRepository' | 'cardStore' | 'deviceStore'
+> {
+  services: Pick<AppServices, 'clock'>;
+}
 
 /** Stores what is missing for `headwords`, and resolves with those that failed. Never rejects. */
 type DownloadWords = (headwords: readonly string[]) => Promise<readonly string[]>;
@@ -17,7 +25,7 @@ type DownloadWords = (headwords: readonly string[]) => Promise<readonly string[]
  * after launch, and then only the cards of each write. Failures are retried on reconnection or foreground.
  */
 export function startSavedWordDownloads(
-  { cardRepository, cardStore, deviceStore, services, addCleanup }: CoreRuntime,
+  { cardRepository, cardStore, deviceStore, services, addCleanup }: Dependencies,
   downloadWords: DownloadWords,
 ): void {
   // Stacks, so that a word that was just saved does not wait behind a large import.

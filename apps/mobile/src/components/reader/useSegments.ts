@@ -1,19 +1,12 @@
 import type { Sentence } from '@mynah/shared';
 import { useMemo } from 'react';
+import { createSavedWords, listFirstWordKeys } from '@/domain/reading/savedWords';
 import { type Segment, splitSentences } from '@/domain/reading/splitSentences';
-import { useCards } from '@/hooks/useCards';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useSavedHeadwords } from '@/hooks/useCards';
 
-/** Returns each sentence's segments. They keep their identity until a card changes. */
+/** Returns each sentence's segments. They keep their identity until one of their words is saved or unsaved. */
 export function useSegments(sentences: readonly Sentence[]): Segment[][] {
-  const { cardStore } = useRuntime();
-  const cards = useCards();
-  return useMemo(
-    () =>
-      splitSentences(sentences, {
-        isSaved: (headword) => cardStore.findWordCard(headword) !== undefined,
-        phrases: cards.flatMap(({ headword }) => (headword?.includes(' ') ? headword : [])),
-      }),
-    [sentences, cards, cardStore],
-  );
+  const firstWordKeys = useMemo(() => listFirstWordKeys(sentences), [sentences]);
+  const headwords = useSavedHeadwords(firstWordKeys);
+  return useMemo(() => splitSentences(sentences, createSavedWords(headwords)), [sentences, headwords]);
 }

@@ -1,5 +1,6 @@
 import type { Card } from '@mynah/shared';
 import { addDays } from 'date-fns/addDays';
+import { findNextDueCard } from '../review/findNextDueCard';
 import { isCardDue } from '../review/isCardDue';
 import { setTimeOfDay } from './timeOfDay';
 
@@ -12,6 +13,6 @@ export function listReminderTimes(cards: readonly Card[], timeOfDay: string, now
     setTimeOfDay(addDays(firstDay, dayIndex), timeOfDay),
   );
   // A card stays due until it is rated, and a rating schedules the reminders again.
-  const firstDueIndex = times.findIndex((time) => cards.some((card) => isCardDue(card, time)));
-  return firstDueIndex === -1 ? [] : times.slice(firstDueIndex);
+  const nextCard = findNextDueCard(cards);
+  return nextCard ? times.filter((time) => isCardDue(nextCard, time)) : [];
 }

@@ -17,7 +17,13 @@ const listWords: Tokenizer = (text) => findWordSpans(text).map((span) => sliceSp
 const listCanonicalWords: Tokenizer = (text) => listWords(normalizeContractions(text));
 const listLowerCaseWords: Tokenizer = (text) => listWords(text.toLowerCase());
 const listWordsAndMarks: Tokenizer = (text) => normalizeContractions(text).match(/[\p{L}\p{N}]+|\S/gu) ?? [];
-const splitAtSpaces: Tokenizer = (text) => text.toLowerCase().split(' ');
+const splitAtSpaces: Tokenizer = (text) =>
+  text
+    .toLowerCase()
+    .replace(/\b[.!?]+$/, '')
+    .split(' ');
+/** iOS types a curly apostrophe for a straight one. */
+const listCharacters: Tokenizer = (text) => [...text.trim().toLowerCase().replaceAll('’', "'")];
 
 /** Returns the most tolerant tokenizer that distinguishes `wrong` from `correct`. */
 function selectTokenizer(wrong: string, correct: string): Tokenizer {
@@ -68,6 +74,10 @@ function checkTokens(wrong: string[], correct: string[], retype: string[]): Rety
 export function checkRetype(card: Pick<MistakeCard, 'wrong' | 'correct'>, text: string): RetypeVerdict {
   const wrong = normalizeTypography(card.wrong);
   const correct = normalizeTypography(card.correct);
+  // The mistake is in the typography itself, so characters are compared.
+  if (wrong === correct)
+    return checkTokens(listCharacters(card.wrong), listCharacters(card.correct), listCharacters(text));
+
   const retype = normalizeTypography(text);
   const tokenize = selectTokenizer(wrong, correct);
   const checkReading = (reading: string): RetypeVerdict =>

@@ -4,7 +4,8 @@ import type { Card } from '@mynah/shared';
 export function findNextDueCard(cards: readonly Card[]): Card | undefined {
   let nextCard: Card | undefined;
   for (const card of cards) {
-    if (card.state !== 'fixed' && (!nextCard || card.due < nextCard.due)) nextCard = card;
+    if (card.deleted || card.state === 'fixed') continue;
+    if (!nextCard || card.due < nextCard.due) nextCard = card;
   }
   return nextCard;
 }

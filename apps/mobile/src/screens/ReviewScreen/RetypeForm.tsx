@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFieldScroll } from '@/components/answer/useFieldScroll';
-import { AppText, Button, IconTile, ScrollBody, TextField } from '@/components/common';
+import { AppText, Button, IconTile, Notice, ScrollBody, TextField } from '@/components/common';
 import { SpanText } from '@/components/word/SpanText';
 import { findMistakeSpans } from '@/domain/review/findMistakeSpans';
 import { useStyles } from './styles';
@@ -20,14 +20,18 @@ export function RetypeForm({ card, retype }: { card: MistakeCard; retype: Retype
       ref={scrollRef}
       alwaysBounceVertical={false}
       onLayout={onViewportLayout}
-      contentContainerStyle={styles.mistakeContent}
+      contentContainerStyle={[styles.mistakeContent, styles.retypeForm]}
     >
-      <View style={styles.titleRow}>
-        <IconTile icon="edit" tone="accent" />
-        <AppText role="heading" variant="bodyStrong" style={styles.fill}>
-          {t('review.mistake.title')}
-        </AppText>
-      </View>
+      {retype.isInconclusive ? (
+        <Notice icon="lightbulb" message={t('review.mistake.inconclusive')} />
+      ) : (
+        <View style={styles.titleRow}>
+          <IconTile icon="edit" tone="accent" />
+          <AppText role="heading" variant="bodyStrong" style={styles.fill}>
+            {t('review.mistake.title')}
+          </AppText>
+        </View>
+      )}
       <SpanText
         text={card.wrong}
         spans={retype.isMistakeMarked ? [findMistakeSpans(card).wrongSpan] : []}

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   // A touch would stop the exit animation and centre the card again.
   exiting: { pointerEvents: 'none' },
   // By default Swiper sizes a card from the window.
-  card: { top: 0, left: 0, width: '100%', height: '100%' },
+  card: { top: 0, left: 0, width: '100%', height: '100%', userSelect: 'none' },
 });

@@ -12,22 +12,22 @@ import { useStyles } from './styles';
 
 function Pronunciation({ card, entry }: { card: WordCard; entry: DictEntry }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { dictionaryStore } = useRuntime();
   const sense = selectSense(entry, card.pos);
   const posName = t(`common.partsOfSpeech.${sense.pos}`);
   return (
     <>
+      <AppText variant="phonetic" color="textSecondary" align="center">
+        {sense.ipa === '' ? posName : `/${sense.ipa}/ · ${posName}`}
+      </AppText>
       {/* The audio is the first sense's, which is the wrong sound for a heteronym's other senses. */}
       {sense.ipa === entry.ipa && (
         <ClipButton
           clip={{ url: dictionaryStore.getAudioUrl(entry) }}
           label={t('dictionary.entry.listen', { headword: card.headword })}
+          size={48}
         />
       )}
-      <AppText variant="phonetic" color="textSecondary" style={styles.shrinkingText}>
-        {sense.ipa === '' ? posName : `/${sense.ipa}/ · ${posName}`}
-      </AppText>
     </>
   );
 }
@@ -36,7 +36,7 @@ interface WordFaceProps {
   card: WordCard;
   entry: DictEntry | null | undefined;
   onPress?(): void;
-  /** Shown between the word and its source sentence. */
+  /** The back's answer, shown between the word and its source sentence. */
   children?: ReactNode;
 }
 
@@ -44,6 +44,7 @@ interface WordFaceProps {
 export function WordFace({ card, entry, onPress, children }: WordFaceProps): ReactNode {
   const styles = useStyles();
   const { source } = card;
+  const isFront = children === undefined;
   return (
     <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.wordScroll}>
       {/* Claims each touch before Swiper does: a ScrollView cannot scroll while its ancestor is the responder. */}
@@ -52,11 +53,11 @@ export function WordFace({ card, entry, onPress, children }: WordFaceProps): Rea
         focusable={false}
         android_disableSound
         onPress={onPress}
-        style={styles.wordContent}
+        style={[styles.wordContent, isFront && styles.wordFront]}
       >
         <View style={styles.centredGroup}>
           <Headword text={card.headword} align="center" />
-          {(entry || !children) && (
+          {(entry || isFront) && (
             <View style={styles.pronunciation}>{entry && <Pronunciation card={card} entry={entry} />}</View>
           )}
         </View>

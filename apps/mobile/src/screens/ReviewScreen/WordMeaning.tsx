@@ -1,6 +1,6 @@
 import type { DictEntry, WordCard } from '@mynah/shared';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '@/components/common';
 import { CollocationChips } from '@/components/word/CollocationChips';
 import { SpanText } from '@/components/word/SpanText';
@@ -16,6 +16,9 @@ export function WordMeaning({ card, entry }: { card: WordCard; entry: DictEntry 
   const styles = useStyles();
   const language = useTranslationLanguage();
   const { translations, def, example, collocations } = selectSense(entry, card.pos);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(def);
+  }, [def]);
   return (
     <>
       <View style={styles.centredGroup}>

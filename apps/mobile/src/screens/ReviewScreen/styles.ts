@@ -16,7 +16,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: 16,
   },
 
-  deck: { flex: 1, zIndex: 1, marginHorizontal: GUTTER, marginBottom: STACK_OFFSET },
+  deck: { flex: 1, zIndex: 2, marginHorizontal: GUTTER, marginBottom: STACK_OFFSET },
   nextCard: {
     position: 'absolute',
     top: 2 * STACK_OFFSET,
@@ -38,21 +38,17 @@ export const useStyles = createStylesHook(({ colors }) => ({
 
   wordScroll: { flexGrow: 1 },
   wordContent: { flexGrow: 1, justifyContent: 'center', gap: 16, padding: GUTTER },
+  wordFront: { gap: 32 },
   centredGroup: { alignItems: 'center', gap: 4 },
   centredRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
-  pronunciation: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: MIN_TARGET_SIZE,
-    maxWidth: '100%',
-  },
+  // The height is reserved, so that the word does not move when its entry loads.
+  pronunciation: { alignItems: 'center', gap: 12, minHeight: 82 },
   centredBlock: { alignItems: 'center', gap: 12 },
-  smallPicture: { width: 132 },
-  shrinkingText: { flexShrink: 1 },
+  smallPicture: { width: 120 },
   divider: { height: 1, backgroundColor: colors.border },
 
   mistakeContent: { paddingTop: GUTTER },
+  retypeForm: { justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   retypeInput: { minHeight: 84, maxHeight: 144 },
   copyButton: { alignSelf: 'flex-start' },
@@ -64,6 +60,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     gap: 6,
     minHeight: MIN_TARGET_SIZE,
     marginTop: 4,
+    // Overlaps the bottom bar's top padding.
     marginBottom: -8,
     paddingHorizontal: GUTTER,
     zIndex: 1,

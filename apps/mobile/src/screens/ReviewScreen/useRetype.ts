@@ -2,7 +2,7 @@ import { MAX_WRITING_LENGTH, type MistakeCard } from '@mynah/shared';
 import { useState } from 'react';
 import { useController, type UseControllerReturn, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { checkRetype } from '@/domain/review/checkRetype';
 import type { MistakeResult } from '@/domain/review/scheduleMistake';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -10,8 +10,10 @@ import { playHaptic } from '@/interaction/haptics';
 import type { ReviewSession } from '@/stores/reviewSession';
 
 export interface Retype extends Pick<UseControllerReturn<{ text: string }>, 'field' | 'fieldState'> {
-  /** True after an inconclusive retype. */
+  /** True from the first inconclusive check. */
   isMistakeMarked: boolean;
+  /** True while the field holds the text of the last inconclusive check. */
+  isInconclusive: boolean;
   /** Null until a result is stored. */
   result: MistakeResult | null;
   /** Fills the field with the wrong sentence, and focuses it. */
@@ -23,9 +25,9 @@ export interface Retype extends Pick<UseControllerReturn<{ text: string }>, 'fie
 export function useRetype(session: ReviewSession, card: MistakeCard): Retype {
   const { t } = useTranslation();
   const runAction = useRunAction();
-  const [isMistakeMarked, setIsMistakeMarked] = useState(false);
+  const [inconclusiveText, setInconclusiveText] = useState<string | null>(null);
   const [result, setResult] = useState<MistakeResult | null>(null);
-  const { control, handleSubmit, setError, setFocus } = useForm({ defaultValues: { text: '' } });
+  const { control, handleSubmit, setFocus } = useForm({ defaultValues: { text: '' } });
   const limit = Math.max(MAX_WRITING_LENGTH, 2 * card.correct.length);
   const { field, fieldState } = useController({
     control,
@@ -46,8 +48,10 @@ export function useRetype(session: ReviewSession, card: MistakeCard): Retype {
   async function checkText({ text }: { text: string }): Promise<void> {
     const verdict = checkRetype(card, text);
     if (verdict !== 'inconclusive') return storeResult(verdict);
-    setIsMistakeMarked(true);
-    setError('text', { message: t('review.mistake.inconclusive') });
+    // On a small phone the sentence, the field and the notice do not fit above the keyboard.
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(t('review.mistake.inconclusive'));
+    setInconclusiveText(text);
   }
 
   function copySentence(): void {
@@ -58,7 +62,8 @@ export function useRetype(session: ReviewSession, card: MistakeCard): Retype {
   return {
     field,
     fieldState,
-    isMistakeMarked,
+    isMistakeMarked: inconclusiveText !== null,
+    isInconclusive: inconclusiveText === field.value,
     result,
     copySentence,
     submitRetype: () => runAction(handleSubmit(checkText)),
