@@ -22,7 +22,7 @@ export const IRREGULAR_PLURALS: ReadonlyMap<string, string[]> = new Map(
 
 /** Irregular endings, which also apply to compounds such as "grandchild" and "bookshelf". */
 const IRREGULAR_ENDINGS: readonly (readonly [RegExp, string])[] = [
-  [/(?<!hu|ger|ro|sha|talis)man$/, 'men'],
+  [/(?<!^o|hu|ger|ro|sha|talis)man$/, 'men'],
   [/child$/, 'children'],
   [/(?<=kni|wi)fe$/, 'ves'],
   [/shelf$/, 'shelves'],

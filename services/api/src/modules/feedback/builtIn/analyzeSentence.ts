@@ -11,9 +11,9 @@ export interface Analysis extends SentenceInContext {
 
 export type SentenceAnalyzer = (text: string, storyTime?: string) => Analysis;
 
-/** A speaker has no capitals or apostrophes, and may repeat a word while thinking. */
+/** A speaker has no capitals or punctuation, and may repeat a word while thinking. */
 function appliesToSpeech({ kind }: Finding): boolean {
-  return kind !== 'capitalization' && kind !== 'apostrophe' && kind !== 'repeatedWord';
+  return !['capitalization', 'apostrophe', 'extraComma', 'repeatedWord'].includes(kind);
 }
 
 function analyzeSentence(sentence: SentenceInContext, mode: PracticeMode): Analysis {

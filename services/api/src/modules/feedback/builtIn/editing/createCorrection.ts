@@ -43,8 +43,11 @@ function includeNeighbor(sentence: ParsedSentence, correction: Correction): Corr
   const isAfterVerb = sentence.words.some(
     (word) => word.last === previous && (word.wordClass === 'Verb' || word.traits.has('modal')),
   );
+  const isPunctuation = previous !== undefined && isBoundary(previous.next);
   const neighbor =
-    isBoundary(next) || (isAfterVerb && !matchesText(previous?.next, /^(?:an?|the|more)$/)) ? previous : next;
+    isPunctuation || isBoundary(next) || (isAfterVerb && !matchesText(previous?.next, /^(?:an?|the|more)$/))
+      ? previous
+      : next;
   if (correction.suggestion !== '' || !neighbor) return correction;
   return includeContraction(sentence, {
     start: Math.min(correction.start, neighbor.start),

@@ -74,7 +74,9 @@ function weighTenseSequence(verb: Word): number {
   if (!mainVerb || !isTensedVerb(verb) || !isTensedVerb(mainVerb)) return 0;
   if (mainVerb.lemma === 'wish') return isPresentOrFuture(verb) ? 1 : 0;
   if (isPastTense(mainVerb) && isPresentOrFuture(verb)) {
-    return hasPresentTime(verb) || findFutureTime(verb) ? 0 : 1;
+    const isLastingOpinion =
+      verb.relation === 'conjunct' && /^(?:like|love|miss)$/.test(verb.lemma) && hasAdverb(verb, /^here$/);
+    return isLastingOpinion || hasPresentTime(verb) || findFutureTime(verb) ? 0 : 1;
   }
   const isSimultaneous = /^(?:when|while|after|before|until|as soon as)$/.test(subordinator?.text ?? '');
   if (!isPresentOrFuture(mainVerb) || !isPastTense(verb)) return 0;

@@ -1,8 +1,9 @@
-import { overlapsSpan } from '@mynah/shared';
+import { overlapsSpan, type Span } from '@mynah/shared';
 import type { Analysis } from '../analyzeSentence';
 import { joinSpans } from '../parser/dependencies';
 import type { Phrase } from '../parser/types';
 import { DOUBT_CHECKS } from './doubtChecks';
+import { findSuspectPhrases } from './suspectPhrases';
 
 const DOUBT_LIMIT = 1;
 
@@ -24,8 +25,12 @@ function computeDoubt(analysis: Analysis, phrase: Phrase): number {
 /** Returns true if `phrase` is grammatical, the lexicon supports its word choices, and no rule objects to it. */
 export function isVerifiedPhrase(analysis: Analysis, phrase: Phrase): boolean {
   const span = joinSpans(phrase.first, phrase.last);
-  const hasFinding = analysis.findingsByStage.flat().some((finding) => overlapsSpan(finding, span));
-  return !hasFinding && computeDoubt(analysis, phrase) < DOUBT_LIMIT;
+  const overlapsPhrase = (other: Span): boolean => overlapsSpan(other, span);
+  return (
+    !analysis.findingsByStage.flat().some(overlapsPhrase) &&
+    computeDoubt(analysis, phrase) < DOUBT_LIMIT &&
+    !findSuspectPhrases(analysis).some(overlapsPhrase)
+  );
 }
 
 export function isVerifiedSentence(analysis: Analysis): boolean {

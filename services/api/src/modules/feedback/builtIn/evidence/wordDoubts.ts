@@ -1,9 +1,9 @@
 import { isKnownWord } from '../../../../language/spelling/isKnownWord';
 import { LEXICON } from '../../../../language/spelling/lexicon';
 import { isAttestedWordPair } from '../../../../language/wordPairs';
-import { hasTrait } from '../lexicon/types';
+import { hasTrait, type Trait } from '../lexicon/types';
 import { LIGHT_VERB_OBJECTS } from '../lexicon/data/lightVerbs';
-import { indexWordLists, parseWordSet } from '../lexicon/wordList';
+import { indexWordLists, parseWordMap, parseWordSet } from '../lexicon/wordList';
 import { findDependent, findSubject } from '../parser/dependencies';
 import { hasEarlierToken, matchesText } from '../parser/tokenContext';
 import type { ParsedSentence, Word } from '../parser/types';
@@ -13,6 +13,21 @@ const MIN_COMMON_ZIPF = 2.7;
 const ABSTRACTIONS = parseWordSet(
   'art crime education freedom friendship happiness health history life love nature science society sport success technology',
 );
+const EVERYDAY_NOUN_TRAITS: Trait[] = [
+  'person',
+  'animal',
+  'artifact',
+  'body',
+  'food',
+  'place',
+  'substance',
+  'period',
+  'duration',
+  'event',
+  'relative',
+  'modifier',
+];
+const REFLEXIVE_ANTECEDENTS = parseWordMap('myself:i/me yourself:you ourselves:we/us itself:it');
 const FEMALE_PATTERN =
   /^(?:mother|mom|mum|sister|wife|daughter|grandmother|grandma|aunt|girlfriend|girl|woman)$/;
 const MALE_PATTERN = /^(?:father|dad|brother|husband|son|grandfather|grandpa|uncle|boyfriend|boy|man)$/;
@@ -43,6 +58,30 @@ function weighWordPair({ first, previous, wordClass }: Word): number {
   return isAttestedWordPair(previous.last.text, first.text) ? 0 : 0.12;
 }
 
+/** The lexicon cannot tell whether an abstract noun suits the words around it, and many mistakes are there. */
+function weighAbstractNoun(noun: Word): number {
+  return noun.wordClass === 'Noun' && !hasTrait(noun, ...EVERYDAY_NOUN_TRAITS) ? 0.15 : 0;
+}
+
+/** A plural pronoun with nothing plural before it may refer to a singular noun. */
+function weighPluralPronoun(pronoun: Word, { words }: ParsedSentence): number {
+  if (!/^(?:them|their|themselves)$/.test(pronoun.text)) return 0;
+  const earlierWords = words.filter(({ end }) => end < pronoun.start);
+  const hasAntecedent = earlierWords.some(
+    (word) => word.form === 'plural' || /^(?:they|and)$/.test(word.text),
+  );
+  return hasAntecedent ? 0 : 0.5;
+}
+
+/** "People should think about yourself". */
+function weighReflexive(pronoun: Word, { words }: ParsedSentence): number {
+  const antecedent = REFLEXIVE_ANTECEDENTS.get(pronoun.text);
+  const subjects = words.filter(({ relation }) => relation === 'subject');
+  return antecedent && subjects.length > 0 && !words.some(({ text }) => antecedent.split('/').includes(text))
+    ? 1
+    : 0;
+}
+
 /** "Make", "do" and the like go with particular nouns. */
 function weighCollocation(verb: Word): number {
   const object = findDependent(verb, 'object');
@@ -53,6 +92,7 @@ function weighCollocation(verb: Word): number {
   )
     return 0;
   if (findDependent(verb, 'complement') || findDependent(verb, 'particle')) return 0;
+  if (verb.lemma === 'tell' && findDependent(verb, 'recipient')) return 0;
   const isListed = [object.lemma, object.lemma.replace(/.* /, '')].some((noun) =>
     LIGHT_VERBS_BY_OBJECT.get(noun)?.includes(verb.lemma),
   );
@@ -117,6 +157,9 @@ function weighPredicateNoun(noun: Word): number {
 export const WORD_DOUBTS = [
   weighRarity,
   weighWordPair,
+  weighAbstractNoun,
+  weighPluralPronoun,
+  weighReflexive,
   weighCollocation,
   weighDeterminer,
   weighGender,

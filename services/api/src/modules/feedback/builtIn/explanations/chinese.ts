@@ -193,6 +193,10 @@ export const CHINESE_TEMPLATES: Templates = {
       '“{cue}”已经连接了两层意思，所以说“{right}”，不说“{wrong}”。英语不像“虽然……但是”“因为……所以”那样成对使用。',
     tip: '一座桥就够了：although 和 but 二选一，because 和 so 二选一。',
   },
+  extraComma: {
+    explanation: '后面的内容是这句话的一部分，所以英语在这里不加逗号：用“{right}”，而不是“{wrong}”。',
+    tip: '“I think”和你的想法之间不要停顿。',
+  },
   repeatedWord: {
     explanation: '“{wrong}”里有个词重复了，一次就够：“{right}”。',
     tip: '慢慢读出声，就能发现重复。',

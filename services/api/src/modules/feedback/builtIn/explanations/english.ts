@@ -207,6 +207,11 @@ export const ENGLISH_TEMPLATES: Templates = {
       '“{cue}” already joins the two ideas, so a second linking word is not needed: “{right}”, not “{wrong}”.',
     tip: 'One bridge is enough: although or but, because or so.',
   },
+  extraComma: {
+    explanation:
+      'English puts no comma here, because the next words complete the idea: “{right}”, not “{wrong}”.',
+    tip: "Don't pause between “I think” and what you think.",
+  },
   repeatedWord: {
     explanation: 'A word appears twice in “{wrong}”. Once is enough: “{right}”.',
     tip: 'Read your sentence aloud, slowly, to catch doubles.',

@@ -46,6 +46,7 @@ export const EXAMPLES = {
   embeddedQuestion: "I don't know where the station is.",
   adverbPosition: 'I always drink tea, and I like it very much.',
   doubleConjunction: 'Although it was raining, we went out.',
+  extraComma: 'I think that you are right.',
   repeatedWord: 'We walked to the park.',
   comparison: 'My new room is bigger and more comfortable.',
   feelingAdjective: 'I was bored because the film was boring.',

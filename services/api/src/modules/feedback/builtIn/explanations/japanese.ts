@@ -201,6 +201,11 @@ export const JAPANESE_TEMPLATES: Templates = {
       '「{cue}」がすでに二つの内容をつないでいるので、接続詞は重ねません。「{wrong}」ではなく「{right}」です。',
     tip: '橋は一つで十分です：although か but、because か so。',
   },
+  extraComma: {
+    explanation:
+      '後ろの語句まででひとつの意味になるので、ここにコンマは入れません。「{wrong}」ではなく「{right}」です。',
+    tip: '「I think」とその内容の間では区切りません。',
+  },
   repeatedWord: {
     explanation: '「{wrong}」で同じ語が重なっています。「{right}」だけで十分です。',
     tip: 'ゆっくり声に出して読むと重なりに気づけます。',

@@ -198,6 +198,11 @@ export const KOREAN_TEMPLATES: Templates = {
     explanation: '접속사(“{cue}”)가 이미 두 내용을 이어 주고 있어요. “{wrong}” 대신 “{right}”만 쓰면 돼요.',
     tip: '다리는 하나면 충분해요: although나 but, because나 so.',
   },
+  extraComma: {
+    explanation:
+      '뒤의 말까지 이어져야 뜻이 완성되므로 여기에는 쉼표를 쓰지 않아요. “{wrong}” 대신 “{right}”처럼 쓰세요.',
+    tip: '“I think”와 생각한 내용 사이는 끊지 마세요.',
+  },
   repeatedWord: {
     explanation: '“{wrong}”에서 같은 단어가 반복됐어요. “{right}” 한 번이면 충분해요.',
     tip: '천천히 소리 내어 읽으면 반복이 보여요.',

@@ -210,6 +210,11 @@ export const PORTUGUESE_TEMPLATES: Templates = {
       '“{cue}” já liga as duas ideias, então o segundo conector sobra: “{right}”, e não “{wrong}”.',
     tip: 'Uma ponte basta: although ou but, because ou so.',
   },
+  extraComma: {
+    explanation:
+      'Em inglês não há vírgula aqui, porque o que vem depois completa a ideia: “{right}”, não “{wrong}”.',
+    tip: 'Não faça pausa entre “I think” e o que você pensa.',
+  },
   repeatedWord: {
     explanation: 'Em “{wrong}” uma palavra se repete. Uma vez basta: “{right}”.',
     tip: 'Leia a frase devagar e em voz alta para notar repetições.',

@@ -210,6 +210,10 @@ export const SPANISH_TEMPLATES: Templates = {
     explanation: '“{cue}” ya une las dos ideas, así que sobra el segundo conector: “{right}”, no “{wrong}”.',
     tip: 'Basta un puente: although o but, because o so.',
   },
+  extraComma: {
+    explanation: 'En inglés aquí no va coma, porque lo que sigue completa la idea: “{right}”, no “{wrong}”.',
+    tip: 'No hagas una pausa entre “I think” y lo que piensas.',
+  },
   repeatedWord: {
     explanation: 'En “{wrong}” se repite una palabra. Basta una vez: “{right}”.',
     tip: 'Lee la frase despacio y en voz alta para notar repeticiones.',

@@ -208,6 +208,11 @@ export const VIETNAMESE_TEMPLATES: Templates = {
       '“{cue}” đã nối hai ý rồi nên không cần từ nối thứ hai: “{right}”, không phải “{wrong}”. Tiếng Anh không dùng theo cặp như “tuy… nhưng”, “vì… nên”.',
     tip: 'Một cây cầu là đủ: although hoặc but, because hoặc so.',
   },
+  extraComma: {
+    explanation:
+      'Tiếng Anh không đặt dấu phẩy ở đây, vì phần sau mới làm trọn ý: “{right}”, không phải “{wrong}”.',
+    tip: 'Đừng ngắt giữa “I think” và điều bạn nghĩ.',
+  },
   repeatedWord: {
     explanation: 'Trong “{wrong}” có một từ bị lặp. Một lần là đủ: “{right}”.',
     tip: 'Đọc to và chậm để phát hiện từ lặp.',

@@ -1,11 +1,11 @@
 import { hasTrait } from '../lexicon/types';
-import { hasEarlierToken } from '../parser/tokenContext';
+import { hasEarlierToken, hasLaterToken } from '../parser/tokenContext';
 import type { Agreement, Outcome, Phrase, Word } from '../parser/types';
 import { addDoubt, flagViolation } from './outcomes';
 
 const UNREAL_CONDITION_PATTERN = /^(?:if|wish|wishes|wished|though|suppose)$/;
-const DEMAND_PATTERN =
-  /^(?:(?:ask|demand|insist|propos|recommend|request|requir|suggest|urg)(?:e|e?s|ed|ing)?|essential|imperative|lest|vital)$/;
+export const DEMAND_PATTERN =
+  /^(?:(?:ask|demand|insist|propos|recommend|request|requir|suggest|urg)(?:e|e?s|ed|ing)?|essential|stipulation|requirement|condition|imperative|lest|vital)$/;
 
 export function getWordAgreement(word: Word): Agreement {
   if (word.lemma === 'i') return 'first';
@@ -31,6 +31,9 @@ export function checkAgreement(subject: Phrase, verb: Word): Outcome | boolean {
   if (!isFinite(verb)) return verb.text === 'be' && hasEarlierToken(verb.first, DEMAND_PATTERN) && addDoubt();
   if (agreesWith(verb, subject.agreement)) return true;
   if (verb.text === 'were' && hasEarlierToken(verb.first, UNREAL_CONDITION_PATTERN)) return true;
+  const isInvertedCondition = !verb.first.previous && !hasLaterToken(verb.first, /^\?$/);
+  if (verb.text === 'were' && (isInvertedCondition || subject.first.previous?.text === 'as'))
+    return addDoubt();
   if (verb.form === 'base' && hasEarlierToken(subject.first, DEMAND_PATTERN)) return addDoubt();
   return flagViolation('agreement', verb, subject.head);
 }

@@ -47,6 +47,7 @@ function checkSubjectlessClause({ head: verb, first }: Phrase): Outcome | boolea
 }
 
 function checkOpeningAdverb({ head: adverb }: Phrase): Outcome | boolean {
+  if (adverb.text === 'there' && matchesText(adverb.last.next, /^(?:is|are|was|were)$/)) return false;
   if (!hasTrait(adverb, 'initial')) return hasTrait(adverb, 'place', 'final') && addDoubt(1, 2.5);
   return /^t?here$/.test(adverb.text) ? addDoubt(0.3, 1.5) : addCost(0.2);
 }

@@ -35,7 +35,11 @@ function checkBareNominal(nominal: Phrase): Outcome | boolean {
   if (noun.form !== 'plural' && !hasTrait(noun, 'mass')) {
     return hasTrait(noun, 'countOnly', 'person') ? flagViolation('missingArticle', noun) : addDoubt(1, 2.6);
   }
-  if (noun.form === 'plural' || !hasTrait(noun, 'count') || hasTrait(noun, 'food', 'substance')) return true;
+  const isMaterial =
+    noun.text === 'food' ||
+    (first.text === 'hard' && noun.text === 'work') ||
+    hasTrait(noun, 'food', 'substance');
+  if (noun.form === 'plural' || !hasTrait(noun, 'count') || isMaterial) return true;
   // With an adjective, a noun that can be counted usually is: "a good experience", "a big family".
   return addDoubt(first === noun.first ? 0.15 : 0.7, 0.3);
 }

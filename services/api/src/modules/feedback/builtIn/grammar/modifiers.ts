@@ -49,6 +49,7 @@ function checkMeasure({ head: unit, first }: Phrase, { head: adjective }: Phrase
 
 export const MODIFIER_PRODUCTIONS = [
   defineProduction('AdjectiveGroup = *Adjective'),
+  defineProduction('AdjectiveGroup = dark|light|bright *Adjective', ({ head }) => hasTrait(head, 'colour')),
   defineProduction('AdjectiveGroup = modifier:Adverb *AdjectiveGroup', checkDegree),
   defineProduction('AdjectiveGroup = *AdjectiveGroup and|or|but conjunct:AdjectiveGroup', () => addCost(0.2)),
   defineProduction(
@@ -56,6 +57,8 @@ export const MODIFIER_PRODUCTIONS = [
   ),
   defineProduction('AdjectivePhrase = *AdjectiveGroup [enough]', ({ head, first }) => {
     if (hasTrait(head, 'attributive')) return addDoubt(1, 3);
+    // "I am live in Hue" has the verb.
+    if (head.text === 'live' && hasEarlierToken(first, /^(?:i|we|he|she|they|my)$/)) return addDoubt(1, 6);
     const isSuperlative = (head.form === 'superlative' && head.text !== 'best') || first.text === 'most';
     return isSuperlative ? addDoubt() : true;
   }),

@@ -17,7 +17,8 @@ function checkNounModifier({ head: modifier }: Phrase, { head: noun }: Phrase): 
   // "Play football" is attested, but as a verb and its object.
   const isUsuallyVerb =
     modifier.form === 'base' && modifier.cost > 0.8 && findReading(modifier.text, 'Verb', 'base')?.cost === 0;
-  if (isUsuallyVerb && !hasTrait(modifier, 'modifier')) return addDoubt(1, 3.5);
+  if (isUsuallyVerb && !hasTrait(modifier, 'modifier'))
+    return addDoubt(1, modifier.first.previous?.tag === 'ADP' ? 5 : 3.5);
   const isOwner = hasTrait(modifier, 'person') && !hasTrait(modifier, 'modifier');
   if (isAttestedModifier(modifier, noun)) {
     if (hasTrait(modifier, 'modifier') && modifier.form === 'base') return addCost(0.5);
@@ -32,7 +33,11 @@ function checkNounModifier({ head: modifier }: Phrase, { head: noun }: Phrase): 
 }
 
 function checkAdjectiveModifier({ head: adjective }: Phrase, nominal: Phrase): Outcome | boolean {
-  if (hasTrait(adjective, 'predicative')) return false;
+  if (
+    hasTrait(adjective, 'predicative') ||
+    (hasTrait(adjective, 'nationality') && nominal.head.text === 'good')
+  )
+    return false;
   const precedesAdjective = nominal.first.tag === 'ADJ' && nominal.first !== nominal.head.first;
   if (hasTrait(adjective, 'colour', 'nationality') && precedesAdjective) return addDoubt();
   if (isAttestedModifier(adjective, nominal.head) || nominal.head.lemma === 'one') return true;

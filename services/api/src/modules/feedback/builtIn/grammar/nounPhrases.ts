@@ -112,6 +112,7 @@ export const NOUN_PHRASE_PRODUCTIONS = [
     (nounGroup) =>
       (isNoun(nounGroup) || hasTrait(nounGroup.head, 'partitive', 'collective')) && addDoubt(0.2, 1),
   ),
+  defineProduction('NounPhrase = no *Noun clause:WhClause', ({ head }) => head.text === 'idea'),
   defineProduction('NounPhrase = *NounGroup that clause:Clause', ({ head }) => hasTrait(head, 'clause')),
   defineProduction(
     'NounPhrase = *NounPhrase relative:Participial',

@@ -6,6 +6,7 @@ import {
   PREPOSITION_OBJECTS,
   VERB_PREPOSITIONS,
 } from '../lexicon/data/prepositions';
+import { findReading } from '../lexicon/getReadings';
 import { hasTrait, type WordClass } from '../lexicon/types';
 import { indexWordLists, parseWordSet } from '../lexicon/wordList';
 import { hasEarlierToken, matchesText } from '../parser/tokenContext';
@@ -23,7 +24,7 @@ const PREPOSITIONS_BY_BARE_NOUN: ReadonlyMap<string, string[]> = indexWordLists(
 const PARTICLE_PAIRS =
   parseWordSet(`along_with away_from away_with back_from back_to close_to down_on down_to far_from
   forward_to on_with out_about out_for out_on out_to out_with over_to up_for up_on up_to up_with`);
-const COMPARATIVE_PATTERN = /^(?:more|less|worse|rather|\w{2,}er)$/;
+const COMPARATIVE_PATTERN = /^(?:more|less|fewer|better|worse|rather|other|sooner|later|further|farther)$/;
 
 /** Returns true if `host` is known to take `preposition`: "depend on", "afraid of". */
 export function selectsPreposition(host: Word, preposition: string): boolean {
@@ -43,7 +44,11 @@ export function listPrepositionsBefore(noun: Word): string[] {
 }
 
 export function followsComparative(word: Word): boolean {
-  return hasEarlierToken(word.first, COMPARATIVE_PATTERN);
+  for (let token = word.first.previous; token; token = token.previous) {
+    if (COMPARATIVE_PATTERN.test(token.text) || findReading(token.text, 'Adjective', 'comparative'))
+      return true;
+  }
+  return false;
 }
 
 function isUnlistedName(word: Word): boolean {
@@ -102,7 +107,7 @@ function isAdverbial(preposition: Word, object: Word): boolean {
       return (
         isPointInTime(object) ||
         object.form === 'gerund' ||
-        hasTrait(object, 'reflexive', 'place') ||
+        hasTrait(object, 'reflexive', 'place', 'unit') ||
         /^(?:window|door|end)$/.test(object.text)
       );
     case 'since':

@@ -68,6 +68,7 @@ export const QUESTION_PRODUCTIONS = [
 
   defineProduction('Question = *InvertedClause'),
   defineProduction('Question = *InvertedClause or not'),
+  defineProduction('Question = *InvertedClause , too'),
   defineProduction('Question = *Inversion', ({ content }) => content.wordClass === 'Pronoun' && addCost(1.5)),
   defineProduction('Question = modifier:WhNominal *InvertedClause/'),
   defineProduction('Question = adjunct:WhAdverbial *InvertedClause'),

@@ -14,7 +14,8 @@ function checkImperative({ head: verb, content, parts }: Phrase): Outcome | bool
   const isState =
     hasTrait(content, 'stative') && !/^(?:remember|think|believe|guess|miss)$/.test(content.lemma);
   const isWish =
-    verb.lemma === 'have' && hasLaterToken(verb.first, /^(?:nice|good|great|fun|seat|look|safe)$/);
+    verb.lemma === 'have' &&
+    hasLaterToken(verb.first, /^(?:day|evening|night|weekend|time|trip|flight|fun|seat|look)$/);
   return isState && !isWish ? addDoubt(1, 2.5) : addDoubt(0.2, 1);
 }
 
@@ -71,6 +72,10 @@ export const SENTENCE_PRODUCTIONS = [
     ({ first }) => isBoundary(first.previous) && addDoubt(0.1, 0.5),
   ),
   defineProduction('Utterance = Interjection , *Utterance'),
+  defineProduction(
+    'Utterance = Name , *Main',
+    ({ head }) => !hasTrait(head, 'place', 'language', 'month', 'weekday') && addDoubt(0.4, 2),
+  ),
   defineProduction(
     'Utterance = Interjection *Utterance',
     ({ head }) =>

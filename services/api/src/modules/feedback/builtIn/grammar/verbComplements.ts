@@ -6,7 +6,7 @@ import { hasEarlierToken, isBoundary } from '../parser/tokenContext';
 import type { Outcome, Phrase, Production, Word } from '../parser/types';
 import { addCost, addDoubt, flagViolation, setContent } from './outcomes';
 
-const BARE_OBJECT_PAIRS = parseWordSet(BARE_OBJECTS);
+export const BARE_OBJECT_PAIRS = parseWordSet(BARE_OBJECTS);
 const ADJECTIVE_PAIRS = parseWordSet(VERB_ADJECTIVE_PAIRS);
 const ACTIVITIES_AFTER_GO = parseWordSet(GO_ACTIVITIES);
 

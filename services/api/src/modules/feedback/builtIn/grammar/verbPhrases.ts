@@ -7,6 +7,9 @@ import { isFinite } from './agreement';
 import { addCost, addDoubt, flagViolation, setContent } from './outcomes';
 import { checkAttachment } from './prepositionEvidence';
 
+/** "It is said that". */
+const IMPERSONAL_PASSIVE_PATTERN = /^(?:agree|argue|believe|claim|decide|estimate|expect|report|say|think)$/;
+
 /** Checks the form of the verb that follows `auxiliary`. What rightly follows "be" is a `Predicate`. */
 export function checkAuxiliaryComplement(
   { head: auxiliary }: Phrase,
@@ -146,6 +149,15 @@ export const VERB_PHRASE_PRODUCTIONS = [
   defineProduction('Attribute = *up|down|on|off|in', () => addDoubt(0.3, 2)),
   defineProduction('Predicate = *Attribute~'),
   defineProduction('Predicate = *Gerund~'),
+  defineProduction('Predicate = *gonna complement:VerbPhrase~', (_gonna, { head }) => head.form === 'base'),
+  defineProduction('VerbPhrase = *wanna complement:VerbPhrase~', (_wanna, { head }) => head.form === 'base'),
+  defineProduction(
+    'Predicate = *Verb that clause:Clause',
+    ({ head }) =>
+      head.form === 'participle' &&
+      IMPERSONAL_PASSIVE_PATTERN.test(head.lemma) &&
+      hasEarlierToken(head.first, /^it$/),
+  ),
   defineProduction('Predicate = about *Infinitive~'),
   defineProduction(
     'Predicate = *Participial',

@@ -2,6 +2,7 @@ import { inflectAdjective } from '../../../../language/inflection/inflectAdjecti
 import { listVerbSpellings, VERB_FORMS } from '../../../../language/inflection/inflectVerb';
 import { listLemmaCandidates } from '../../../../language/inflection/listLemmaCandidates';
 import { listPlurals } from '../../../../language/inflection/pluralizeNoun';
+import { LEXICON } from '../../../../language/spelling/lexicon';
 import { listContentTraits } from './contentTraits';
 import { createReading, hasTrait, type Reading, type WordForm } from './types';
 import { type ContentClass, findSenses } from './wordNet';
@@ -16,6 +17,8 @@ const FORM_SHARES: Partial<Record<WordForm, number>> = {
   gerund: 0.25,
 };
 const MAX_READING_COST = 5;
+/** "Gas" is not the plural of the much rarer "ga". */
+const MAX_LEMMA_ZIPF_DEFICIT = 1;
 /** The word lists hold only readings that learners use, however rare WordNet's corpus makes them. */
 const MAX_LISTED_READING_COST = 1;
 
@@ -58,7 +61,11 @@ function isRedundantLemma(reading: Reading, others: WeightedReading[]): boolean 
   if (reading.form !== 'base' || reading.traits.has('uncountable')) return false;
   if (reading.wordClass === 'Verb' && !/^(?:saw|found|fell|felt)$/.test(reading.lemma)) return false;
   return others.some(
-    ({ reading: other }) => other.wordClass === reading.wordClass && other.lemma !== reading.lemma,
+    ({ reading: other }) =>
+      other.wordClass === reading.wordClass &&
+      other.lemma !== reading.lemma &&
+      other.lemma.length > 2 &&
+      (LEXICON.get(other.lemma) ?? 0) >= (LEXICON.get(reading.lemma) ?? 0) - MAX_LEMMA_ZIPF_DEFICIT,
   );
 }
 
@@ -87,6 +94,7 @@ export function findCompoundReading(
   form: WordForm,
 ): Reading | undefined {
   const senses = findSenses(lemma, wordClass);
-  if (senses.length === 0) return undefined;
+  const isListedVerb = wordClass === 'Verb' && listContentTraits(lemma, wordClass, []).length > 0;
+  if (senses.length === 0 && !isListedVerb) return undefined;
   return createReading(wordClass, lemma, listContentTraits(lemma, wordClass, senses), form);
 }

@@ -10,6 +10,8 @@ import { type ContentClass, listVerbFrames, type Sense } from './wordNet';
 
 const TRAITS_BY_NOUN = indexWordLists(NOUN_TRAITS);
 const COUNT_ONLY_LEMMAS = parseWordSet(COUNT_ONLY_NOUNS);
+/** WordNet's first sense of these is not the person. */
+const PERSON_NOUNS = parseWordSet('fan person');
 const TRAITS_BY_VERB = indexWordLists(VERB_TRAITS);
 const TRAITS_BY_ADJECTIVE = indexWordLists(ADJECTIVE_TRAITS);
 
@@ -33,7 +35,8 @@ const MAX_MASS_ARTICLE_RATIO = 0.12;
 
 /** Estimates countability from how rarely the noun is plural, and how rarely it follows "a" rather than "the". */
 function estimateCountability(noun: string, semanticClass: SemanticClass | undefined): Trait[] {
-  if (semanticClass === 'person') return ['count'];
+  // The corpus lacks rare words and American spellings, which is no evidence that they are uncounted.
+  if (semanticClass === 'person' || getWordFrequency(noun) === 0) return ['count'];
   const pluralRatio = getWordFrequency(pluralizeNoun(noun)) / (getWordFrequency(noun) + 1);
   const indefiniteFrequency = getWordPairFrequency('a', noun) + getWordPairFrequency('an', noun);
   const articleRatio = indefiniteFrequency / (getWordPairFrequency('the', noun) + 1);
@@ -46,7 +49,7 @@ function listNounTraits(lemma: string, senses: Sense[]): Trait[] {
   const listedTraits = TRAITS_BY_NOUN.get(lemma) ?? TRAITS_BY_NOUN.get(lastWord) ?? [];
   const semanticClass = SEMANTIC_CLASSES_BY_FILE[senses[0]?.fileNumber ?? 0];
   const traits: Trait[] = semanticClass ? [...listedTraits, semanticClass] : [...listedTraits];
-  if (lemma === 'person') return ['person', 'count', 'countOnly'];
+  if (PERSON_NOUNS.has(lemma)) return ['person', 'count', 'countOnly'];
   if (traits.includes('uncountable')) return [...traits, 'mass'];
   if (traits.includes('mass')) return [...traits, 'count'];
   if (COUNT_ONLY_LEMMAS.has(lastWord)) return [...traits, 'count', 'countOnly'];

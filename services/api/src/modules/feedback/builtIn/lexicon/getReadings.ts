@@ -6,6 +6,8 @@ import { parseWordSet } from './wordList';
 
 const AMBIGUOUS_WORDS = parseWordSet(`${ALSO_CONTENT_WORDS} do does did have has had having`);
 
+const MAX_FREQUENT_READING_COST = 1;
+
 /** Holds known words only, so the lexicon bounds its size. */
 const readingsByWord = new Map<string, Reading[]>();
 
@@ -16,7 +18,7 @@ function listNumeralReadings(numeral: string): Reading[] {
   if (/-\p{L}/u.test(numeral)) return [createReading('Adjective', numeral, ['general', 'attributive'])];
   if (/0s$/.test(numeral)) return [createReading('Noun', 'decade', ['count'], 'plural')];
   const traits: Trait[] = [numeral === '1' ? 'takesSingular' : 'takesPlural'];
-  if (/^(?:1[5-9]|20)\d\d$/.test(numeral)) traits.push('year');
+  if (/^(?:1\d|20)\d\d$/.test(numeral)) traits.push('year');
   if (/^(?:\d|1[0-2]|\d\d?[:.]\d\d)$/.test(numeral)) traits.push('clock');
   return [createReading('Number', numeral, traits)];
 }
@@ -48,4 +50,9 @@ export function findReading(word: string, wordClass: WordClass, form?: WordForm)
   return getReadings(word)
     .filter((reading) => reading.wordClass === wordClass && (form === undefined || reading.form === form))
     .sort((first, second) => first.cost - second.cost)[0];
+}
+
+/** Returns true if `word` is often of `wordClass`, whatever it was parsed as: "work" is often a noun. */
+export function isOftenReadAs(word: string, wordClass: WordClass): boolean {
+  return (findReading(word, wordClass)?.cost ?? Infinity) < MAX_FREQUENT_READING_COST;
 }

@@ -89,7 +89,7 @@ const ENTRIES: Entry[] = [
   ]),
   ...listEntries('Conjunction', CONJUNCTIONS),
   ...listEntries('Interjection', INTERJECTIONS),
-  ...listEntries('Literal', "a.m a.m. ago else etc etc. nor o'clock p.m p.m. pm whether"),
+  ...listEntries('Literal', "a.m a.m. ago else etc etc. gonna nor o'clock p.m p.m. pm wanna whether"),
   ...listEntries('Negator', "not n't"),
   ...listEntries('Particle', PARTICLES),
   ...listEntries('Possessive', "'s '", [
@@ -102,6 +102,9 @@ const ENTRIES: Entry[] = [
   ...listEntries('Preposition', PREPOSITIONS),
   ...listEntries('Subordinator', SUBORDINATORS),
   ...listEntries('TimeWord', TIME_WORDS),
+
+  ['text', createReading('Verb', 'text', ['transitive', 'intransitive'], 'base', 1)],
+  ['texted', createReading('Verb', 'text', ['transitive', 'intransitive'], 'past')],
   ['one', createReading('Noun', 'one', ['count'], 'base', 1)],
   ['can', createReading('Noun', 'can', ['count', 'artifact'], 'base', 2.7)],
   ['will', createReading('Noun', 'will', ['count', 'mass', 'infinitive'], 'base', 2.7)],

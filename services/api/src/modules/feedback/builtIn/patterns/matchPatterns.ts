@@ -13,8 +13,8 @@ type Captures = Token[][];
 
 export interface PatternMatch extends Span {
   replacement: string;
-  /** The whole match, context included, after the replacement. */
-  rewrittenText: string;
+  /** The whole match, with the words around the replaced part. */
+  context: Span;
 }
 
 function getWord({ words }: ParsedSentence, token: Token | undefined): Word | undefined {
@@ -101,13 +101,12 @@ function createMatch(sentence: ParsedSentence, pattern: RewritePattern, captures
   const replacement = joinItems(
     pattern.replacement.split(' ').map((item) => renderItem(sentence, pattern, captures, item)),
   );
-  const before = quoteTokens(sentence, captures.slice(0, pattern.firstIndex).flat());
-  const after = quoteTokens(sentence, captures.slice(pattern.lastIndex + 1).flat());
+  const matchedTokens = captures.flat();
   return [
     {
       ...joinSpans(first, replacedTokens.at(-1) ?? first),
       replacement,
-      rewrittenText: joinItems([before, replacement, after]),
+      context: joinSpans(matchedTokens[0] ?? first, matchedTokens.at(-1) ?? first),
     },
   ];
 }

@@ -14,6 +14,10 @@ export interface RewritePattern {
   replacement: string;
 }
 
+function splitLines(lines: string): string[] {
+  return lines.trim().split(/\s*\n\s*/);
+}
+
 function parseElement(item: string): PatternElement {
   const notation = item.replace(/[[\]]/g, '');
   return {
@@ -46,8 +50,10 @@ function parsePattern(source: string): RewritePattern {
  *   `$2:gerund` also inflects its verb.
  */
 export function parsePatterns(lines: string): RewritePattern[] {
-  return lines
-    .trim()
-    .split(/\s*\n\s*/)
-    .map(parsePattern);
+  return splitLines(lines).map(parsePattern);
+}
+
+/** Parses patterns that only find words, and so have no brackets or replacement. */
+export function parseSearchPatterns(lines: string): RewritePattern[] {
+  return splitLines(lines).map((line) => parsePattern(`[${line}] =>`));
 }

@@ -4,6 +4,7 @@ import type { MistakeKind } from '../explanations/examples';
 import type { ViolationKind } from '../grammar/outcomes';
 import { hasTrait } from '../lexicon/types';
 import { quoteSpan } from '../parser/dependencies';
+import { isBoundary } from '../parser/tokenContext';
 import type { ParsedSentence, Violation, Word } from '../parser/types';
 import { matchPatterns } from '../patterns/matchPatterns';
 import { parsePatterns } from '../patterns/parsePatterns';
@@ -83,13 +84,26 @@ export function defineViolationRule(
       .flatMap((violation) => createFindings(sentence, proposeEdit(violation, sentence)));
 }
 
+/** Widens `context`, so that the quote neither starts inside a contraction nor ends before its noun. */
+function quoteCorrectedPhrase(
+  { text, tokens, words }: ParsedSentence,
+  context: Span,
+  correction: Correction,
+): string {
+  const host = tokens.find((token) => token.end === context.start && !isBoundary(token));
+  const determiner = words.find(({ end, relation }) => end === context.end && relation === 'determiner');
+  return applyCorrections(text, [correction], {
+    start: Math.min((host ?? context).start, correction.start),
+    end: Math.max((determiner?.parent ?? context).end, correction.end),
+  });
+}
+
 /** Defines a rule from rewrite patterns, one a line. Its cue is the corrected phrase. */
 export function definePatternRule(kind: MistakeKind, lines: string): Rule {
   const patterns = parsePatterns(lines);
   return (sentence) =>
-    matchPatterns(sentence, patterns).map((match) => ({
-      ...createCorrection(sentence, match, match.replacement),
-      kind,
-      cue: match.rewrittenText,
-    }));
+    matchPatterns(sentence, patterns).map((match) => {
+      const correction = createCorrection(sentence, match, match.replacement);
+      return { ...correction, kind, cue: quoteCorrectedPhrase(sentence, match.context, correction) };
+    });
 }

@@ -19,6 +19,7 @@ import { placePreposition } from './prepositions/placePreposition';
 import { sinceOrFor, timePreposition } from './prepositions/timePreposition';
 import { adverbBeforeObject, misplacedAdverb } from './sentences/adverbPosition';
 import { doubleConjunction } from './sentences/doubleConjunction';
+import { extraComma } from './sentences/extraComma';
 import { missingObject } from './sentences/missingObject';
 import { missingRelativePronoun } from './sentences/missingRelativePronoun';
 import { missingSubject, missingSubjectAfterOpener } from './sentences/missingSubject';
@@ -31,6 +32,7 @@ import { capitalization } from './spelling/capitalization';
 import { irregularComparative, irregularPlural, irregularVerb } from './spelling/irregularForm';
 import { missingApostrophe } from './spelling/missingApostrophe';
 import { misspelling } from './spelling/misspelling';
+import { mistypedShortWord } from './spelling/mistypedShortWord';
 import { formAfterAuxiliary } from './verbs/formAfterAuxiliary';
 import { formAfterBe } from './verbs/formAfterBe';
 import { formAfterPreposition, gerundAfterTo } from './verbs/formAfterPreposition';
@@ -64,8 +66,10 @@ const WORD_FORM_RULES = [
   irregularComparative,
   uncountablePlural,
   misspelling,
+  mistypedShortWord,
   capitalization,
   repeatedWord,
+  extraComma,
 ];
 
 const PHRASE_RULES = [

@@ -2,35 +2,46 @@
 export const ADVERB_TRAITS = {
   /** Before the subject. */
   initial: `above_all actually after_all afterward afterwards again all_in_all all_of_a_sudden
-    all_things_considered also anyway as_a_matter_of_fact as_a_result as_usual at_first at_first_glance at_last
-    at_least at_present at_the_same_time back_then besides by_contrast by_the_way even_so finally first
-    first_of_all for_example for_instance for_now from_now_on furthermore hence here however in_addition
-    in_conclusion in_contrast in_fact in_general in_other_words in_particular in_short in_the_end in_the_meantime
-    indeed instead later later_on little_by_little maybe meanwhile moreover most_of_all nevertheless next no_doubt
-    nonetheless now nowadays of_course often on_average on_balance on_the_contrary on_the_one_hand
-    on_the_other_hand on_the_whole once otherwise overall perhaps personally right_now second since_then so_far
-    someday somehow sometimes soon still suddenly then there therefore these_days third thus to_be_honest
-    to_begin_with to_conclude to_start_with to_sum_up usually what_is_more`,
+    all_things_considered also anyway as_a_matter_of_fact as_a_result as_a_rule as_a_whole as_i_see_it
+    as_usual at_first at_first_glance at_last at_least at_present at_the_same_time back_then
+    believe_it_or_not besides by_and_large by_contrast by_the_way even_now even_so even_today finally first
+    first_of_all for_example for_instance for_now for_that_reason for_the_same_reason for_this_reason
+    from_my_point_of_view from_now_on from_time_to_time furthermore hence here however in_addition
+    in_any_case in_conclusion in_contrast in_fact in_general in_hindsight in_my_view in_other_words
+    in_particular in_reality in_short in_the_end in_the_long_run in_the_meantime indeed instead
+    last_but_not_least later later_on little_by_little maybe meanwhile moreover most_of_all needless_to_say
+    nevertheless next no_doubt nonetheless now nowadays of_course often on_average on_balance
+    on_the_contrary on_the_one_hand on_the_other_hand on_the_whole on_top_of_that once otherwise overall
+    perhaps personally right_now second since_then so_far someday somehow sometimes soon still suddenly
+    that_said then there therefore these_days third thus to_be_honest to_begin_with to_conclude to_my_mind
+    to_start_with to_sum_it_up to_sum_up usually what_is_more`,
   /** Between the subject and the main verb. */
-  medial: `actually almost already also always at_least barely certainly definitely even ever finally first hardly
-    hardly_ever just kind_of mostly nearly never no_longer now often once only perhaps probably quite rarely really seldom
-    sometimes soon still then therefore usually`,
+  medial: `absolutely actually almost already also always at_least barely certainly completely definitely
+    entirely equally especially even ever finally first hardly hardly_ever highly just kind_of mostly nearly
+    never no_longer now often once only particularly perhaps probably quite rarely really seldom slightly
+    sometimes soon still then therefore totally truly usually`,
   /** After the verb and its complements. */
-  final: `a_bit a_little a_little_bit a_lot after_all afterward afterwards again again_and_again all_day_long
-    all_night_long all_of_a_sudden all_the_time all_the_way alone aloud already altogether barefoot by_no_means day_by_day all_along all_year_round halfway this_way that_way very_little as_well any_longer any_more anymore anytime
-    anyway apart as_soon_as_possible as_usual as_well at_all at_first at_last at_least at_once at_present
-    at_the_same_time back_and_forth before best better by_far by_now by_then earlier early either enough ever
-    ever_since face_to_face fast faster fine first for_a_while for_example for_free for_good for_instance for_long
-    for_now for_sure forever from_now_on from_time_to_time full-time further hard harder in_general in_particular
-    in_the_end in_vain indeed instead just_now last late lately later later_on less little_by_little long longer loud
-    louder more more_and_more most much next now now_and_then nowadays often on_average once once_again
-    once_in_a_while once_more one_by_one online out_loud overnight overtime part-time right_away right_now
-    since_then so_far so_much someday somehow sometime sometimes soon sooner sooner_or_later step_by_step straight
-    the_best the_most then these_days though together too too_much twice until_now very_much well yet`,
+  final: `a_bit a_little a_little_bit a_lot above after_all afterward afterwards again again_and_again
+    all_along all_day_long all_night_long all_of_a_sudden all_the_time all_the_way all_year_round alone
+    aloud already altogether and_so_on any_longer any_more anymore anytime anyway apart as_a_whole as_before
+    as_soon_as_possible as_usual as_well at_all at_first at_last at_least at_once at_present
+    at_the_same_time back_and_forth barefoot before before_long below best better by_far by_no_means by_now
+    by_then completely day_by_day earlier early either enough entirely equally ever ever_since exactly
+    face_to_face fast faster fine first for_a_while for_example for_free for_good for_instance for_long
+    for_now for_sure for_the_first_time forever from_now_on from_time_to_time full-time further halfway hard
+    harder in_common in_fact in_general in_particular in_the_end in_the_long_run in_total in_vain indeed
+    instead just_now last late lately later later_on less little_by_little long longer loud louder more
+    more_and_more most much next now now_and_then nowadays often on_average once once_again once_in_a_while
+    once_more one_by_one online out_loud overnight overtime part-time perfectly right_away right_now
+    since_then slightly so_far so_much someday somehow sometime sometimes soon sooner sooner_or_later
+    step_by_step straight that_way the_best the_most the_same_way then these_days this_way though
+    to_be_honest together too too_much twice until_now up_and_down upside_down very_little very_much well
+    yet`,
   /** Names a place or a direction; it can follow "be". */
-  place: `abroad ahead anywhere anywhere_else around away back behind close downstairs downtown east elsewhere
-    everywhere far far_away forward here home in_vain indoors inside left nearby next_door north nowhere out outdoors
-    outside overhead all_over over_here over_there overseas right somewhere somewhere_else south there upstairs west`,
+  place: `abroad ahead all_over anywhere anywhere_else around away back behind close down_there downstairs
+    downtown east elsewhere everywhere far far_away forward here home in_vain indoors inside left nearby
+    next_door north not_far nowhere out outdoors outside over_here over_there overhead overseas right
+    somewhere somewhere_else south there up_there upstairs west`,
   /** Before an adjective or an adverb. */
   degree: `a_bit a_little a_little_bit absolutely all almost completely definitely entirely equally especially
     exactly extremely fairly highly incredibly just kind_of least less more more_and_more most nearly particularly

@@ -34,18 +34,20 @@ export const WH_WORD_TRAITS = {
   /** Stands before a noun. */
   attributive: `how_many how_much what whatever which whose`,
   /** Stands for a place, a time, a manner or a reason. */
-  circumstance: `how how_far how_long how_many_times how_much how_often how_soon what_time when where why`,
+  circumstance: `how how_far how_long how_long_ago how_many_times how_much how_often how_soon what_time when
+    where why`,
 };
 
 export const MODALS = `can could may might must ought_to shall should will would`;
 
-export const PREPOSITIONS = `about above according_to across across_from after against ahead_of all_over along
-  along_with among apart_from around as as_for as_well_as at because_of before behind below beneath beside besides
-  between beyond by compared_to compared_with depending_on despite down due_to during except except_for for from
-  in in_addition_to in_case_of in_charge_of in_favor_of in_favour_of in_front_of in_honor_of in_spite_of
-  in_terms_of including inside instead_of into like near next_to of off on on_top_of onto opposite out_of outside
-  over past per rather_than regarding regardless_of since such_as than thanks_to through throughout till to toward
-  towards under unlike until up up_to upon via when_it_comes_to with with_a_view_to within without`;
+export const PREPOSITIONS = `about above according_to across across_from after against ahead_of all_over
+  along along_with among apart_from around as as_for as_well_as at because_of before behind below beneath
+  beside besides between beyond by compared_to compared_with depending_on despite down due_to during except
+  except_for for from in in_addition_to in_case_of in_charge_of in_contrast_to in_favor_of in_favour_of
+  in_front_of in_honor_of in_spite_of in_terms_of including inside instead_of into like near next_to of off
+  on on_top_of onto opposite out_of outside over past per rather_than regarding regardless_of since such_as
+  than thanks_to through throughout till to toward towards under underneath unlike until up up_to upon via
+  when_it_comes_to with with_a_view_to within without`;
 
 export const SUBORDINATORS = `after although as as_far_as as_if as_long_as as_soon_as as_though because before
   by_the_time even_if even_though ever_since every_time if in_case like now_that once provided_that since so_that
@@ -56,13 +58,16 @@ export const CONJUNCTIONS = `and but or so yet`;
 export const PARTICLES = `along apart around aside away back by down in off on out over round through together up`;
 
 /** Words and fixed phrases that are complete utterances. */
-export const INTERJECTIONS = `absolutely ah all_right alright awesome bye bye_bye certainly cheers
-  congratulations cool definitely exactly excuse_me fine good good_afternoon good_evening good_idea good_job
-  good_luck good_morning good_night goodbye great haha happy_birthday hello hey hi hmm just_a_moment lol maybe
-  me_neither me_too my_pleasure never_mind nice nice_to_meet_you nice_to_meet_you_too no no_problem no_thanks nope
-  not_at_all not_bad not_much not_really not_yet of_course of_course_not oh ok okay perfect please really right
-  same_here see_you see_you_later see_you_soon see_you_tomorrow sorry sounds_good sounds_great sure thank_you
-  thank_you_so_much thank_you_very_much thanks thanks_a_lot well well_done wow yeah yep yes you_too`;
+export const INTERJECTIONS = `absolutely ah all_right alright amazing awesome bye bye-bye bye_bye certainly
+  cheers congratulations cool definitely exactly excuse_me fine glad_to_meet_you good good_afternoon
+  good_evening good_idea good_job good_luck good_morning good_night good_to_know goodbye got_it great haha
+  happy_birthday have_fun hello hello_there hey hi hi_there hmm interesting just_a_moment lol maybe
+  me_neither me_too my_pleasure never_mind nice nice_talking_to_you nice_to_meet_you nice_to_meet_you_too no
+  no_idea no_problem no_thanks no_worries nope not_at_all not_bad not_much not_really not_sure not_yet
+  nothing_much nothing_special of_course of_course_not oh ok okay perfect please pretty_good really right
+  same_here see_you see_you_later see_you_soon see_you_tomorrow sorry sounds_good sounds_great
+  sounds_interesting sure take_care thank_you thank_you_so_much thank_you_very_much thanks thanks_a_lot
+  thanks_so_much very_good well well_done wonderful wow yeah yep yes you_too`;
 
 export const NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred
@@ -72,8 +77,9 @@ export const TIME_WORDS = `today tomorrow tonight yesterday the_day_after_tomorr
   the_other_day`;
 
 /** Listed words that are also ordinary nouns, verbs or adjectives. No other listed word is looked up in WordNet. */
-export const ALSO_CONTENT_WORDS = `alone awesome back best better close congratulations cool downtown earlier
-  early east far fast faster fine first forward full-time further good goodbye great half hard harder hello home
-  inside last late later left like little long longer loud louder march nearby next nice north ok okay online
-  opposite outside over overall overseas overtime part-time past perfect please pretty right round second sorry
-  south straight sure thanks third well west while only way`;
+export const ALSO_CONTENT_WORDS = `alone amazing awesome back best better close congratulations cool
+  downtown earlier early east far fast faster fine first forward full-time further good goodbye great half
+  hard harder hello home inside interesting last late later left like little long longer loud louder march
+  nearby next nice north ok okay online only opposite outside over overall overseas overtime part-time past
+  perfect please pretty right round second sorry south straight sure text thanks third way well west while
+  wonderful`;

@@ -16,40 +16,42 @@ export const NOUN_TRAITS = {
     transportation trash underwear unemployment violence warming warmth wealth weather wheat wifi wi-fi wildlife
     wisdom wool yoga`,
   /** Can be counted, and can also stand without a determiner. */
-  mass: `ability action activity addiction adventure advertising age agreement aid air alcohol ambition analysis
-    anxiety appearance approval architecture art authority autumn spring summer winter bacon balance ballet bamboo baseball basketball beauty
-    beer behavior behaviour belief birth blood breakfast breath brick broccoli brunch business butter cabbage cake
-    cancer candy capacity capital care cereal chance change character charity cheese chicken childhood chocolate
-    choice cinema class climate cloth coal coffee cold college color colour comedy comfort communication company
-    competition concentration concern conflict construction consumption contact content control conversation
-    cooking corn corruption cotton cream creativity credit crime criticism cuisine culture curiosity curry damage
-    dance danger data death debate debt delivery demand democracy depression design desire dessert detail
-    development difficulty dinner discipline discussion disease doubt drama economy education effort email emotion
-    energy error exercise experience exploration expression failure faith fame family fashion fat fear fire fish
-    flavor flavour flu fog food football force freedom friendship fruit fuel gas gender glass grammar grass
-    ground growth guitar hair ham heat help history hope ice ice_cream illness imagination improvement income
-    industry inflation influence injury ink innovation inspiration interest investment iron jam joy juice justice
-    kindness labor labour land language law leather life light litter loss love lunch makeup management marriage
-    material meaning meat medicine memory metal motivation movement nature noise oil opportunity pain paint part paper
-    passion pasta pay payment pepper performance perfume personality philosophy piano pie pizza plastic pleasure
-    popcorn potential power practice preparation pressure pride prison privacy production profit proof property
-    protection punishment quality rain reading reality religion rent respect responsibility rest risk rock
-    romance salad salmon salt sand sauce school science security sense service sex shade shampoo shelter shrimp
-    silence silk silver skill skin sleep smoke snow soap society soda soil soup space speech speed sport staff
-    status steak steel stone strength stress study style success sugar support talent taste tax tea technology
-    television theater theatre thought time toast trade tradition travel treatment trouble trust truth tuna tv
-    understanding university use value variety vocabulary volleyball war waste water weight wind wine wood work
-    writing yogurt youth`,
+  mass: `ability action activity addiction adventure advertising age agreement aid air alcohol ambition
+    analysis anxiety appearance approval architecture art authority autumn bacon balance ballet bamboo
+    baseball basketball beauty beer behavior behaviour belief birth blood breakfast breath brick broccoli
+    brunch business butter cabbage cake cancer candy capacity capital care cereal chance change character
+    charity cheese chicken childhood chocolate choice cinema class climate cloth coal coffee cold college
+    color colour comedy comfort common_sense communication company competition concentration concern
+    conflict construction consumption contact content control conversation cooking corn corruption cotton
+    cream creativity credit crime criticism cuisine culture curiosity curry damage dance danger data death
+    debate debt dedication delivery demand democracy depression design desire dessert detail development
+    difficulty dinner discipline discussion disease doubt drama economy education effort email emotion
+    energy error exercise experience exploration expression failure faith fame family fashion fat fear fire
+    fish flavor flavour flu fog food football force freedom friendship fruit fuel gas gender glass grammar
+    grass green ground growth guitar hair ham heat help history honor honour hope ice ice_cream illness
+    imagination improvement income industry inflation influence injury ink innovation inspiration interest
+    investment iron jam joy judgement judgment juice justice kindness labor labour land language law leather
+    life light litter logic loss love lunch makeup management marriage material meaning meat medicine memory
+    metal motivation movement nature noise oil opportunity pain paint paper part passion pasta pay payment
+    pepper performance perfume personality philosophy piano pie pizza plastic pleasure popcorn potential
+    power practice preparation pressure pride prison privacy production profit proof property protection
+    public_opinion punishment quality rain reading reality recognition religion rent respect responsibility
+    rest risk rock romance salad salmon salt sand sauce school science security sense service sex shade
+    shampoo shelter shrimp silence silk silver skill skin sleep smoke smoking snow soap society soda soil
+    soup space speech speed sport spring staff status steak steel stone strength stress study style success
+    sugar summer support talent taste tax tea technology television theater theatre thought time toast trade
+    tradition travel treatment trouble trust truth tuna tv understanding university use value variety
+    vocabulary volleyball war waste water weight wind wine winter wood work writing yogurt youth`,
   /** Plural without a singular, or without a plural ending. */
   pluralOnly: `belongings cattle clothes congratulations earnings goods groceries headphones jeans outskirts
     pajamas pants police pyjamas savings scissors shorts sunglasses surroundings thanks trousers`,
   /** Takes a singular or, as in British English, a plural verb. */
   collective: `army audience band choir class club committee community council couple crew crowd data family
-    generation government group half jury majority management media minority orchestra pair percent population
-    public rest staff statistics team youth`,
+    generation government group half jury majority management means media minority orchestra pair percent
+    population public rest series species staff statistics team youth`,
   /** "A number of people are": the verb may agree with the noun after "of". */
-  quantity: `bunch couple dozen group handful kind lot majority number pair part percent percentage proportion
-    quarter range series sort third type variety`,
+  quantity: `bunch couple dozen group handful kind lot majority number pair part percent percentage plenty
+    proportion quarter range series sort third type variety`,
   /** Followed by "of" and a noun with no article: "this kind of job". */
   classifier: `brand change choice form kind lack level piece place point sense slice sort source style type way`,
   duration: `age century day decade hour minute moment month night second semester term time week weekend while
@@ -67,25 +69,29 @@ export const NOUN_TRAITS = {
   /** There is one of it, so it takes "the". */
   unique: `air atmosphere beginning countryside earth end environment future government internet middle moon
     ocean past planet sea sky sun truth weather world`,
-  infinitive: `ability age attempt chance choice courage decision desire dream duty effort energy excuse failure
-    freedom goal idea intention money motivation need obligation offer opportunity option patience permission
-    place plan power pressure promise reason responsibility right strength tendency time urge way wish`,
-  clause: `argument belief chance claim conclusion doubt evidence fact fear feeling hope idea impression message
-    news opinion possibility proof reason risk rumor rumour sign statement theory thought view`,
+  infinitive: `ability age attempt chance choice courage decision desire dream duty effort energy excuse
+    failure freedom goal idea intention job money motivation need obligation offer opportunity option
+    patience permission place plan pleasure power pressure privilege promise reason responsibility right
+    strength tendency time turn urge way wish`,
+  clause: `argument belief chance claim conclusion doubt evidence fact fear feeling hope idea impression
+    message news opinion pity possibility proof reason risk rumor rumour shame sign statement theory thought
+    view`,
   /** Heads a relative clause that has no gap: "the day we met". */
   circumstance: `day minute moment morning night place reason summer time way week year`,
   /** Modifies other nouns freely: "a school trip". */
-  modifier: `airport art baby bank baseball basketball bathroom beach bedroom birthday book bus business car chess
-    childhood city class coffee college company computer country customer dance dream evening family fashion film
-    food football garden government guitar gym health high_school history holiday home hospital hotel internet job
-    kitchen language leather library math maths metal morning mountain movie music neighborhood night office paper
-    phone piano plastic pet police restaurant safety sales school science soccer space sport sports spring street
-    student summer tennis traffic train travel tv university video village water wedding weekend winter work yoga`,
+  modifier: `action airport art baby bank baseball basketball bathroom beach bedroom birthday book bus
+    business car chess childhood city class coffee college comedy company computer cooking country customer
+    dance dream evening family fantasy fashion film food football garden government guitar gym health
+    high_school history holiday home horror hospital hotel internet job kitchen language leather library
+    math maths metal morning mountain movie music neighborhood night office paper pet phone piano plastic
+    police pop restaurant rock safety sales school science soccer space sport sports spring street student
+    summer tennis tourist traffic train travel tv university video village water wedding weekend winter work
+    yoga`,
 };
 
 /** Words from learners' languages and recent coinages that English dictionaries lack. All may be uncounted. */
 export const LOANWORDS = `acai anime ao_dai app arepa asado baijiu banh banh_mi baozi bento bibimbap boba
-  brigadeiro bulgogi bun_cha cafe café caipirinha ceviche churrasco churro cosplay coxinha dim_sum e-book emoji
-  empanada feijoada gyoza hanami hanbok hotpot jiaozi k-drama k-pop kimbap kimchi kpop mahjong manga matcha miso
-  mochi mooncake onigiri onsen paella pho podcast ramen reggaeton sashimi selfie smartphone soba soju takoyaki
-  tamale tapa tempura tteokbokki udon vlog wifi youtuber`;
+  bookshop brigadeiro bulgogi bun_cha cafe café caipirinha ceviche churrasco churro cosplay coxinha dim_sum
+  e-book emoji empanada feijoada flatmate gyoza hanami hanbok hotpot jiaozi k-drama k-pop kimbap kimchi kpop
+  mahjong manga matcha miso mochi mooncake onigiri onsen paella pho podcast ramen reggaeton sashimi selfie
+  smartphone soba soju takoyaki tamale tapa tempura tteokbokki udon vlog washing-up wifi youtuber`;

@@ -66,7 +66,7 @@ export const NOUN_PREPOSITIONS = {
 
 /** The nouns that each preposition takes in an adverbial of place, time or manner. */
 export const PREPOSITION_OBJECTS = {
-  at: `age airport bakery bank bar beach beginning bottom bus_stop cafe café camp center centre church cinema
+  at: `age airport bakery bookshop bookstore bank bar beach beginning bottom bus_stop cafe café camp center centre church cinema
     clinic club coffee_shop college company concert conference corner cost counter desk door end entrance event
     expense factory festival front gate gym hospital hotel house level library mall market meeting moment museum
     office pace park party place point pool price rate restaurant school shop speed stadium stage start station

@@ -35,7 +35,7 @@ export const VERB_TRAITS = {
   /** "I want you to come." */
   objectInfinitive: `advise allow ask beg believe cause challenge choose consider convince enable encourage
     expect forbid force get help hire inspire instruct invite lead like love motivate need order pay permit
-    persuade prefer push remind require take teach tell train trust urge want warn`,
+    persuade prefer push remind require suppose take teach tell train trust urge want warn`,
   /** "She let me go." */
   objectBase: `feel have hear help let make notice see watch`,
   /** "I saw him running." */
@@ -56,8 +56,9 @@ export const VERB_TRAITS = {
   motion: `bring carry climb come commute cycle deliver drive emigrate escape fall fly get go head hurry invite
     jump lead move relocate return ride run rush sail send swim take transfer travel walk welcome`,
   /** Names a state, so it is unusual in the continuous and natural in the present inside a past story. */
-  stative: `agree be believe belong consist contain cost depend deserve disagree exist guess hate have hope know
-    like love matter mean miss need own prefer recommend remember seem suppose think understand want wish`,
+  stative: `agree be believe belong consist contain cost depend deserve disagree exist guess hate have hope
+    know like love matter mean miss need owe own prefer recommend remember seem suppose think understand
+    want wish`,
 };
 
 /** Verb and adjective pairs that are fixed: "fall asleep". */
@@ -70,9 +71,10 @@ export const GO_ACTIVITIES = `bowl camp climb cycle dance dive fish hike hunt jo
   skate ski snorkel snowboard surf swim travel walk`;
 
 /** Verb and object pairs whose countable noun takes no article. */
-export const BARE_OBJECTS = `bear_fruit catch_fire catch_sight commit_suicide give_birth give_rise give_way
-  have_room keep_track leave_home leave_room leave_town lose_face lose_sight lose_touch lose_track make_room
-  make_way miss_home play_ball play_catch play_cricket play_violin reach_home save_face say_goodbye
-  say_hello say_hi set_fire set_foot take_account take_advantage take_charge take_effect take_note take_notice
-  take_part take_place take_shape take_stock catch_sight_of give_birth_to give_rise_to keep_track_of lose_sight_of
-  lose_track_of set_foot_in take_advantage_of take_charge_of take_part_in take_stock_of`;
+export const BARE_OBJECTS = `bear_fruit catch_fire catch_sight catch_sight_of commit_suicide give_birth
+  give_birth_to give_rise give_rise_to give_way have_room keep_track keep_track_of leave_home leave_room
+  leave_town lose_face lose_sight lose_sight_of lose_touch lose_track lose_track_of make_room make_way
+  miss_home move_house play_ball play_catch play_cricket play_violin reach_home save_face say_goodbye
+  say_hello say_hi set_fire set_foot set_foot_in take_account take_advantage take_advantage_of take_charge
+  take_charge_of take_effect take_note take_notice take_part take_part_in take_place take_shape take_stock
+  take_stock_of`;

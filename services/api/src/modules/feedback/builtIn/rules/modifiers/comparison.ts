@@ -20,6 +20,7 @@ export const comparativeForm = defineWordRule((word) => {
   const degree = marker.text === 'more' ? 'comparative' : 'superlative';
   // In "more young people" and "most older people", the marker counts the noun.
   const mayCountNoun =
+    word.form !== 'superlative' &&
     (word.relation === 'modifier' || word.wordClass === 'Noun' || adjective.next?.tag === 'NOUN') &&
     !matchesText(marker.previous, /^(?:an?|the|my)$/);
   if (

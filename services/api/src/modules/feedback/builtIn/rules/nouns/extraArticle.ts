@@ -17,5 +17,7 @@ export const extraArticle = definePatternRule(
   throughout [the] history !of =>
   @love|@enjoy|in|with|@protect|to [the] nature $|and|because =>
   @go [the] shopping|swimming|fishing|camping $|with|on|every =>
+  i|he|she @have [a] long|short|curly|straight <Adjective.colour>? hair $|and =>
+  [a|an] some|any|many <Noun> =>
   `,
 );

@@ -1,6 +1,6 @@
 import { hasTrait } from '../../lexicon/types';
 import { parseWordSet } from '../../lexicon/wordList';
-import { findSubject } from '../../parser/dependencies';
+import { findDependent, findSubject } from '../../parser/dependencies';
 import { matchesText } from '../../parser/tokenContext';
 import type { Word } from '../../parser/types';
 
@@ -21,6 +21,8 @@ function isUnique(noun: Word, first: Word): boolean {
   // "At first sight" and "in third place" have no article.
   if (/^(?:first|second|third|fourth|fifth)$/.test(first.text))
     return noun.relation === 'subject' && hasTrait(noun, 'countOnly');
+  // "The award for best actress" names a title.
+  if (first.text === 'best' && first.previous?.text === 'for') return false;
   const isSelected =
     hasTrait(first, 'selective') ||
     first.form === 'superlative' ||
@@ -57,7 +59,7 @@ export function inferDefiniteness(noun: Word, first: Word): Definiteness | null 
   const isSpecified = first === noun && noun.next?.text === 'of';
   if (relation === 'complement' && parent.lemma === 'be')
     return isSpecified && findSubject(noun)?.text !== 'there' ? null : 'indefinite';
-  if (relation !== 'object' || isSpecified) return null;
+  if (relation !== 'object' || isSpecified || findDependent(parent, 'complement')) return null;
   if (/^(?:like|love|hate|enjoy|prefer)$/.test(parent.lemma))
     return hasTrait(noun, 'relative') ? null : 'general';
   const isHabit =

@@ -1,6 +1,8 @@
 import { getSubjectAgreement } from '../../editing/conjugate';
 import { selectArticle } from '../../editing/selectArticle';
 import { agreesWith } from '../../grammar/agreement';
+import { BARE_OBJECT_PAIRS } from '../../grammar/verbComplements';
+import { findReading } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import {
   findDependent,
@@ -37,12 +39,21 @@ function mayStandBare(noun: Word, first: Word): boolean {
   const isRepeated = noun.next?.next?.text === noun.text || first.previous?.previous?.text === noun.text;
   const isLabel = ['Number', 'Name', 'Noun', 'Possessive'].includes(noun.next?.wordClass ?? '');
   const isName = noun.first.isCapitalized && noun.previous !== undefined && noun.text !== 'internet';
+  const isIdiom =
+    (noun.text === 'reason' && noun.next?.text === 'to') ||
+    (first.text === 'second' && noun.text === 'hand') ||
+    (noun.relation === 'object' && BARE_OBJECT_PAIRS.has(`${noun.parent?.lemma} ${noun.text}`));
+  const mayBeAdjective = !hasTrait(noun, 'countOnly') && findReading(noun.text, 'Adjective')?.cost === 0;
+  const mayBeOwned = first.previous?.text === "'s" && first.previous.previous?.wordClass !== 'Pronoun';
   const isDetached = !noun.parent || (isBoundary(first.previous) && isBoundary(noun.next));
   return (
     isPaired ||
     isRepeated ||
     isLabel ||
     isName ||
+    isIdiom ||
+    mayBeAdjective ||
+    mayBeOwned ||
     isDetached ||
     (first === noun && BARE_NOUN_PATTERN.test(noun.text))
   );
@@ -52,7 +63,9 @@ function mayStandBare(noun: Word, first: Word): boolean {
 function findPluralCue(noun: Word): Word | undefined {
   const verb = noun.parent;
   if (noun.relation === 'subject')
-    return verb && !agreesWith(verb, 'singular') && !hasTrait(noun, 'unique', 'relative') ? verb : undefined;
+    return verb && !agreesWith(verb, 'singular') && !hasTrait(noun, 'unique', 'relative', 'quantity')
+      ? verb
+      : undefined;
   const subject =
     noun.relation === 'complement' && verb?.lemma === 'be' && hasTrait(noun, 'person') && findSubject(verb);
   return subject && subject.text !== 'you' && getSubjectAgreement(subject) === 'plural' ? subject : undefined;

@@ -1,5 +1,5 @@
 import { hasTrait } from '../../lexicon/types';
-import { findReading } from '../../lexicon/getReadings';
+import { isOftenReadAs } from '../../lexicon/getReadings';
 import { quoteSpan } from '../../parser/dependencies';
 import { defineViolationRule } from '../defineRule';
 
@@ -11,11 +11,13 @@ export const missingPossessive = defineViolationRule(
       hasTrait(owner, 'relative') ||
       /^(?:friend|best friend|parent|grandparent|neighbou?r|teacher|person)$/.test(owner.lemma);
     const mayBeVerb =
-      (findReading(noun.text, 'Verb')?.cost ?? Infinity) < 1 &&
-      noun.relation !== 'subject' &&
-      noun.relation !== 'object';
+      isOftenReadAs(noun.text, 'Verb') && noun.relation !== 'subject' && noun.relation !== 'object';
+    // In a transcript, "my friend carlos" has no capital to mark the name.
+    const mayBeName =
+      noun.text === 'bill' || !hasTrait(noun, 'countOnly', 'relative', 'uncountable', 'modifier', 'body');
     if (
       !isFamiliar ||
+      (mayBeName && owner.text !== 'people') ||
       mayBeVerb ||
       !sentence.isComplete ||
       !(hasTrait(owner.previous, 'possessive') || owner.text === 'people')

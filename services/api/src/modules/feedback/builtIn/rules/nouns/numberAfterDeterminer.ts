@@ -62,16 +62,17 @@ function repairSingular(determiner: Word, noun: Word): Edit | null {
   const isCount =
     (hasTrait(determiner, 'takesPlural') || text === 'how many') &&
     !hasTrait(determiner, 'year') &&
-    !/[%$:.]|^zero$/.test(text);
+    !/[%$:.]|\d-|^(?:zero|half)$/.test(text);
   // "Some day", "more room" and "all day" are right, and "21 century" means "the 21st century".
-  const isLot = /^(?:a lot of|lots of)$/.test(text) && hasTrait(noun, 'countOnly') && noun.text !== 'room';
+  const isLot =
+    /^(?:a lot of|lots of)$/.test(text) && hasTrait(noun, 'countOnly') && !/^(?:room|sun)$/.test(noun.text);
   const mayBeSingular =
     hasTrait(determiner, 'takesMass') &&
     !isLot &&
     (hasSingularVerb(noun) ||
       !hasTrait(noun, 'countOnly') ||
       hasTrait(noun, 'period', 'unique', 'classifier', 'quantity') ||
-      /^(?:reason|guy|kid|room|amount)$/.test(noun.text));
+      /^(?:reason|guy|kid|room|amount|system)$/.test(noun.text));
   return isCount && !mayBeSingular && noun.text !== 'century'
     ? { kind: 'pluralNoun', ...pluralizeWord(noun), cue: determiner }
     : null;
@@ -94,8 +95,10 @@ export const numberAfterDeterminer = defineViolationRule(
     // "A friend lives here" may have been misread as a compound.
     const mayBeVerb =
       noun.previous?.wordClass === 'Noun' && findReading(noun.text, 'Verb', 'thirdPerson') !== undefined;
+    const isInvariable = /^(?:data|means|series|species|crossroads|headquarters)$/.test(noun.last.text);
     if (
       isModifier ||
+      isInvariable ||
       mayBeVerb ||
       noun.dependents.some((word) => word.wordClass === 'Number' && word !== determiner)
     )

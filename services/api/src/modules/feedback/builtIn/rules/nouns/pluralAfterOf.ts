@@ -15,7 +15,7 @@ export const pluralAfterOf = defineWordRule((noun) => {
   if (
     hasTrait(noun, 'collective', 'uncountable', 'quantity', 'unknown') ||
     findDependent(noun, 'conjunct') ||
-    noun.last.next?.tag === 'NOUN'
+    (noun.last.next?.tag === 'NOUN' && noun.next?.wordClass !== 'Verb')
   )
     return null;
   const of = findFirstWord(noun).previous;

@@ -11,6 +11,8 @@ export const pronounCase = defineViolationRule('pronounCase', ({ word: pronoun }
   const replacement = (pronoun.relation === 'subject' ? SUBJECT_FORMS : OBJECT_FORMS).get(pronoun.text);
   if (!replacement || !sentence.isComplete || matchesText(pronoun.previous, /^(?:than|as|like|but|except)$/))
     return null;
+  // In "it hurt they feelings", a possessive was meant.
+  if (pronoun.relation !== 'subject' && matchesText(pronoun.next, /ing$/)) return null;
   if (pronoun.relation !== 'subject')
     return { kind: 'objectPronoun', span: pronoun, replacement, cue: pronoun.parent };
   if (['Verb', 'Preposition'].includes(pronoun.previous?.wordClass ?? '')) return null;
@@ -42,5 +44,6 @@ export const possessivePronoun = definePatternRule(
   is|was|are [my] $ => mine
   is|was|are [your] $ => yours
   this|that|it is|'s [mine] <Noun.countOnly> $ => my
+  <Preposition> [they] own => their
   `,
 );

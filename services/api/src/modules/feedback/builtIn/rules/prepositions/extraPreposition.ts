@@ -23,12 +23,17 @@ export const extraPreposition = definePatternRule(
   i|we|they|he|she @lack [of] =>
   i|we|they|can|will|may|people|to face [with] =>
   @resist|@obey [to] <Object> =>
-  [in|on|at] last|next week|month|year|weekend|summer|night|<Name.weekday> !'s|'|<Noun> =>
+  !@move|@check|@come|@hand|@sleep|@stay|@log|@go|@get|@look|it|them [in|on|at] last|next week|month|year|weekend|summer|night|<Name.weekday> !'s|'|<Noun> =>
   <Noun>|<Name>|^ [in|on|at] yesterday|tomorrow !'s|' =>
   <Noun>|<Name>|^ [in|on|at] every day|morning|evening|night|weekend|<Name.weekday> !of|<Noun> =>
   <Noun>|<Name>|^ [in|at] this morning|afternoon|evening|weekend !'s|<Noun> =>
   !the most|some|many|all [of] people|students|children|countries|men|women|parents|teenagers !'s|' =>
   near [from|of] my|the|our|here =>
   @play [to|at] football|soccer|tennis|basketball|volleyball !<Noun> =>
+  @be near [with] <Object> =>
+  i|we|he|she|they|n't really? @like|@love|@need [of] !course|all =>
+  for|by|and|not preventing|allowing|reducing|improving|using|solving [of] <Object> =>
+  will|can|may|it|this @cause [to] <Object> =>
+  @be against [of] <Object> =>
   `,
 );

@@ -35,8 +35,9 @@ export const missingPreposition = defineViolationRule(
   'missingPreposition',
   ({ word: object, trigger: verb }) => {
     const isAdverbial =
-      hasTrait(object, 'duration', 'period', 'unit', 'weekday', 'partitive', 'collective') ||
-      /^(?:way|turn|route|places|distance|bit|home)$/.test(object.text);
+      hasTrait(object, 'duration', 'period', 'unit', 'weekday', 'partitive') ||
+      object.text === 'a lot' ||
+      /^(?:generation|way|turn|route|places|distance|bit|home)$/.test(object.text);
     if (
       isAdverbial ||
       !['Noun', 'Name', 'Pronoun'].includes(object.wordClass) ||
@@ -44,7 +45,13 @@ export const missingPreposition = defineViolationRule(
     )
       return null;
     const preposition = selectPreposition(verb, object);
-    if (!preposition || object.text === 'that') return null;
+    // "Look me in the eye" is an idiom.
+    if (
+      !preposition ||
+      object.text === 'that' ||
+      (verb.lemma === 'look' && matchesText(object.next, /^(?:in|straight|right|up|over)$/))
+    )
+      return null;
     return {
       kind: 'missingPreposition',
       span: verb,
@@ -72,5 +79,6 @@ export const incompletePhrase = definePatternRule(
   @get|@wake [up] <Number.clock> o'clock|a.m.|am => up at
   [@pay] the|my|our @ticket|@meal|dinner|lunch|food|coffee $|and|with|by => $1 for
   [looking] my|his|her|a|an <Adjective>? @key|job|wallet|apartment => looking for
+  i|we|he|she|they @be <Adverb.degree>? [interested] <Object>|<Gerund> $ => interested in
   `,
 );

@@ -17,6 +17,7 @@ export const timePreposition = definePatternRule(
   [in|on] the same time $|i|we|and|he|she|they|it => at
   !@look [at|on] summer|winter|spring|autumn $|i|we|and|it|because => in
   [in|at] <Name.month> !<Number.year> <Number> => on
+  i|we|you must|should|will finish|submit|return|send|pay <Object> [until|till] <Name.weekday>|tomorrow|next => by
   `,
 );
 

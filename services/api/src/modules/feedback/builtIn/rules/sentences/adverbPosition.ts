@@ -45,5 +45,6 @@ export const misplacedAdverb = definePatternRule(
   i|we|he|she|they [never have|has] been|seen|visited|tried|eaten => $3 never
   @be not|n't? [enough old|big|good|strong|tall|large|rich|fast|warm] $|to|for => $4 enough
   @be [a quite] <Adjective> <Noun> !<Noun> => quite a
+  ^ [i|we|he|she|they yesterday|tomorrow|today] <VerbPhrase> => $3 $2
   `,
 );

@@ -1,11 +1,16 @@
 import { conjugateLike } from '../../editing/conjugate';
+import { DEMAND_PATTERN } from '../../grammar/agreement';
 import { findDependent, joinSpans } from '../../parser/dependencies';
+import { hasEarlierToken } from '../../parser/tokenContext';
 import { definePatternRule, defineViolationRule } from '../defineRule';
 
 /** "I no like fish", "she not went". */
 export const missingDo = defineViolationRule('missingDo', ({ word: negator, trigger: verb }) => {
   if (
     !findDependent(verb, 'subject') ||
+    hasEarlierToken(negator.first, DEMAND_PATTERN) ||
+    negator.first.previous?.tag === 'VERB' ||
+    negator.previous?.text === 'don' ||
     (verb.form === 'past' && verb.text.endsWith('ed') && !findDependent(verb, 'object'))
   )
     return null;

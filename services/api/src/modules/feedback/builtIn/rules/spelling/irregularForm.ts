@@ -31,7 +31,7 @@ export const irregularVerb = defineWordRule((word) => {
     !hasTrait(word, 'unknown') ||
     word.wordClass === 'Name' ||
     !word.text.endsWith('ed') ||
-    (word.text === 'costed' && !word.previous)
+    word.text === 'borned'
   )
     return null;
   const candidates = listLemmaCandidates(word.text).flatMap((stem) => findReading(stem, 'Verb')?.lemma ?? []);

@@ -16,7 +16,7 @@ const COMMON_MISSPELLINGS =
 const INFORMAL_PATTERN =
   /^(?:gonna|wanna|gotta|kinda|sorta|dunno|lol|omg|btw|idk|pls|plz|thx|a?(?:ha|he|ja)+h?|[hmu]+|.*(.)\1\1)$/;
 const BEFORE_FOREIGN_WORD_PATTERN =
-  /^(?:call|called|named|word|say|eat|eats|ate|eating|cook|cooks|cooked|cooking)$/;
+  /^(?:ad|cum|il|pro|viva|call|called|named|word|say|eat|eats|ate|eating|cook|cooks|cooked|cooking)$/;
 const BEFORE_NAME_PATTERN =
   /^(?:in|from|to|at|near|with|visit|visited|friend|sister|brother|cat|dog|am|'m|mr\.?|mrs\.?|ms\.?)$/;
 const MAX_EDIT_COST = 8;

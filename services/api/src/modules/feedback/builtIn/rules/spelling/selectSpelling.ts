@@ -11,6 +11,8 @@ import type { ParsedSentence, Token } from '../../parser/types';
 const CANDIDATE_COUNT = 8;
 const MIN_ZIPF = 2.2;
 const SPELLING_BY_SOUND_COST = 3;
+const FIRST_LETTER_COST = 2;
+const UNSUPPORTED_SPELLING_PENALTY = 2;
 const ATTESTED_PAIR_BONUS = 1.5;
 /** Candidates that score within this of the best are told apart by parsing the sentence with each. */
 const CLOSE_SCORE_RANGE = 2;
@@ -31,16 +33,23 @@ function sortCandidates(candidates: Candidate[]): Candidate[] {
 function computeSpellingCost(text: string, spelling: string): number {
   if (text.replace(/ye?s$/, 'ies').replace(/y(?=ed|er|est|ly|ful|ness)/, 'i') === spelling) return 1;
   const soundCost = SPELLING_BY_SOUND_COST + computeEditCost(respellBySound(text), respellBySound(spelling));
-  return Math.min(computeEditCost(text, spelling), soundCost);
+  return Math.min(
+    computeEditCost(text, spelling) + (text[0] === spelling[0] ? 0 : FIRST_LETTER_COST),
+    soundCost,
+  );
 }
 
-function scoreSpelling({ text, previous, next }: Token, spelling: string): Candidate {
+function countAttestedPairs({ previous, next }: Token, spelling: string): number {
   const pairFlags = [
     isAttestedWordPair(previous?.text ?? '', spelling),
     isAttestedWordPair(spelling, next?.text ?? ''),
   ];
-  const likelihood = (LEXICON.get(spelling) ?? 0) + ATTESTED_PAIR_BONUS * pairFlags.filter(Boolean).length;
-  return { spelling, score: computeSpellingCost(text, spelling) - likelihood };
+  return pairFlags.filter(Boolean).length;
+}
+
+function scoreSpelling(token: Token, spelling: string): Candidate {
+  const likelihood = (LEXICON.get(spelling) ?? 0) + ATTESTED_PAIR_BONUS * countAttestedPairs(token, spelling);
+  return { spelling, score: computeSpellingCost(token.text, spelling) - likelihood };
 }
 
 /** Returns the correction of `token` that best fits its sentence, or null if none is near and clearly the best. */
@@ -60,5 +69,8 @@ export function selectSpelling(token: Token, { text }: ParsedSentence, maxEditCo
   const [best, runnerUp] =
     closeCandidates.length > 1 ? sortCandidates(closeCandidates.map(addParseCost)) : closeCandidates;
   if (!best || (runnerUp && runnerUp.score - best.score < MIN_SCORE_MARGIN)) return null;
-  return computeSpellingCost(token.text, best.spelling) <= maxEditCost ? best.spelling : null;
+  // A correction that no neighbor supports may replace a rare or foreign word with an unrelated one.
+  const costLimit =
+    countAttestedPairs(token, best.spelling) > 0 ? maxEditCost : maxEditCost - UNSUPPORTED_SPELLING_PENALTY;
+  return computeSpellingCost(token.text, best.spelling) <= costLimit ? best.spelling : null;
 }

@@ -2,7 +2,7 @@ import { inflectVerb } from '../../../../../language/inflection/inflectVerb';
 import { getWordPairFrequency } from '../../../../../language/wordPairs';
 import { conjugate, conjugateLike, getSubjectAgreement, getTense } from '../../editing/conjugate';
 import { isFinite } from '../../grammar/agreement';
-import { findReading } from '../../lexicon/getReadings';
+import { findReading, isOftenReadAs } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import { parseWordSet } from '../../lexicon/wordList';
 import { findSubject, joinSpans, listAdjuncts } from '../../parser/dependencies';
@@ -63,9 +63,15 @@ function proposeSimpleTense(sentence: ParsedSentence, be: Word, verb: Word, subj
 export const formAfterBe = defineViolationRule('verbAfterBe', ({ word: verb, trigger: be }, sentence) => {
   const subject = findSubject(be);
   // "All I do is work" and "What he did was call" are right.
-  if (!subject || /^(?:do|does|did)$/.test(be.previous?.text ?? '') || /^(?:there|all)$/.test(subject.text))
+  if (!subject || /^(?:there|all)$/.test(subject.text)) return null;
+  if (sentence.words.some(({ lemma, start }) => lemma === 'do' && start >= subject.start && start < be.start))
     return null;
-  if (verb.form === 'base' && GOAL_NOUNS.has(subject.lemma))
+  // "It is agreed that", "it was further decided", "the problem is trust".
+  const isPersonal = hasTrait(subject, 'subjectOnly', 'person');
+  const mayBeNoun =
+    isFinite(be) && isOftenReadAs(verb.text, 'Noun') && !isPersonal && !hasOwnComplement(verb);
+  if (mayBeNoun || verb.text === 'further' || (verb.text === 'agreed' && !isPersonal)) return null;
+  if (verb.form === 'base' && isFinite(be) && GOAL_NOUNS.has(subject.lemma))
     return { kind: 'infinitive', span: verb, replacement: `to ${verb.text}`, cue: joinSpans(subject, be) };
   if (verb.form === 'base' && subject.lemma === 'hobby')
     return {
@@ -85,7 +91,5 @@ export const formAfterBe = defineViolationRule('verbAfterBe', ({ word: verb, tri
     return { kind: 'participle', span: verb, replacement: inflectVerb(verb.lemma, 'participle'), cue: be };
   if (isMeantAsContinuous(be, verb) || be.text === 'been')
     return { kind: 'continuous', span: verb, replacement: inflectVerb(verb.lemma, 'gerund'), cue: be };
-  const mayBeNoun =
-    (findReading(verb.text, 'Noun')?.cost ?? Infinity) < 1 && !hasTrait(subject, 'subjectOnly', 'person');
-  return isFinite(be) && !mayBeNoun ? proposeSimpleTense(sentence, be, verb, subject) : null;
+  return isFinite(be) ? proposeSimpleTense(sentence, be, verb, subject) : null;
 });

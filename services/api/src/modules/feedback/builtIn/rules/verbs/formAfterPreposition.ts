@@ -1,6 +1,6 @@
 import { inflectVerb } from '../../../../../language/inflection/inflectVerb';
-import { selectsPreposition } from '../../grammar/prepositionEvidence';
-import { findReading } from '../../lexicon/getReadings';
+import { isBareNounPhrase, selectsPreposition } from '../../grammar/prepositionEvidence';
+import { isOftenReadAs } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import { findDependent, joinSpans } from '../../parser/dependencies';
 import { definePatternRule, defineViolationRule } from '../defineRule';
@@ -9,9 +9,11 @@ import { definePatternRule, defineViolationRule } from '../defineRule';
 export const formAfterPreposition = defineViolationRule(
   'verbAfterPreposition',
   ({ word: verb, trigger: preposition }) => {
-    const mayBeNoun =
-      (findReading(verb.text, 'Noun')?.cost ?? Infinity) < 1 && !findDependent(verb, 'object');
-    if (mayBeNoun || preposition.next !== verb) return null;
+    const mayBeNoun = isOftenReadAs(verb.text, 'Noun') && !findDependent(verb, 'object');
+    // "Take into account the cost", "from start to finish".
+    const isIdiom =
+      isBareNounPhrase(preposition, verb) || (preposition.text === 'from' && verb.next?.text === 'to');
+    if (mayBeNoun || isIdiom || preposition.next !== verb) return null;
     const host = preposition.parent;
     const isPurpose =
       preposition.text === 'for' &&
@@ -19,6 +21,7 @@ export const formAfterPreposition = defineViolationRule(
       host.wordClass !== 'Interjection' &&
       (!selectsPreposition(host, 'for') ||
         hasTrait(host, 'motion', 'infinitive') ||
+        hasTrait(host.parent?.parent, 'motion') ||
         /^(?:study|work|save)$/.test(host.lemma)) &&
       host.lemma !== 'sorry';
     if (isPurpose)

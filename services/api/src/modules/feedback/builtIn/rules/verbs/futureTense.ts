@@ -1,4 +1,5 @@
 import { hasTrait } from '../../lexicon/types';
+import { hasLaterToken } from '../../parser/tokenContext';
 import { defineWordRule } from '../defineRule';
 import { findFutureTime, isTensedVerb } from './timeReference';
 
@@ -13,7 +14,15 @@ export const futureTense = defineWordRule((verb) => {
   const hasVerbalDependent = verb.dependents.some(
     ({ wordClass }) => wordClass === 'Verb' || wordClass === 'Auxiliary',
   );
-  if (!cue || hasVerbalDependent || hasTrait(verb, 'clause') || ARRANGING_PATTERN.test(verb.lemma))
+  // In "I baked a cake for the party tomorrow", the time belongs to the party.
+  const mayDescribeEvent = cue && cue.start > verb.start && hasLaterToken(verb.last, /^(?:for|about)$/);
+  if (
+    !cue ||
+    mayDescribeEvent ||
+    hasVerbalDependent ||
+    hasTrait(verb, 'clause') ||
+    ARRANGING_PATTERN.test(verb.lemma)
+  )
     return null;
   return { kind: 'futureTense', span: verb, replacement: `will ${verb.lemma}`, cue };
 });

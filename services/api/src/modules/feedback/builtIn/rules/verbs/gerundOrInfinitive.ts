@@ -1,4 +1,5 @@
 import { inflectVerb } from '../../../../../language/inflection/inflectVerb';
+import { isOftenReadAs } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import { findDependent, findLastWord, joinSpans } from '../../parser/dependencies';
 import { defineViolationRule } from '../defineRule';
@@ -16,6 +17,9 @@ export const gerundOrInfinitive = defineViolationRule(
       (governor.form === 'participle' && governor.parent?.lemma !== 'have')
     )
       return null;
+    // "Have occasion to" has a noun, and "it is suggested to be" is a passive.
+    if (governor.lemma === 'have' && isOftenReadAs(verb.text, 'Noun')) return null;
+    if (governor.previous?.lemma === 'be' && governor.text.endsWith('ed')) return null;
     const cue = joinSpans(governor, lastGoverningWord);
     if (object && hasTrait(governor, 'objectBase')) {
       const isBeing = hasTrait(object, 'objectOnly', 'person') || object.text === 'you';

@@ -1,5 +1,5 @@
 import { conjugateLike } from '../../editing/conjugate';
-import { findReading } from '../../lexicon/getReadings';
+import { findReading, isOftenReadAs } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import { findDependent } from '../../parser/dependencies';
 import { defineViolationRule } from '../defineRule';
@@ -11,12 +11,12 @@ export const parallelVerbs = defineViolationRule(
   ({ word: verb, trigger: firstVerb }, { words }) => {
     if (
       verb.form !== 'base' ||
+      (findReading(verb.text, 'Adjective')?.cost === 0 && !findDependent(verb, 'object')) ||
       firstVerb.wordClass !== 'Verb' ||
       findReading(verb.text, 'Verb', firstVerb.form)
     )
       return null;
-    const mayBeNoun =
-      (findReading(verb.text, 'Noun')?.cost ?? Infinity) < 1 && !findDependent(verb, 'object');
+    const mayBeNoun = isOftenReadAs(verb.text, 'Noun') && !findDependent(verb, 'object');
     const mayFollowOtherVerb = words.some(
       (word) =>
         word.wordClass === 'Verb' &&

@@ -14,6 +14,7 @@ import { defineWordRule, type Edit, type SentenceInContext } from '../defineRule
 import {
   findPastTime,
   findStoryTime,
+  followsInvertedAuxiliary,
   hasPresentTime,
   isAction,
   isOccasion,
@@ -26,6 +27,8 @@ import {
 /** These look back from the present: "I remember meeting her last year". */
 const RECALLING_PATTERN =
   /^(?:remember|recall|think|believe|miss|know|forget|regret|say|admit|deny|appreciate|thank|apologi[sz]e)$/;
+/** A costlier reading as a verb is a misread noun. */
+const MAX_READING_COST = 2;
 const SEQUENCE_PATTERN = /^(?:then|finally|suddenly|later|afterwards?|after)$/;
 
 /** Returns true if `time` may belong to a word between it and the verb: "I like the cake from yesterday". */
@@ -38,7 +41,7 @@ function mayBelongElsewhere({ words }: SentenceInContext, verb: Word, time: Span
       .some(
         ({ lemma, wordClass }) =>
           RECALLING_PATTERN.test(lemma) ||
-          /^(?:than|as|about|since)$/.test(lemma) ||
+          /^(?:than|as|about|since|from)$/.test(lemma) ||
           (wordClass === 'Preposition' && verb.wordClass === 'Verb' && !isAction(verb)),
       )
   );
@@ -47,8 +50,7 @@ function mayBelongElsewhere({ words }: SentenceInContext, verb: Word, time: Span
 function findOwnTime(sentence: SentenceInContext, verb: Word): Span | undefined {
   const time = findPastTime(verb);
   // "I feel better after I moved" describes the result, which lasts.
-  const isResult =
-    time && /^after/i.test(sentence.text.slice(time.start)) && (!isAction(verb) || hasPresentTime(verb));
+  const isResult = time && /^after/i.test(sentence.text.slice(time.start));
   return time && !isResult && !mayBelongElsewhere(sentence, verb, time) ? time : undefined;
 }
 
@@ -73,7 +75,7 @@ function findInheritedTime(sentence: SentenceInContext, verb: Word): Edit['cue']
 export const pastTense = defineWordRule((verb, sentence) => {
   if (!isPresentTense(verb) && !(verb.text === 'can' && isTensedVerb(verb))) return null;
   const cue = findOwnTime(sentence, verb) ?? findInheritedTime(sentence, verb);
-  if (!cue) return null;
+  if (!cue || verb.cost > MAX_READING_COST || followsInvertedAuxiliary(verb)) return null;
   if (verb.text === 'can') {
     const not = verb.next?.text === 'not' ? verb.next : undefined;
     return {

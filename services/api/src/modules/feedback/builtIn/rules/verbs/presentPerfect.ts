@@ -43,6 +43,8 @@ export const presentPerfect = defineWordRule((verb) => {
   const time = findTimeUntilNow(verb);
   const subject = findSubject(verb);
   const isSupportingDo = verb.wordClass === 'Auxiliary' && verb.lemma === 'do';
+  // "She has since moved" has the adverb.
+  if (verb.lemma === 'have' && time && (verb.next === time || time.previous?.text === 'long')) return null;
   if (!time || !subject || subject.start > verb.start || isSupportingDo || verb.next?.wordClass === 'Negator')
     return null;
   // "It is two years since we met", "This is my first trip since May".

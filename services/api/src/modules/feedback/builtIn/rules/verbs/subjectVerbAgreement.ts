@@ -1,10 +1,25 @@
 import { conjugate, getSubjectAgreement, getTense } from '../../editing/conjugate';
 import { agreesWith } from '../../grammar/agreement';
+import { findCompoundReading } from '../../lexicon/contentReadings';
 import { findReading } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
+import { findSenses } from '../../lexicon/wordNet';
 import { findDependent, findFirstWord, findLastWord, joinSpans } from '../../parser/dependencies';
 import type { Word } from '../../parser/types';
 import { defineViolationRule } from '../defineRule';
+import { followsInvertedAuxiliary } from './timeReference';
+
+/** "Adams" and "Mars" look like plurals when their capital letter also starts the sentence. */
+function mayBeName(subject: Word): boolean {
+  if (hasTrait(subject, 'unknown')) return subject.text.length < 3;
+  const isListedAsWritten = findSenses(subject.text, 'Noun').length > 0;
+  return (
+    subject.form === 'plural' &&
+    subject.first.tag === 'PROPN' &&
+    isListedAsWritten &&
+    !hasTrait(subject, 'countOnly')
+  );
+}
 
 /** "Ten years is a long time", "a number of us are", "fish and chips is": meaning overrides the noun's form. */
 function allowsEitherNumber(subject: Word, verb: Word): boolean {
@@ -33,6 +48,8 @@ function mayBeCompound(subject: Word, verb: Word): boolean {
   const hasComplement = verb.dependents.some(
     ({ relation }) => relation !== 'subject' && relation !== 'adjunct' && relation !== 'marker',
   );
+  const isListedCompound = findCompoundReading(`${verb.first.previous?.text} ${verb.lemma}`, 'Noun', 'base');
+  if (isListedCompound && !hasTrait(verb.previous, 'person')) return true;
   const isUsualNoun = (findReading(verb.text, 'Noun')?.cost ?? Infinity) < 1.5;
   return (
     verb.previous?.wordClass === 'Noun' &&
@@ -54,11 +71,18 @@ export const subjectVerbAgreement = defineViolationRule(
       ({ start, wordClass, text }) =>
         start > subject.start && start < verb.start && (/Verb|Auxiliary/.test(wordClass) || text === ','),
     );
-    const isUnknownName = hasTrait(subject, 'unknown') && subject.text.length < 3;
+    // In "travelling by plane is fast" and "until you know it", the verb belongs to the word before it.
+    const isDetached =
+      verb.previous !== subject &&
+      subject.start < verb.start &&
+      ['Preposition', 'Pronoun'].includes(verb.previous?.wordClass ?? '') &&
+      !hasTrait(verb.previous, 'objectOnly');
+    if (isDetached || findFirstWord(subject).previous?.text === 'all' || followsInvertedAuxiliary(verb))
+      return null;
     if (
       isSubjectWrong ||
       isComplex ||
-      isUnknownName ||
+      mayBeName(subject) ||
       mayBeCompound(subject, verb) ||
       verb.previous?.text === 'to'
     )

@@ -27,6 +27,13 @@ export function isTensedVerb(word: Word): boolean {
   return word.relation === 'conjunct' && word.parent !== undefined && isTensedVerb(word.parent);
 }
 
+/** Returns true for "tell" in "only then did she tell me", where the auxiliary carries the tense. */
+export function followsInvertedAuxiliary(verb: Word): boolean {
+  const subject = findDependent(verb, 'subject');
+  const previous = subject && findFirstWord(subject).previous;
+  return verb.form === 'base' && (previous?.lemma === 'do' || hasTrait(previous, 'modal'));
+}
+
 /** "Put" and "read" are also past forms, so they count as neither present nor past. */
 export function isPresentTense(verb: Word): boolean {
   return (

@@ -15,9 +15,6 @@ export const wrongAuxiliary = definePatternRule(
   ^|and|but i|we|they [never|always been|seen|eaten|done] => have $3 $4
   ^|and|but he|she [never|always been|seen|eaten|done] => has $3 $4
   ^|and|but i|we|they [been] => have been
-  i|we|you|he|she|they will [can] <Verb.base> => be able to
   i [am|'m not can] <Verb.base>|<Noun> => can't
-  ^|and i [am|'m] born in|on => was
-  ^|and he|she [is] born in|on => was
   `,
 );

@@ -1,4 +1,5 @@
 import { conjugateLike } from '../../editing/conjugate';
+import { hasTrait } from '../../lexicon/types';
 import { indexWordLists } from '../../lexicon/wordList';
 import { findDependent } from '../../parser/dependencies';
 import { matchesText } from '../../parser/tokenContext';
@@ -9,7 +10,7 @@ const VERB_CHANGES_BY_OBJECT = indexWordLists({
   'do>make': `appointment choice complaint decision difference effort error excuse friend mistake money noise
     phone_call progress promise reservation suggestion`,
   'do>have': 'party picnic',
-  'do>take': 'nap photo selfie',
+  'do>take': 'nap photo selfie trip',
   'do>ask': 'question',
   'do>commit': 'crime',
   'make>do': 'chore exercise harm homework housework laundry research shopping sport yoga',
@@ -26,7 +27,7 @@ const VERB_CHANGES_BY_OBJECT = indexWordLists({
   'talk>tell': 'joke story',
   'drink>take': 'pill',
   'eat>take': 'medicine pill',
-  'see>have': 'nightmare',
+  'see>have': 'dream nightmare',
   'see>watch': 'tv television',
   'look>watch': 'film movie tv television',
   'lose>miss': 'bus flight train',
@@ -56,10 +57,12 @@ export const collocation = defineWordRule((verb) => {
     ['Adjective', 'Noun', 'Verb'].includes(object.next?.wordClass ?? '')
   )
     return null;
+  const determiner = findDependent(object, 'determiner');
+  if (change === 'see>watch' && determiner) return null;
   if (
-    ((verb.lemma === 'see' && object.lemma !== 'nightmare') ||
-      (verb.lemma === 'do' && /^(?:question|crime)$/.test(object.lemma))) &&
-    matchesText(findDependent(object, 'determiner'), verb.lemma === 'see' ? /./ : /^th/)
+    /^(?:question|crime|trip|dream)$/.test(object.lemma) &&
+    verb.lemma !== 'make' &&
+    hasTrait(determiner, 'definite')
   )
     return null;
   const [lemma = '', ...particles] = change.slice(change.indexOf('>') + 1).split(' ');
@@ -84,5 +87,6 @@ export const collocationPhrase = definePatternRule(
   english is not? very|so? [well] $ => good
   @feel very|so|really? [happily] $|when|and|because => happy
   @feel very|so|really? [sadly] $|when|and|because => sad
+  [@play ski] => @go skiing
   `,
 );

@@ -26,7 +26,8 @@ export const similarSpelling = definePatternRule(
   to|can|n't|not [breath] $|fresh|the|in|deeply|clean => breathe
   to|will|can|must|should|n't [chose] => choose
   my|our|their|your|his|daily|whole|everyday [live] $|is|was|and|in|will => life
-  i|we|they|to [life] in|with|here|there|alone => live
+  i|we|they [life] in|with|here|there|alone => live
+  @want|@like|@prefer|@have to [life] in|with|here|there|alone => live
   i|we|n't [thing] that|it|so|about|the|you|i|we|this => think
   i|we|n't [now] that|how|what|him|it <Pronoun>|to|$ => know
   n't|not [no] how|what|where|why|him|her => know
@@ -45,6 +46,15 @@ export const similarSpelling = definePatternRule(
   ^ [may be] i|we|he|she|they|it|you => maybe
   ^ [more over] => moreover
   [now a days] => nowadays
+  !<Determiner> @turn|@switch [of] the|my|your @light|tv|computer|phone => off
+  ^|and|but|because|think|so|that [its] very|quite|always <Adjective> !<Noun>|<Adjective> => it's
+  for|of|with|in|by [it 's] <Noun> => its
+  ^ of [cause] , => course
+  the [over] hand => other
+  !at|<Preposition> [some times] i|we|they|it|he|she|people|the => sometimes
+  @be|very|too|so|more [expansive] $|for|than|to => expensive
+  developing|developed|poor|poorer|foreign|european [counties] => countries
+  this|these|both|many|some|other|such [thinks] are|or|like|$ => things
   `,
 );
 
@@ -66,5 +76,7 @@ export const similarMeaning = definePatternRule(
   [almost] of the|my|them|us|our => most
   @find|@get|@have|@need|for a <AdjectiveGroup>? [work] $|in|at|as => job
   @have a? lot|lots|so|much? of? [funny] $|with => fun
+  ^ [almost] <Adjective> people|students|children => most
+  i|we|he|she|they [@pass] my|our|his|her|their|the @holiday|@vacation|@weekend in|at|with => @spend
   `,
 );

@@ -57,5 +57,11 @@ export const fixedPhrase = definePatternRule(
   @want [that you] <Verb.base> => you to
   @want [that i] <Verb.base> => me to
   @want [that we] <Verb.base> => us to
+  i|we|you|he|she|they will [can] <Verb.base> => be able to
+  ^|and i [am|'m] born in|on => was
+  ^|and he|she [is] born in|on => was
+  @suggest [me to] <Verb.base> => that I
+  @suggest [you to] <Verb.base> => that you
+  @be [so] fun day|place|person|trip $ => such a
   `,
 );

@@ -12,7 +12,7 @@ const ADJECTIVES_BY_NOUN = parseWordMap(`anger:angry beauty:beautiful comfort:co
   popularity:popular pride:proud sadness:sad safety:safe silence:silent spice:spicy success:successful
   sun:sunny talent:talented taste:tasty thirst:thirsty wind:windy`);
 const NOUNS_BY_ADJECTIVE = parseWordMap(`confident:confidence creative:creativity different:difference
-  economic:economy healthy:health important:importance successful:success violent:violence`);
+  economic:economy healthy:health important:importance successful:success true:truth violent:violence`);
 const VERBS_BY_NOUN = parseWordMap(`advice:advise analysis:analyze belief:believe choice:choose
   communication:communicate complaint:complain decision:decide development:develop discussion:discuss growth:grow
   improvement:improve loss:lose proof:prove protection:protect response:respond solution:solve success:succeed`);

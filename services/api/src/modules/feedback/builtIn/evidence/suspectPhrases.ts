@@ -1,0 +1,49 @@
+import type { Span } from '@mynah/shared';
+import type { ParsedSentence } from '../parser/types';
+import { matchPatterns } from '../patterns/matchPatterns';
+import { parseSearchPatterns } from '../patterns/parsePatterns';
+
+/** Grammatical, but usually a word-for-word translation. Each can be right, so it is not reported as an error. */
+const SUSPECT_PATTERNS = parseSearchPatterns(`
+  @have a|one|some|many @doubt about|$
+  @have|@make a promise with
+  @have the hair|eyes|skin|face|nose|legs|hands
+  @have a <AdjectiveGroup> <Adjective>? hair|skin
+  @have <Determiner>? reason|fear|cold|heat|sleep|shame|hurry|luck|sure $|of|because|and|when
+  i|we @pretend to
+  @stay very|so|really? happy|sad|nervous|angry|tired|worried|surprised|sick
+  i|we knew <Object> in|at|last|when|<TimePhrase>
+  @want|@like|@love|@go to know <Name.place>|new|other
+  we|they @be <Number> $|in|people|brothers|sisters
+  my condition|tension|mind|feeling @be <Negator>? <AdjectivePhrase>
+  @get|@receive <Determiner>? stress
+  family @have|@be <Number> people|members
+  @realize|@realise a|an|the|my
+  @assist|@discuss|@approve|@reprove the|my|a? class|classes|school|exam|with
+  n't|not @support him|her|it|the|this|my $|noise|heat|cold
+  @be <Adverb>? sympathetic|constipated|educated|formal|fashion|healing $
+  actually ,? i live|work|study
+  @enjoy with my|the
+  @play in|at <Name.place>
+  @take a|some? beer|wine|sun|breakfast|lunch|dinner
+  @win <Determiner>? money|weight|time|experience
+  @lose <Determiner>? time|class|classes|lesson
+  @learn|@study <Determiner>? <Adjective>? knowledge
+  @see|@watch a|the|my? book|books|newspaper|phone|smartphone
+  i|we|he|she @be <Negator>? <Adverb>? convenient|inconvenient|difficult|easy|possible|impossible|painful|delicious|crowded
+  @go|@come|@get|@arrive at|in the|a|my <Nominal.event>|<Nominal.artifact>|<Nominal.place>
+  !the|a|my|our|their|your|of|for|in|this|that|to|at|with|<Adjective>|<Verb>|and government|state|economy|environment|population <Auxiliary>|<Verb>
+  one|some|most|many|all|each of <Adjective> <Noun>
+  it @be no doubt|need|reason|way
+  a|an behavior|behaviour|work|progress|travel|food|stress|damage $|<Auxiliary>|<Preposition>
+  the most <Adjective>? <Noun.plural> <Auxiliary>|<Verb>
+  so|very|too much <Adjective.base> $
+  more|most right|wrong|better|worse
+  since <NounGroup> ago
+  until now
+  car|phone|computer|bike|it @be broke
+`);
+
+export function findSuspectPhrases(sentence: ParsedSentence): Span[] {
+  return matchPatterns(sentence, SUSPECT_PATTERNS);
+}

@@ -1,0 +1,53 @@
+import { describeRule } from '../../../../../../test/checkAnswer';
+import { age } from './age';
+import { collocation, collocationPhrase } from './collocation';
+import { similarMeaning, similarSpelling } from './confusedWords';
+import { fixedPhrase } from './fixedPhrase';
+import { mistypedWord } from './mistypedWord';
+import { wordFamily } from './wordFamily';
+import { wordForm } from './wordForm';
+
+describeRule('age', age, {
+  flagged: ['I [have 25 years>am 25 years old].'],
+  correct: ['I have 25 years of experience.'],
+});
+
+describeRule('collocation', collocation, {
+  flagged: ['I [did>made] a mistake.', 'Please [open>turn on] the light.'],
+  correct: ['Games make homework fun.'],
+});
+
+describeRule('collocationPhrase', collocationPhrase, {
+  flagged: ['I [very>really] like this song.'],
+  correct: ['The price is too high.'],
+});
+
+describeRule('fixedPhrase', fixedPhrase, {
+  flagged: ['[In>On] the other hand, it is cheap.'],
+  correct: ['She held a cup in the other hand.'],
+});
+
+describeRule('mistypedWord', mistypedWord, {
+  flagged: ['I want to [by>buy] a new phone.'],
+  correct: ['I walked by a new shop.'],
+});
+
+describeRule('similarMeaning', similarMeaning, {
+  flagged: ['She [said>told] me that she was busy.'],
+  correct: ['She said that she was busy.'],
+});
+
+describeRule('similarSpelling', similarSpelling, {
+  flagged: ['I want to [loose>lose] weight.'],
+  correct: ['I like loose clothes.'],
+});
+
+describeRule('wordFamily', wordFamily, {
+  flagged: ['The [true>truth] is that I forgot.'],
+  correct: ['The story is true.'],
+});
+
+describeRule('wordForm', wordForm, {
+  flagged: ['The subway is very [convenience>convenient].'],
+  correct: ['I went to the convenience store.'],
+});
