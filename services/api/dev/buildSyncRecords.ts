@@ -28,6 +28,10 @@ export function buildCard(overrides: Partial<WordCard> = {}): WordCard {
   };
 }
 
+export function buildCards(cardCount: number): WordCard[] {
+  return Array.from({ length: cardCount }, () => buildCard());
+}
+
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     id: randomUUID(),
