@@ -60,13 +60,11 @@ export const SCENARIOS: Scenario[] = [
     name: 'spell-offline',
     state: { cards: createCards(['in a hurry', ...OTHER_HEADWORDS]) },
     async run(app, captureScreen) {
-      await app.page.route(`${app.apiUrl}/speech**`, (route) => route.abort());
       await app.page.route(`${app.apiUrl}/speech/**`, (route) => route.abort());
       await app.openPath('/games/spell');
       await app.waitForText(app.t('common.audioUnavailable'));
       await app.page.context().setOffline(true);
       await app.waitForText(app.t('games.spell.silentInstruction'));
-      await app.page.getByText(app.t('common.audioUnavailable')).waitFor();
       await captureScreen('spell-offline');
     },
   },
@@ -100,7 +98,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'story',
     state: { cards: createCards(['ticket', ...OTHER_HEADWORDS]) },
     async run(app, captureScreen) {
-      const response = app.page.waitForResponse(`${app.apiUrl}/story`, { timeout: 0 });
+      const response = app.page.waitForResponse(`${app.apiUrl}/story`, { timeout: 120_000 });
       await app.openPath('/games/story');
       const headwords = storySchema
         .parse(await (await response).json())
@@ -124,7 +122,7 @@ export const SCENARIOS: Scenario[] = [
     async run(app, captureScreen) {
       await stubRefusal(app, '/story', 'story_unavailable');
       await app.openPath('/games/story');
-      await app.waitForText(app.t('games.story.refusedTitle'));
+      await app.waitForText(app.t('errors.title'));
       await captureScreen('story-refused');
       await stubRefusal(app, '/story', 'quota_exceeded');
       await app.pressControl(app.t('common.retry'));

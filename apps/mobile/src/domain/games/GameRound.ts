@@ -1,4 +1,4 @@
-import { MAX_STORY_WORD_COUNT, timestampSchema } from '@mynah/shared';
+import { timestampSchema } from '@mynah/shared';
 import { z } from 'zod';
 
 const GAMES = ['match', 'spell', 'quiz', 'collocation', 'story'] as const;
@@ -8,7 +8,7 @@ export type Game = (typeof GAMES)[number];
 export const gameRoundSchema = z.object({
   id: z.uuid(),
   game: z.enum(GAMES),
-  cardIds: z.array(z.uuid()).max(MAX_STORY_WORD_COUNT),
+  cardIds: z.array(z.uuid()),
   /** The complete text of a Story Weave round; null for the other games. */
   story: z.string().nullable().default(null),
   storyTitle: z.string().nullable().default(null),

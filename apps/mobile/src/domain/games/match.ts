@@ -15,8 +15,9 @@ export interface MatchRound extends Round {
 export function buildMatchRound(input: RoundInput): MatchRound | null {
   const words = selectDistinctWords(input.words, QUESTION_COUNT);
   if (words.length < MIN_PAIR_COUNT) return null;
-  const meaningOrder = shuffleItems(words, input.random);
-  if (meaningOrder.every((word, index) => word === words[index])) meaningOrder.reverse();
+  // Each row takes the meaning of the next word in a random cycle, so no meaning starts beside its word.
+  const cycle = shuffleItems(words, input.random);
+  const meaningOrder = words.flatMap((word) => cycle[(cycle.indexOf(word) + 1) % cycle.length] ?? []);
   return { words, meaningOrder };
 }
 

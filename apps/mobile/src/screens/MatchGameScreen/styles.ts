@@ -21,7 +21,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primary },
   matchedTile: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
   wordHalf: { paddingRight: 14, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
-  meaningHalf: { paddingLeft: 14, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  meaningHalf: { paddingLeft: 16, paddingRight: 6, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   badge: {
     position: 'absolute',
     top: '50%',

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Screen, ScrollBody, SectionHeader, TabHeader } from '@/components/common';

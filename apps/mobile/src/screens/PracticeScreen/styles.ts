@@ -22,7 +22,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     height: '100%',
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 4,
+    padding: 6,
     borderRadius: RADII.button,
   },
   backCard: { left: -10, backgroundColor: colors.saffron, transform: [{ rotate: '-9deg' }, { scale: 0.94 }] },

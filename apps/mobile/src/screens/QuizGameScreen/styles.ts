@@ -11,13 +11,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   },
   sentence: { ...TEXT_STYLES.studyTitle, fontFamily: FONTS.serif, lineHeight: 33 },
   blank: { fontFamily: FONTS.serifSemiBold, color: colors.info },
-  divider: {
-    alignSelf: 'center',
-    width: 6,
-    height: 6,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.info,
-  },
+  divider: { alignSelf: 'center', width: 48, height: 1, opacity: 0.4, backgroundColor: colors.info },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   option: {
     flexGrow: 1,

@@ -37,7 +37,7 @@ export function StoryGameScreen({ navigation }: ScreenProps<'StoryGame'>): React
     ) : (
       <StateView
         illustration="error"
-        title={t('games.story.refusedTitle')}
+        title={t('errors.title')}
         message={getErrorMessage(error)}
         action={{ label: t('common.retry'), onPress: onRetry }}
         secondaryAction={matchAction}
