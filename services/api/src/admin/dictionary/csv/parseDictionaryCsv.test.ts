@@ -48,3 +48,9 @@ it.each([
     { file: 'words.csv', line, message: expect.stringContaining(expectedMessage) },
   ]);
 });
+
+it('straightens curly quotes in English cells alone', () => {
+  const { rows } = parseDictionaryCsv('words.csv', 'headword,example,zh\ntea,It’s “tea”.,“茶”');
+
+  expect(rows[0]?.cells).toMatchObject({ example: 'It\'s "tea".', zh: '“茶”' });
+});

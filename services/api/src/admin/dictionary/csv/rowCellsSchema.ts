@@ -25,12 +25,14 @@ const textSchema = z
   .max(MAX_CELL_LENGTH, `must be at most ${MAX_CELL_LENGTH} characters`)
   .regex(/^[^\0\uFFFD]*$/, 'has unreadable characters. Save the file with the UTF-8 encoding')
   .overwrite(normalizeCell);
+/** Translations keep their quotation marks, which are correct typography in Chinese. */
+const englishTextSchema = textSchema.overwrite(normalizeQuotes);
 const optionalTextSchema = textSchema.default('');
 
 /** The cells of one row, by column. A blank cell and an absent column both give an empty string. */
 export const rowCellsSchema = z.object({
-  headword: textSchema
-    .overwrite((cell) => normalizeQuotes(cell).replace(/\s+/g, ' '))
+  headword: englishTextSchema
+    .overwrite((cell) => cell.replace(/\s+/g, ' '))
     // A spreadsheet saves the words "true" and "false" in capitals.
     .overwrite((cell) => cell.replace(/^(?:TRUE|FALSE)$/, (word) => word.toLowerCase()))
     .regex(/[\p{L}\p{N}]/u, 'must contain a letter or a digit')
@@ -44,9 +46,9 @@ export const rowCellsSchema = z.object({
       }),
     ),
   ipa: textSchema.overwrite((cell) => cell.replace(/^[/[\s]+|[/\]\s]+$/g, '')).default(''),
-  definition: optionalTextSchema,
-  example: optionalTextSchema,
-  collocations: textSchema.overwrite(normalizeCollocations).default(''),
+  definition: englishTextSchema.default(''),
+  example: englishTextSchema.default(''),
+  collocations: englishTextSchema.overwrite(normalizeCollocations).default(''),
   vi: optionalTextSchema,
   es: optionalTextSchema,
   pt: optionalTextSchema,
