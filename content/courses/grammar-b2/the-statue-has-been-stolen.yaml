@@ -7,7 +7,8 @@ sentences:
   - The statue of General Varga was removed from our town square at some point last spring.
   - The exact date is not known, because its absence wasn't noticed until August.
   - The general had been put up a century earlier, in honor of a battle that is now believed to have been lost.
-  - Once the crime had been discovered, everyone was deeply shocked.
+  - text: Once the crime had been discovered, everyone was deeply shocked.
+    lemmas: { shocked: shocked }
   - An investigation was carried out, dozens of people were questioned, and a reward was offered.
   - Foreign art thieves were blamed.
   - Flowers were left on the empty base by citizens who had never been seen to look at it.

@@ -19,8 +19,10 @@ sentences:
   - Statistically speaking, she was indistinguishable from a door, and in due course she learned to be brisk.
   - It does not follow that we should dispense with measurement altogether.
   - The golden age of professional discretion was also a golden age of complacency, in which the incompetent could shelter indefinitely behind the ineffable.
-  - Figures have exposed scandals to which distinguished colleagues had long turned a blind eye.
-  - The distinction worth drawing is between numbers that prompt a question and numbers that deliver a verdict.
+  - text: Figures have exposed scandals to which distinguished colleagues had long turned a blind eye.
+    lemmas: { distinguished: distinguished }
+  - text: The distinction worth drawing is between numbers that prompt a question and numbers that deliver a verdict.
+    lemmas: { drawing: draw }
   - An unexpected figure should cause somebody knowledgeable to go and look.
   - text: That is expensive, and it calls for precisely the judgment that targets were supposed to render superfluous.
     spokenText: That is expensive, and it calls for precisely the judgment that targets were suppost to render superfluous.
