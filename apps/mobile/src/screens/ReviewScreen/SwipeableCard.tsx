@@ -7,6 +7,7 @@ import { SwipeLabel } from './SwipeLabel';
 import type { SwipeDirection } from './swipeRatings';
 
 const SINGLE_CARD = [0];
+const THRESHOLD_WIDTH_FRACTION = 0.2;
 
 /** Swiper re-renders only when `cards` or `cardIndex` changes. A context reaches the card regardless. */
 const ContentContext = createContext<ReactNode>(null);
@@ -39,7 +40,7 @@ export function SwipeableCard({
   const swiperRef = useRef<Swiper<number>>(null);
   const dragOffsetRef = useRef(0);
   const dragProgress = useSharedValue(0);
-  const threshold = useWindowDimensions().width / 4;
+  const threshold = useWindowDimensions().width * THRESHOLD_WIDTH_FRACTION;
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
