@@ -1,14 +1,10 @@
 import { createSampleCards } from '../../../apps/mobile/dev/sampleCards';
 import { stallRequests } from '../../harness/apiStubs';
 import type { AppSession } from '../../harness/openApp';
+import { scrollScreen } from '../../harness/scrollScreen';
 import type { Scenario } from '../Scenario';
 
 const FULL_ACCESS = { purchaseToken: `fake:active:${Date.now()}` };
-
-async function scrollToEnd({ page }: AppSession): Promise<void> {
-  await page.mouse.move(160, 200);
-  await page.mouse.wheel(0, 5000);
-}
 
 /** Plays and repeats the third sentence, so that a slow run captures the same screen as a fast one. */
 async function repeatThirdSentence(app: AppSession): Promise<void> {
@@ -26,7 +22,7 @@ export const SCENARIOS: Scenario[] = [
       await app.openPath('/lessons/a-slow-morning');
       await repeatThirdSentence(app);
       await captureScreen('playing');
-      await scrollToEnd(app);
+      await scrollScreen(app);
       await app.waitForText(app.t('reader.backToSentence'));
       await captureScreen('scrolled-away');
       await app.pressControl(app.t('reader.backToSentence'));

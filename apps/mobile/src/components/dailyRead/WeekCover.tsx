@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { createStylesHook, GUTTER } from '@/theme';
+import { createStylesHook, GUTTER, RADII } from '@/theme';
 import { Cover } from '../common';
 
 /** The part of a week's cover, measured from the bottom, that is dark enough for white text. */
@@ -23,6 +23,7 @@ export function WeekCover({ url, minHeight, style, children }: WeekCoverProps): 
     <View
       style={[styles.cover, { height: Math.max(minHeight, captionHeight / CAPTION_HEIGHT_RATIO) }, style]}
     >
+      <View style={styles.placeholderDisc} />
       <View style={styles.captionBackdrop} />
       <Cover url={url} contentPosition="bottom" style={styles.picture} />
       <View
@@ -37,6 +38,16 @@ export function WeekCover({ url, minHeight, style, children }: WeekCoverProps): 
 
 const useStyles = createStylesHook(({ colors }) => ({
   cover: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.onImageAccent },
+  placeholderDisc: {
+    position: 'absolute',
+    top: '32%',
+    right: '18%',
+    height: '40%',
+    aspectRatio: 1,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.onImage,
+    opacity: 0.7,
+  },
   // Keeps the caption legible while the picture is not loaded.
   captionBackdrop: {
     ...StyleSheet.absoluteFill,

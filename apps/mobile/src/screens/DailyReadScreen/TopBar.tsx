@@ -73,6 +73,7 @@ export function TopBar({ title, isOpaque }: { title: string; isOpaque: boolean }
 const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     position: 'absolute',
+    top: 0,
     left: 0,
     right: 0,
     zIndex: 1,

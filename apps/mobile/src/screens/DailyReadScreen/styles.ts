@@ -22,7 +22,7 @@ export const styles = StyleSheet.create({
 
   footer: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 20 },
   recap: { gap: 14 },
-  recapPicture: { aspectRatio: 16 / 9, borderRadius: RADII.tile },
+  recapPicture: { borderRadius: RADII.tile },
 
   meaning: { gap: 10 },
   occurrence: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },

@@ -15,7 +15,7 @@ import { useWeek } from '@/hooks/queries/useWeek';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
-import { createStylesHook, MIN_TARGET_SIZE, RADII } from '@/theme';
+import { createStylesHook, MIN_TARGET_SIZE, RADII, TEXT_STYLES } from '@/theme';
 import { HeroFallback } from './HeroFallback';
 import { HERO_HEIGHT } from './styles';
 
@@ -47,15 +47,18 @@ function ArticleHero({ week, article, isRead }: ArticleHeroProps): ReactNode {
       onPress={() => navigation.navigate('DailyRead', { date })}
     >
       <WeekCover url={week.coverUrl} minHeight={HERO_HEIGHT} style={styles.cover}>
-        <View style={styles.caption}>
-          <View style={styles.texts}>
-            <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {week.question}
-            </AppText>
-            <AppText variant="studyTitle" color="onImage" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {article.title}
-            </AppText>
-          </View>
+        <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {week.question}
+        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="studyTitle"
+            color="onImage"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
+            {article.title}
+          </AppText>
           <View style={styles.arrow}>
             <Icon name="arrow-forward" color="imageInk" />
           </View>
@@ -87,11 +90,13 @@ export function DailyReadHero(): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   cover: { borderRadius: RADII.hero },
-  caption: { flexDirection: 'row', alignItems: 'flex-end', gap: 10, marginHorizontal: -2 },
-  texts: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, marginRight: -4 },
+  title: { flex: 1 },
   arrow: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
+    // Keeps the row as low as a one-line title.
+    marginTop: TEXT_STYLES.studyTitle.lineHeight - MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

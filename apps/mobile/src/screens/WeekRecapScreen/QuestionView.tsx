@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { AppText, BottomBar, Button, Header, Panel, Screen, ScrollBody, StepBar } from '@/components/common';
 import { SentenceAudioButton } from '@/components/dailyRead/SentenceAudioButton';
 import { Hint } from '@/components/game/Hint';
@@ -56,7 +57,14 @@ export function QuestionView({ recap, question }: QuestionViewProps): ReactNode 
   const { phrase, article, options } = question;
   const { status, wrongAnswers } = recap.getTurn(phrase);
   const isOpen = status === 'open';
-  const hasFeedback = !isOpen || wrongAnswers.length > 0;
+  const hasHint = isOpen && wrongAnswers.length > 0;
+  const hasFeedback = hasHint || !isOpen;
+
+  // On a small screen, the hint would otherwise cover the options.
+  const scrollRef = useRef<ScrollView>(null);
+  const keepOptionsVisible = (): void => {
+    if (hasHint) scrollRef.current?.scrollToEnd({ animated: false });
+  };
 
   return (
     <Screen>
@@ -74,7 +82,7 @@ export function QuestionView({ recap, question }: QuestionViewProps): ReactNode 
         label={t('common.position', { current: questionIndex + 1, total: questions.length })}
         style={styles.progress}
       />
-      <ScrollBody key={phrase} hasBottomInset={!hasFeedback}>
+      <ScrollBody key={phrase} ref={scrollRef} onLayout={keepOptionsVisible} hasBottomInset={!hasFeedback}>
         <AppText role="heading" color="textSecondary">
           {t('daily.recap.prompt')}
         </AppText>

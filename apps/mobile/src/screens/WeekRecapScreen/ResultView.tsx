@@ -18,15 +18,15 @@ const COVER_HEIGHT = 204;
 export function ResultView({ recap, week }: { recap: RecapState; week: DailyReadWeek }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { countUnsaved, savePhrases } = usePhraseSaving();
   const { questions, getTurn, findEntry } = recap;
   const isRecalled = ({ phrase }: RecapQuestion): boolean =>
     getTurn(phrase).status === 'solved' && getTurn(phrase).wrongAnswers.length === 0;
   const recalledQuestions = questions.filter(isRecalled);
   const otherQuestions = questions.filter((question) => !isRecalled(question));
-  const unsavedCount = countUnsaved(questions);
-  const hasUnsavedInBothGroups = countUnsaved(otherQuestions) > 0 && countUnsaved(recalledQuestions) > 0;
-  const saveOthersAction = { label: t('daily.recap.saveGroup'), onPress: () => savePhrases(otherQuestions) };
+  const { unsavedCount, savePhrases } = usePhraseSaving(questions);
+  const otherSaving = usePhraseSaving(otherQuestions);
+  const hasUnsavedInBothGroups = otherSaving.unsavedCount > 0 && otherSaving.unsavedCount < unsavedCount;
+  const saveOthersAction = { label: t('daily.recap.saveGroup'), onPress: otherSaving.savePhrases };
 
   const renderRow = (question: RecapQuestion): ReactNode => (
     <EntryRow key={question.phrase} {...createPhraseDraft(question)} entry={findEntry(question.phrase)} />
@@ -62,7 +62,7 @@ export function ResultView({ recap, week }: { recap: RecapState; week: DailyRead
               count: unsavedCount,
             })}
             icon="bookmark-border"
-            onPress={() => savePhrases(questions)}
+            onPress={savePhrases}
           />
         ) : (
           <Button label={t('common.done')} onPress={navigation.goBack} />
