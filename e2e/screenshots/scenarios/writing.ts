@@ -21,7 +21,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'feedback',
     async run(app, captureScreen) {
       await app.openPath(WRITING_PATH);
-      await app.waitForText(app.t('feedback.yourTurn'));
+      await app.waitForText(app.t('writing.answerLabel'));
       await captureScreen('prompt');
       await submitSentence(app, 'I used to run. Now I swim.', 'feedback.violations.multipleSentences');
       await captureScreen('two-sentences');

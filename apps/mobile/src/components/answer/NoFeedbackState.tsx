@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/RequestError';
 import { useIsOnline } from '@/hooks/useDevice';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { BottomBar, Button, type ButtonProps, ScrollBody, StateView } from '../common';
+import { IllustratedMessage } from '../recording/IllustratedMessage';
 
 interface NoFeedbackStateProps {
   lessonId: string;
@@ -34,6 +36,7 @@ export function NoFeedbackState({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
+  const isShortWindow = useIsShortWindow();
   // Kept from the time of the failure, so that reconnecting does not turn it into a server error.
   const [wasOnline] = useState(useIsOnline());
 
@@ -82,7 +85,7 @@ export function NoFeedbackState({
     <>
       {offer ? (
         <ScrollBody contentContainerStyle={{ justifyContent: 'center' }}>
-          <StateView isInline {...stateProps} />
+          {isShortWindow ? <IllustratedMessage {...stateProps} /> : <StateView isInline {...stateProps} />}
           {offer}
         </ScrollBody>
       ) : (

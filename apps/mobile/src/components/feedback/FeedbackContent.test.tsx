@@ -8,7 +8,7 @@ import {
   startRecording,
   submitTypedAnswer,
 } from '@test/answerHelpers';
-import { API_URL, type TestServices } from '@test/createTestServices';
+import { API_URL } from '@test/createTestServices';
 import {
   buildFeedback,
   EXAMPLE,
@@ -17,7 +17,7 @@ import {
   SPOKEN_FEEDBACK,
   TIP,
 } from '@test/feedbackBuilders';
-import { openTestRuntime } from '@test/openTestRuntime';
+import { readStoredCards } from '@test/readStoredCards';
 import { advanceTimers, pressControl } from '@test/renderApp';
 
 const FIRST_MISTAKE = 'Mistake 1 of 2: waking';
@@ -29,11 +29,6 @@ async function renderFeedback(feedback = SPOKEN_FEEDBACK) {
   mockFeedback(services, feedback);
   await submitTypedAnswer(SPOKEN_ANSWER);
   return services;
-}
-
-async function listStoredCards(services: TestServices) {
-  screen.unmount();
-  return (await openTestRuntime({ services })).cardStore.listCards();
 }
 
 describe('verdict', () => {
@@ -101,7 +96,7 @@ describe('mistake', () => {
 
     await pressControl('Save mistake');
 
-    expect(await listStoredCards(services)).toMatchObject([
+    expect(await readStoredCards(services)).toMatchObject([
       { wrong: 'I used to waking up late.', correct: 'I used to wake up late.' },
     ]);
   });
@@ -113,7 +108,7 @@ describe('mistake', () => {
 
     await pressControl('Saved');
 
-    expect(await listStoredCards(services)).toEqual([]);
+    expect(await readStoredCards(services)).toMatchObject([{ deleted: true }]);
   });
 });
 
@@ -140,7 +135,7 @@ describe('"This correction is wrong"', () => {
 
     await pressControl('Only remove it');
 
-    expect(await listStoredCards(services)).toEqual([]);
+    expect(await readStoredCards(services)).toMatchObject([{ deleted: true }]);
   });
 
   it('restores the underline and the card on Undo', async () => {
@@ -150,7 +145,7 @@ describe('"This correction is wrong"', () => {
     await pressControl('Undo');
 
     expect(screen.getByRole('button', { name: FIRST_MISTAKE })).toBeOnTheScreen();
-    expect(await listStoredCards(services)).toHaveLength(1);
+    expect(await readStoredCards(services)).toMatchObject([{ deleted: false }]);
   });
 
   it('reports only the sentence of the correction', async () => {

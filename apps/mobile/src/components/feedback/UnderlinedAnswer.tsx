@@ -1,13 +1,14 @@
 import type { Span } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { type AnswerSegment, splitAnswer } from '@/domain/feedback/splitAnswer';
 import { createStylesHook, MIN_TARGET_SIZE } from '@/theme';
 import { AppText, Touchable } from '../common';
 
 /** How far a mistake's touch target reaches beyond its underline, into the neighbouring words and lines. */
 const TARGET_OVERHANG = 8;
+const WORD_GAP = 5;
 
 interface UnderlinedAnswerProps {
   input: string;
@@ -22,6 +23,7 @@ interface UnderlinedAnswerProps {
 export function UnderlinedAnswer({ input, errors, onErrorPress }: UnderlinedAnswerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   function renderSegment({ text, errorIndex }: AnswerSegment, index: number): ReactNode {
     if (errorIndex === null) {
@@ -47,7 +49,7 @@ export function UnderlinedAnswer({ input, errors, onErrorPress }: UnderlinedAnsw
   }
 
   return (
-    <View style={styles.words}>
+    <View style={[styles.words, { columnGap: WORD_GAP * fontScale }]}>
       {splitAnswer(input, errors).map((segments, index) => (
         <View key={index} style={styles.group}>
           {segments.map(renderSegment)}
@@ -58,7 +60,7 @@ export function UnderlinedAnswer({ input, errors, onErrorPress }: UnderlinedAnsw
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 4 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
   group: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%', pointerEvents: 'box-none' },
   word: { flexShrink: 1, paddingBottom: 2, pointerEvents: 'none' },
   target: { flexShrink: 1, minWidth: MIN_TARGET_SIZE, margin: -TARGET_OVERHANG, padding: TARGET_OVERHANG },

@@ -98,7 +98,7 @@ export function ShadowingTracks({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  tracks: { gap: 12 },
+  tracks: { gap: 8 },
   microphone: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
@@ -108,7 +108,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   activeMicrophone: { backgroundColor: colors.accentContainer },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   slowButton: { flexGrow: 1 },
   compareButton: { flexGrow: 8 },
 }));

@@ -117,7 +117,7 @@ describe('recording', () => {
 
     for (let cycleIndex = 0; cycleIndex < 20; cycleIndex += 1) {
       await recordSpeech();
-      await advanceTimers(3200);
+      await pressControl('Play your recording');
     }
 
     const playedRecordingUrls = services.audioPlayer.playedUrls.filter((url) => url !== NARRATION_URL);

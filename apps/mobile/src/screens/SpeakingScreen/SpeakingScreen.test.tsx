@@ -11,7 +11,7 @@ import {
 import { createTestServices } from '@test/createTestServices';
 import { buildErrorBody } from '@test/fakes/mockApi';
 import { SPOKEN_ANSWER, SPOKEN_FEEDBACK } from '@test/feedbackBuilders';
-import { advanceTimers, pressControl, typeText } from '@test/renderApp';
+import { pressControl, typeText } from '@test/renderApp';
 import { setAppState } from '@test/setAppState';
 
 const INTERRUPTED_MESSAGE = 'The recording was interrupted. What you said until then is saved.';
@@ -27,8 +27,9 @@ describe('recording', () => {
 
   it('stops at 90 seconds', async () => {
     await renderStep('Speaking');
+    await startRecording();
 
-    await startRecording(90_000);
+    act(() => jest.advanceTimersByTime(90_000));
 
     expect(await screen.findByText(/^Recording stops at 90 seconds/)).toBeOnTheScreen();
   });
