@@ -9,6 +9,7 @@ const EARLIER_ACCOUNT = {
   id: 'earlier',
   email: 'minh.tran@example.com',
   cursor: 0,
+  recordCount: 0,
   serverProfile: null,
   lastSyncedAt: null,
 };

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { deleteServerAccount, endSession, startAccountSession } from '@/api/auth';
 import { hasErrorCode, RequestError } from '@/api/RequestError';
 import { type Account, accountSchema, isSignedIn } from '@/domain/account/Account';
+import type { AppServices } from '@/services/AppServices';
 import { StorageWriteError } from '@/storage/errors';
 import { listDirtyCards, markAllCardsDirty } from '@/sync/cardRecords';
 import { findUnsentProfile } from '@/sync/profileRecord';
@@ -38,8 +39,15 @@ export interface AccountStore extends ReadonlyStore<Account | null> {
   deleteAccount(): Promise<void>;
 }
 
+interface AccountDependencies extends Pick<
+  CoreRuntime,
+  'addCleanup' | 'api' | 'cardRepository' | 'cardStore' | 'deviceStore' | 'profileStore' | 'storage'
+> {
+  services: Pick<AppServices, 'clock' | 'crashReporter'>;
+}
+
 export async function openAccountStore(
-  core: CoreRuntime,
+  core: AccountDependencies,
   { refreshEntitlement }: Pick<EntitlementStore, 'refreshEntitlement'>,
 ): Promise<AccountStore> {
   const { addCleanup, api, cardRepository, cardStore, deviceStore, profileStore } = core;
@@ -109,6 +117,7 @@ export async function openAccountStore(
       email,
       status: 'signedIn',
       cursor: 0,
+      recordCount: 0,
       serverProfile: null,
       lastSyncedAt: null,
     }));
@@ -125,6 +134,13 @@ export async function openAccountStore(
     await profileStore.updateState((profile) => profile && { ...profile, accountId: null });
   }
 
+  /** Records are missing after a corrupt shard was set aside. Pulling from cursor 0 restores them. */
+  function resetCursorAfterLoss(account: Account | null): Account | null {
+    const hasLostRecords = account && cardRepository.listRecords().length < account.recordCount;
+    return hasLostRecords ? { ...account, cursor: 0 } : account;
+  }
+
+  await store.updateState(resetCursorAfterLoss).catch(crashReporter.reportError);
   addCleanup(stopScheduling);
   addCleanup(api.session.subscribeToRevocation(markRevoked));
   addCleanup(cardRepository.subscribe(scheduleSync));

@@ -57,7 +57,8 @@ async function storeResponse(
   await profileStore.updateState(
     (profile) => profile && mergeServerProfile(profile, serverProfile, accountId),
   );
-  await accountStore.updateState((account) => account && { ...account, cursor, serverProfile });
+  const recordCount = cardRepository.listRecords().length;
+  await accountStore.updateState((account) => account && { ...account, cursor, recordCount, serverProfile });
 }
 
 /** Pushes every unsent edit and pulls every page. Does nothing while signed out. Calls must not overlap. */

@@ -8,6 +8,8 @@ export const accountSchema = z.object({
   /** `revoked`: the API ended the session, not the learner. */
   status: z.enum(['signedIn', 'signedOut', 'revoked']),
   cursor: z.int().nonnegative(),
+  /** The card records on this phone when `cursor` was stored. Tombstones are kept, so it never decreases. */
+  recordCount: z.int().nonnegative(),
   /** The profile in the API's latest response. */
   serverProfile: profileSchema.nullable(),
   lastSyncedAt: timestampSchema.nullable(),

@@ -20,7 +20,7 @@ export function DeletionSheet({ action, onConfirm }: DeletionSheetProps): ReactN
     <ConfirmSheet
       isDestructive
       title={t(`data.${action}.question`)}
-      message={t(email ? 'data.deletion.message' : 'data.deletion.messageWithoutAccount')}
+      message={t('data.deletion.message')}
       confirmLabel={t(`data.${action}.confirm`)}
       onConfirm={onConfirm}
     >
@@ -42,12 +42,6 @@ export function DeletionSheet({ action, onConfirm }: DeletionSheetProps): ReactN
             subtitle={t(`data.${action}.kept`)}
           />
         )}
-        <ListRow
-          icon="credit-card"
-          tone="info"
-          title={t('data.deletion.subscription.title')}
-          subtitle={t('data.deletion.subscription.description')}
-        />
       </ListGroup>
     </ConfirmSheet>
   );

@@ -1,6 +1,7 @@
 import { SIGN_IN_CODE_LENGTH } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFieldScroll } from '@/components/answer/useFieldScroll';
 import { AppText, BottomBar, Button, Notice, ScrollBody } from '@/components/common';
 import { formatDuration } from '@/domain/duration';

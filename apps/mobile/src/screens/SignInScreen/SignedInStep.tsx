@@ -18,7 +18,7 @@ export function SignedInStep({ email }: { email: string }): ReactNode {
           <AppText color="textSecondary">{t('account.signedIn.message')}</AppText>
         </StepIntro>
         <ListGroup>
-          <ListRow icon="person" title={email} subtitle={t('account.signedIn.cards', { count: cardCount })} />
+          <ListRow icon="person" title={t('account.signedIn.cards', { count: cardCount })} subtitle={email} />
           <SyncRow />
         </ListGroup>
       </ScrollBody>
