@@ -4,7 +4,7 @@ import { compareTimestamps } from '@/domain/saved/compareTimestamps';
 import type { CoreRuntime } from './coreRuntime';
 import { openPersistedStore, type PersistedStore } from './persistedStore';
 
-export { type GameRound, gameRoundSchema };
+export { gameRoundSchema };
 
 /** In UTF-16 code units, so at most 300 kB of UTF-8. Android cannot read a row over 2 MB. */
 const MAX_JSON_LENGTH = 100_000;

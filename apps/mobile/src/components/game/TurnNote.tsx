@@ -37,7 +37,11 @@ export function TurnNote({ status, announcement, action, children }: TurnNotePro
       entering={FadeInDown.duration(DURATIONS_MS.normal)}
       style={[styles.note, { backgroundColor: colors[`${tone}Container`] }]}
     >
-      <ScrollView style={{ maxHeight }} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        style={{ flexGrow: 0, maxHeight }}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View style={styles.heading}>
           <Icon name={icon} size={20} color={tone} />
           <AppText role="heading" variant="bodyStrong" color={tone} style={styles.title}>

@@ -49,10 +49,7 @@ function listUnrelatedOptions({ entry, sense }: GameWord): CollocationOption[] {
     ...listKeywords([...entry.forms, ...definitions, ...entry.collocations].join(' ')),
   ];
   return listFixedPairs(getWordClass(entry, sense.pos))
-    .filter(({ cloze, keywords }) => {
-      const pairKeywords = [...keywords, ...listKeywords(cloze.before + cloze.after)];
-      return intersection(pairKeywords, entryKeywords).length === 0;
-    })
+    .filter(({ keywords }) => intersection(keywords, entryKeywords).length === 0)
     .map(({ cloze }) => ({ kind: 'unrelated', cloze }));
 }
 

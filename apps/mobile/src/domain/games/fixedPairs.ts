@@ -1,15 +1,23 @@
 import type { PartOfSpeech } from '@mynah/shared';
 import type { Cloze } from './cloze';
+import { listKeywords } from './synonyms';
 
 /** A collocation whose partner goes with very few words, which makes it a safe distractor for all others. */
 interface FixedPair {
   cloze: Cloze;
-  /** The words that fit the partner, or that occur in the definitions of those that do. */
+  /** The pair's words, other words that fit its partner, and words from their definitions. */
   keywords: string[];
 }
 
 /** Each key brackets the word that a question replaces. Its value lists the pair's other keywords. */
-const NOUN_PAIRS = {
+function parsePairs(keywordsByPair: Record<string, string>): FixedPair[] {
+  return Object.entries(keywordsByPair).map(([pair, keywords]) => {
+    const [before = '', answer = '', after = ''] = pair.split(/[[\]]/);
+    return { cloze: { before, answer, after }, keywords: [...listKeywords(pair), ...keywords.split(' ')] };
+  });
+}
+
+const NOUN_PAIRS = parsePairs({
   'shrug your [shoulders]': 'shoulder',
   'sprain your [ankle]':
     'wrist knee finger thumb toe foot hand arm leg neck back shoulder elbow joint muscle',
@@ -38,9 +46,9 @@ const NOUN_PAIRS = {
   'as a [matter] of fact': 'point statement question',
   'take good [care] of yourself': 'photo picture photograph',
   'fall in [love] at first sight': 'lust',
-};
+});
 
-const VERB_PAIRS = {
+const VERB_PAIRS = parsePairs({
   '[fall] asleep': 'be stay remain lie look seem appear keep drop feel sound become',
   '[burst] into tears': 'break dissolve melt collapse explode erupt fall turn',
   '[go] bankrupt': 'be become declare end get turn die remain stay seem look',
@@ -57,9 +65,9 @@ const VERB_PAIRS = {
   '[catch] sight of': 'lose keep get gain have',
   '[jump] to conclusions': 'leap rush come lead get move point skip hurry',
   '[look] forward to seeing you': 'expect',
-};
+});
 
-const ADJECTIVE_PAIRS = {
+const ADJECTIVE_PAIRS = parsePairs({
   '[fast] asleep': 'sound half deep dead',
   '[wide] awake': 'half full',
   'brand [new]': 'fresh loyal aware conscious specific favorite',
@@ -73,17 +81,10 @@ const ADJECTIVE_PAIRS = {
   'last but not [least]': 'final',
   '[sooner] or later': 'early earlier',
   '[little] by little': 'small',
-};
-
-function parsePairs(keywordsByPair: Record<string, string>): FixedPair[] {
-  return Object.entries(keywordsByPair).map(([pair, keywords]) => {
-    const [before = '', answer = '', after = ''] = pair.split(/[[\]]/);
-    return { cloze: { before, answer, after }, keywords: [answer, ...keywords.split(' ')] };
-  });
-}
+});
 
 /** An adverb fits an adjective's position too often ("still awake"), so other word classes get the noun pairs. */
 export function listFixedPairs(wordClass: PartOfSpeech): FixedPair[] {
-  if (wordClass === 'verb') return parsePairs(VERB_PAIRS);
-  return parsePairs(wordClass === 'adjective' ? ADJECTIVE_PAIRS : NOUN_PAIRS);
+  if (wordClass === 'verb') return VERB_PAIRS;
+  return wordClass === 'adjective' ? ADJECTIVE_PAIRS : NOUN_PAIRS;
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, BottomBar, ScrollBody } from '@/components/common';
+import { AppText, BottomBar } from '@/components/common';
 import { AnswerBar } from '@/components/game/AnswerBar';
 import { Hint } from '@/components/game/Hint';
+import { QuestionBody } from '@/components/game/QuestionBody';
 import type { BoardProps } from '@/components/game/RoundView';
 import { useTranslateWord } from '@/components/game/useTranslateWord';
 import { CollocationChips } from '@/components/word/CollocationChips';
@@ -27,7 +28,7 @@ export function CollocationBoard({ round, word, controls }: BoardProps<Collocati
 
   return (
     <>
-      <ScrollBody key={`${word.card.id}/${isOpen}`} hasBottomInset={isOpen && !wrongOption}>
+      <QuestionBody key={`${word.card.id}/${isOpen}`} turn={controls.activeTurn}>
         <AppText color="textSecondary">
           {t('games.collocation.instruction', { headword: word.entry.headword })}
         </AppText>
@@ -51,7 +52,7 @@ export function CollocationBoard({ round, word, controls }: BoardProps<Collocati
             <CollocationChips entry={word.entry} collocations={word.sense.collocations} />
           </LabelledBlock>
         )}
-      </ScrollBody>
+      </QuestionBody>
       {!isOpen && <AnswerBar word={word} controls={controls} />}
       {isOpen && wrongOption && (
         <BottomBar isRaised>

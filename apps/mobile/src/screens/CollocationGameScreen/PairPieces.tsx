@@ -35,7 +35,7 @@ export function PairPieces({ collocation, isJoined }: PairPiecesProps): ReactNod
           entering={animation.duration(DURATIONS_MS.normal)}
           style={[styles.piece, { backgroundColor: colors[background], zIndex: pieces.length - index }]}
         >
-          <AppText variant="studyTitle" color={foreground} align="center">
+          <AppText variant="studyTitle" color={foreground} align="center" maxFontSizeMultiplier={1.3}>
             {collocation[part].trim()}
           </AppText>
           {(!isJoined || index < pieces.length - 1) && (

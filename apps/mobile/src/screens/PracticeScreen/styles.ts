@@ -7,7 +7,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   hero: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 16,
+    gap: 20,
     padding: 20,
     borderRadius: RADII.hero,
     backgroundColor: colors.surface,

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, BottomBar, ScrollBody, Touchable } from '@/components/common';
+import { AppText, BottomBar, Touchable } from '@/components/common';
 import { AnswerBar } from '@/components/game/AnswerBar';
 import { Hint } from '@/components/game/Hint';
+import { QuestionBody } from '@/components/game/QuestionBody';
 import type { BoardProps } from '@/components/game/RoundView';
 import { useTranslateWord } from '@/components/game/useTranslateWord';
 import type { QuizRound } from '@/domain/games/quiz';
@@ -22,7 +23,7 @@ export function QuizBoard({ round, word, controls }: BoardProps<QuizRound>): Rea
 
   return (
     <>
-      <ScrollBody key={word.card.id} hasBottomInset={isOpen && !wrongOption}>
+      <QuestionBody key={word.card.id} turn={controls.activeTurn}>
         <AppText color="textSecondary">
           {t(word.sentence ? 'games.quiz.instruction' : 'games.quiz.definitionInstruction')}
         </AppText>
@@ -43,7 +44,7 @@ export function QuizBoard({ round, word, controls }: BoardProps<QuizRound>): Rea
             ))}
           </View>
         )}
-      </ScrollBody>
+      </QuestionBody>
       {!isOpen && <AnswerBar word={word} controls={controls} isSentenceOnBoard />}
       {isOpen && wrongOption && (
         <BottomBar isRaised>

@@ -22,7 +22,11 @@ export function WordBank({ round, word, controls }: BoardProps<StoryRound>): Rea
 
   return (
     <BottomBar isRaised style={styles.bankBar}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.bankContent}>
+      <ScrollView
+        style={styles.bankScroll}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.bankContent}
+      >
         {wrongAnswers.length > 0 ? (
           <Hint
             message={t('games.story.hint', { meaning: translateWord(word) ?? word.definition })}

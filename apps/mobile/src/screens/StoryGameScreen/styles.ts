@@ -11,6 +11,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   bankBar: { maxHeight: '50%' },
+  bankScroll: { flexGrow: 0 },
   bankContent: { gap: 12 },
   bank: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
   bankCell: { maxWidth: '100%' },
