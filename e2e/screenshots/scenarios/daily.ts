@@ -113,7 +113,10 @@ export const SCENARIOS: Scenario[] = [
       await app.openPath('/daily-read');
       await app.waitForText(app.t('daily.thisWeek'));
       await app.page.route(`**${WEEK_PATH}?*`, (route) => route.abort());
-      await app.openPath('/daily-read');
+      await app.openPath('/');
+      await app.waitForText(week.question);
+      await captureScreen('home-with-cached-article');
+      await app.pressText(week.question);
       await app.waitForText(app.t('daily.fallback.notLoaded'));
       await captureScreen('offline-with-cache');
       await app.page.context().setOffline(true);

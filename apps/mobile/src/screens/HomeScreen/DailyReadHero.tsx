@@ -15,7 +15,7 @@ import { useWeek } from '@/hooks/queries/useWeek';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
-import { createStylesHook, MIN_TARGET_SIZE, RADII, TEXT_STYLES } from '@/theme';
+import { createStylesHook, MIN_TARGET_SIZE, RADII } from '@/theme';
 import { HeroFallback } from './HeroFallback';
 import { HERO_HEIGHT } from './styles';
 
@@ -90,13 +90,13 @@ export function DailyReadHero(): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   cover: { borderRadius: RADII.hero },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, marginRight: -4 },
+  titleRow: { flexDirection: 'row', gap: 8, marginRight: -6 },
   title: { flex: 1 },
   arrow: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
-    // Keeps the row as low as a one-line title.
-    marginTop: TEXT_STYLES.studyTitle.lineHeight - MIN_TARGET_SIZE,
+    alignSelf: 'flex-end',
+    marginVertical: -2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
