@@ -17,7 +17,7 @@ interface ServerAccount {
   rows: Map<string, { card: Card; revision: number }>;
 }
 
-export type Reply = [status: number, body?: object];
+type Reply = [status: number, body?: object];
 export type FakeAccountApi = ReturnType<typeof createFakeAccountApi>;
 
 /** The API's sign-in and sync rules, in memory. Several phones can share one. */
