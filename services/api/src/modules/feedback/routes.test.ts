@@ -33,14 +33,29 @@ describe('with the built-in engine', () => {
     expect(feedback?.errors.map((error) => sliceSpan(input, error))).toEqual([mistake]);
   });
 
+  it.each(["don't", 'don’t'])(
+    'explains "%s" in the native language, with a tip and an example',
+    async (mistake) => {
+      const response = await postFeedback({ input: `She ${mistake} like coffee.` });
+
+      expect(response.body.feedback.errors).toMatchObject([
+        {
+          explanation: expect.stringMatching(`verbo.*${mistake}`),
+          tip: expect.stringMatching(/\w/),
+          example: expect.stringContaining("doesn't"),
+        },
+      ]);
+    },
+  );
+
   it('counts offsets in UTF-16 code units', async () => {
     const response = await postFeedback({ input: '😀😀 She don’t like coffee.' });
 
     expect(response.body.feedback.errors).toMatchObject([{ start: 9, end: 14 }]);
   });
 
-  it('finds no error in a correct sentence', async () => {
-    const response = await postFeedback({ input: 'I have lived here for two years.' });
+  it.each(['I have', "I've", 'I’ve'])('finds no error in "%s lived here for two years."', async (opening) => {
+    const response = await postFeedback({ input: `${opening} lived here for two years.` });
 
     expect(response.body).toMatchObject({ verified: true, feedback: { errors: [], isCorrect: true } });
   });

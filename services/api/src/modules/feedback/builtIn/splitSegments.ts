@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { findSentenceSpans, findWordSpans, sliceSpan, type Span } from '@mynah/shared';
 import type { Analysis, SentenceAnalyzer } from './analyzeSentence';
 import { shiftSpan } from './editing/mapSpans';
@@ -25,24 +26,30 @@ function findLastClauseOffset({ words, tokens }: ParsedSentence): number | undef
   return (firstWord?.previous?.wordClass === 'Conjunction' ? firstWord.previous : firstWord)?.start;
 }
 
-function splitLongSentence(input: string, span: Span, analyze: SentenceAnalyzer): Span[] {
+function* splitLongSentence(input: string, span: Span, analyze: SentenceAnalyzer): Generator<Span> {
   const text = sliceSpan(input, span);
   const firstExcessWord = findWordSpans(text)[MAX_SEGMENT_WORD_COUNT];
-  if (!firstExcessWord) return [span];
+  if (!firstExcessWord) {
+    yield span;
+    return;
+  }
   const offset = findLastClauseOffset(analyze(text.slice(0, firstExcessWord.start))) ?? firstExcessWord.start;
-  const segment = shiftSpan({ start: 0, end: text.slice(0, offset).trimEnd().length }, span.start);
-  return [segment, ...splitLongSentence(input, { start: span.start + offset, end: span.end }, analyze)];
+  yield shiftSpan({ start: 0, end: text.slice(0, offset).trimEnd().length }, span.start);
+  yield* splitLongSentence(input, { start: span.start + offset, end: span.end }, analyze);
 }
 
-/** Splits an answer into sentences, and a long one, such as an unpunctuated transcript, between its clauses. */
-export function splitSegments(input: string, analyze: SentenceAnalyzer): Segment[] {
-  const segments: Segment[] = [];
-  for (const span of findSentenceSpans(input).flatMap((sentence) =>
-    splitLongSentence(input, sentence, analyze),
-  )) {
-    const previous = segments.at(-1);
-    const storyTime = previous && findStoryTime(previous.analyze(previous.text));
-    segments.push({ ...span, text: sliceSpan(input, span), analyze: (text) => analyze(text, storyTime) });
+/**
+ * Splits an answer into sentences, and a long one, such as an unpunctuated transcript, between its clauses.
+ * The event loop runs between segments, so that a long answer does not delay other requests.
+ */
+export async function* splitSegments(input: string, analyze: SentenceAnalyzer): AsyncGenerator<Segment> {
+  let previous: Segment | undefined;
+  for (const sentence of findSentenceSpans(input)) {
+    for (const span of splitLongSentence(input, sentence, analyze)) {
+      if (previous) await setImmediate();
+      const storyTime: string | undefined = previous && findStoryTime(previous.analyze(previous.text));
+      previous = { ...span, text: sliceSpan(input, span), analyze: (text) => analyze(text, storyTime) };
+      yield previous;
+    }
   }
-  return segments;
 }

@@ -42,12 +42,13 @@ function selectVerdict(
   return errorCount + phraseCount > 0 ? 'partial' : 'unsure';
 }
 
-export function verifyDraft(
+export async function verifyDraft(
   { input }: FeedbackTask,
   draft: DraftFeedback,
   analyze: SentenceAnalyzer,
-): Verification {
-  const segments = splitSegments(input, analyze).map((segment) => checkSegment(segment, draft));
+): Promise<Verification> {
+  const segments: SegmentResult[] = [];
+  for await (const segment of splitSegments(input, analyze)) segments.push(checkSegment(segment, draft));
   const confirmedErrors = segments.flatMap((segment) => segment.confirmedErrors);
   const confirmedPhrases = draft.phrasesUsed.filter((phrase) =>
     segments.some(({ analysis, corrections }) => isPhraseUsedWell(phrase, analysis, corrections)),

@@ -1,9 +1,16 @@
 import type { Word } from '../parser/types';
 import type { SentenceInContext } from '../rules/defineRule';
+import { DETERMINER_DOUBTS } from './determinerDoubts';
+import { PRONOUN_DOUBTS } from './pronounDoubts';
 import { TENSE_DOUBTS } from './tenseDoubts';
 import { WORD_DOUBTS } from './wordDoubts';
 
 /** Returns how much `word` adds to the doubt about its sentence. A total of 1 prevents verification. */
 type DoubtCheck = (word: Word, sentence: SentenceInContext) => number;
 
-export const DOUBT_CHECKS: readonly DoubtCheck[] = [...WORD_DOUBTS, ...TENSE_DOUBTS];
+export const DOUBT_CHECKS: readonly DoubtCheck[] = [
+  ...WORD_DOUBTS,
+  ...DETERMINER_DOUBTS,
+  ...PRONOUN_DOUBTS,
+  ...TENSE_DOUBTS,
+];

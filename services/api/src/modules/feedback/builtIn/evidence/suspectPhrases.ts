@@ -31,7 +31,7 @@ const SUSPECT_PATTERNS = parseSearchPatterns(`
   @learn|@study <Determiner>? <Adjective>? knowledge
   @see|@watch a|the|my? book|books|newspaper|phone|smartphone
   i|we|he|she @be <Negator>? <Adverb>? convenient|inconvenient|difficult|easy|possible|impossible|painful|delicious|crowded
-  @go|@come|@get|@arrive at|in the|a|my <Nominal.event>|<Nominal.artifact>|<Nominal.place>
+  @go|@come at|in the|a|my <Nominal.event>|<Nominal.artifact>|<Nominal.place>
   !the|a|my|our|their|your|of|for|in|this|that|to|at|with|<Adjective>|<Verb>|and government|state|economy|environment|population <Auxiliary>|<Verb>
   one|some|most|many|all|each of <Adjective> <Noun>
   it @be no doubt|need|reason|way
@@ -41,6 +41,33 @@ const SUSPECT_PATTERNS = parseSearchPatterns(`
   more|most right|wrong|better|worse
   since <NounGroup> ago
   until now
+  in these days
+  ^ the life|love|nature|society|technology in
+  it has many|much|a <Noun.plural>|lot
+  @stay|@live|@work|@go|@be <NounGroup.duration>? in there
+  @take a medicine
+  ^ i|we @be <Adverb>? hard to
+  played with my friends in
+  @dream with
+  it @be <Adverb>? funny to
+  ^ how do you think $
+  @hope i|we|you could|would
+  @teach me your|his|her|the name|address|number|way
+  both|each|many|one of it|this|that
+  @visit|@attend|@join|@meet|@call|@answer to|in <Object>
+  @travel <Name>
+  been in <Name> once|twice|before|<Number>|many
+  ever|never been in <Name>
+  <NounGroup.duration> before $
+  @know|@learn more|much of
+  @know about <Object> very? well
+  @take a rest
+  good|bad in it|that|this
+  by it|that $
+  @think so too much
+  i am|'m like it|that
+  @put <Object> at
+  in the bus|train|plane|subway
   car|phone|computer|bike|it @be broke
 `);
 

@@ -1,6 +1,9 @@
 import { hasTrait } from '../lexicon/types';
+import { parseWordSet } from '../lexicon/wordList';
 import {
   findDependent,
+  findFirstWord,
+  findLastWord,
   findSubject,
   listAdjuncts,
   listDependents,
@@ -23,6 +26,10 @@ import {
   isTensedVerb,
 } from '../rules/verbs/timeReference';
 
+const ONE_TIME_VERBS = parseWordSet(
+  'become begin choose decide die finish graduate join lose marry move receive start',
+);
+
 function isPresentOrFuture(verb: Word): boolean {
   return isPresentTense(verb) || /^(?:will|can)$/.test(verb.lemma);
 }
@@ -43,28 +50,51 @@ function weighStoryTense(verb: Word, sentence: SentenceInContext): number {
   return isAction(verb) || (isOccasion(time) && /^(?:be|have|feel)$/.test(verb.lemma)) ? 1 : 0;
 }
 
+/** "I will go yesterday", "I am here since May". */
 function weighTimeExpression(verb: Word): number {
   if (!isTensedVerb(verb)) return 0;
-  const isSimplePresent =
-    isPresentTense(verb) && verb.wordClass === 'Verb' && !hasTrait(verb, 'stative', 'copular');
-
   const isStatement = (findSubject(verb)?.start ?? 0) < verb.start;
+  const timeUntilNow = isPerfect(verb) ? undefined : findTimeUntilNow(verb);
   const conflicts = [
     isPresentOrFuture(verb) && findPastTime(verb),
     verb.form === 'past' && findFutureTime(verb),
-    !isPerfect(verb) &&
-      (isPresentTense(verb) ? findTimeUntilNow(verb) : findTimeUntilNow(verb)?.text === 'since'),
-    isSimplePresent &&
-      hasAdverb(verb, /^(?:right now|already|before|recently|so far|yet|lately|tomorrow|once)$/),
-    isSimplePresent && findFutureTime(verb) && !/^(?:start|leave|begin|open|end|arrive)$/.test(verb.lemma),
-    isSimplePresent &&
-      listAdjuncts(verb).some(
-        (adjunct) =>
-          findDependent(adjunct, 'determiner')?.text === 'this' || /^(?:today|tonight)$/.test(adjunct.text),
-      ),
+    timeUntilNow && (isPresentTense(verb) || timeUntilNow.text === 'since'),
+    !isPerfect(verb) && hasAdverb(verb, isPresentTense(verb) ? /^(?:recently|lately)$/ : /^lately$/),
     isStatement && hasAdverb(verb, /^ever$/) && verb.relation !== 'relative' && verb.relation !== 'clause',
   ];
   return conflicts.some(Boolean) ? 1 : 0;
+}
+
+/** Returns true for "today", "this morning" and "three times", but not for "three times a week". */
+function namesParticularOccasion(adjunct: Word): boolean {
+  if (/^(?:times|twice|once)$/.test(adjunct.text)) return findLastWord(adjunct) === adjunct;
+  return findDependent(adjunct, 'determiner')?.text === 'this' || /^(?:today|tonight)$/.test(adjunct.text);
+}
+
+/** The simple present of an action describes a habit: "I just finish it" and "I buy a car" lack their tense. */
+function weighSimplePresent(verb: Word): number {
+  if (!isPresentTense(verb) || verb.wordClass !== 'Verb' || hasTrait(verb, 'stative', 'copular')) return 0;
+  const isScheduled = /^(?:start|leave|begin|open|end|arrive)$/.test(verb.lemma);
+  const isSingleEvent =
+    hasAdverb(verb, /^(?:right now|already|before|just|so far|yet)$/) ||
+    (findFutureTime(verb) && !isScheduled) ||
+    listAdjuncts(verb).some(namesParticularOccasion) ||
+    (hasAdverb(verb, /^never$/) && /^(?:try|hear|see)$/.test(verb.lemma));
+  if (isSingleEvent) return 1;
+
+  const hasSetting =
+    verb.parent || listAdjuncts(verb).some(({ text }) => /^(?:when|if|after|before|at|on)$/.test(text));
+  if (hasSetting || !isUnmarkedPresent(verb) || !hasTrait(findSubject(verb), 'subjectOnly')) return 0;
+  return ONE_TIME_VERBS.has(verb.lemma) ? 1 : 0.25;
+}
+
+/** "I am watching TV every day". */
+function weighContinuous(verb: Word): number {
+  const isContinuous = isPresentTense(verb) && findDependent(verb, 'complement')?.form === 'gerund';
+  const isHabit = listAdjuncts(verb).some((adjunct) =>
+    /^(?:every|usually|often|sometimes)$/.test(findFirstWord(adjunct).text),
+  );
+  return verb.lemma === 'be' && isContinuous && isHabit ? 1 : 0;
 }
 
 /** "When I was young, I like candy", "she said that she is tired". */
@@ -75,7 +105,8 @@ function weighTenseSequence(verb: Word): number {
   if (mainVerb.lemma === 'wish') return isPresentOrFuture(verb) ? 1 : 0;
   if (isPastTense(mainVerb) && isPresentOrFuture(verb)) {
     const isLastingOpinion =
-      verb.relation === 'conjunct' && /^(?:like|love|miss)$/.test(verb.lemma) && hasAdverb(verb, /^here$/);
+      /^(?:like|love|enjoy)$/.test(verb.lemma) &&
+      (hasAdverb(verb, /^here$/) || subordinator?.text === 'because');
     return isLastingOpinion || hasPresentTime(verb) || findFutureTime(verb) ? 0 : 1;
   }
   const isSimultaneous = /^(?:when|while|after|before|until|as soon as)$/.test(subordinator?.text ?? '');
@@ -104,4 +135,11 @@ function weighCondition(verb: Word): number {
 }
 
 /** Each returns how much a verb's tense adds to the doubt about its sentence. */
-export const TENSE_DOUBTS = [weighTimeExpression, weighStoryTense, weighTenseSequence, weighCondition];
+export const TENSE_DOUBTS = [
+  weighTimeExpression,
+  weighSimplePresent,
+  weighContinuous,
+  weighStoryTense,
+  weighTenseSequence,
+  weighCondition,
+];

@@ -6,12 +6,14 @@ import { DOUBT_CHECKS } from './doubtChecks';
 import { findSuspectPhrases } from './suspectPhrases';
 
 const DOUBT_LIMIT = 1;
+/** Any word can be a wrong choice that no check sees, so a longer sentence needs better evidence. */
+const DOUBT_PER_WORD = 0.012;
 
 function computeOwnDoubt(analysis: Analysis, { category, parts, head, outcome }: Phrase): number {
   // Clauses with no conjunction between them lack only punctuation, which speech does not have.
   if (outcome.violation || (category === 'RunOn' && analysis.mode === 'write')) return DOUBT_LIMIT;
   if (parts.length > 0) return outcome.doubt ?? 0;
-  return DOUBT_CHECKS.reduce((sum, weigh) => sum + weigh(head, analysis), 0);
+  return DOUBT_CHECKS.reduce((sum, weigh) => sum + weigh(head, analysis), DOUBT_PER_WORD);
 }
 
 /** The clauses of a run-on are separate sentences, so their doubts do not add up. */

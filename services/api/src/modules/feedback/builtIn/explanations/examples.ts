@@ -67,7 +67,7 @@ export const EXAMPLES = {
   irregularVerb: 'We went to the market and bought some fruit.',
   irregularPlural: 'Two women and three children were waiting.',
   apostrophe: "I don't know, and I'm sorry.",
-  spelling: 'I check the spelling of new words in a dictionary.',
+  spelling: 'I always check my spelling.',
   capitalization: 'On Monday I have an English class.',
   unrealPast: 'I wish I could fly.',
   wrongAuxiliary: 'Are you hungry, or do you want to wait?',

@@ -97,7 +97,9 @@ function isAdverbial(preposition: Word, object: Word): boolean {
       );
     case 'for':
       return (
-        isBeing(object) || hasTrait(object, 'duration', 'period', 'event', 'unit') || object.text === 'fun'
+        isBeing(object) ||
+        hasTrait(object, 'duration', 'period', 'event', 'unit', 'weekday') ||
+        object.text === 'fun'
       );
     case 'from':
       return isBeing(object) || isPlace(object) || isPointInTime(object) || hasTrait(object, 'event');
@@ -151,5 +153,8 @@ export function checkAttachment(
   if (fitsHost(host, preposition, object)) return addCost(0.1);
   if (hasGap) return addDoubt(isAttested ? 0.3 : 0.7);
   if (isAdverbial(preposition, object)) return addCost(isNominalHost ? 0.5 : 0.3);
-  return isAttested ? addDoubt(0.6) : addDoubt(1, isNominalHost ? 1.8 : 1.5);
+  // The noun is known to take another preposition: "in the floor".
+  const isContradicted =
+    /^(?:in|on|at|from)$/.test(preposition.text) && listPrepositionsBefore(object).length > 0;
+  return isAttested ? addDoubt(isContradicted ? 1 : 0.7, 0.9) : addDoubt(1, isNominalHost ? 1.8 : 1.5);
 }

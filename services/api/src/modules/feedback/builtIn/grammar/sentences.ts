@@ -49,8 +49,9 @@ export const SENTENCE_PRODUCTIONS = [
   ),
   defineProduction('Main = what *NounGroup', ({ first }) => /^an?$/.test(first.text)),
   // A fronted negative or a condition inverts a statement: "Never have I seen it", "Had I known".
-  defineProduction('Clause = never|rarely|seldom|little|nor|only|hardly *InvertedClause', () => addDoubt()),
-  defineProduction('Clause = not|no only|sooner|once *InvertedClause', () => addDoubt()),
+  defineProduction('Clause = never|rarely|seldom|little *InvertedClause', () => addDoubt(0.3, 1.5)),
+  defineProduction('Clause = nor|only|hardly *InvertedClause', () => addDoubt()),
+  defineProduction('Clause = not|no only|sooner|once *InvertedClause', () => addDoubt(0.4, 1.5)),
   defineProduction(
     'Opener = *InvertedClause',
     ({ head }) => /^(?:had|should|were)$/.test(head.text) && addDoubt(1, 2.5),

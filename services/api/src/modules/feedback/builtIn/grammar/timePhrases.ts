@@ -1,5 +1,6 @@
 import { hasTrait } from '../lexicon/types';
 import { defineProduction } from '../parser/defineProduction';
+import { matchesText } from '../parser/tokenContext';
 import type { Phrase } from '../parser/types';
 import { addCost, addDoubt } from './outcomes';
 
@@ -43,7 +44,9 @@ export const TIME_PRODUCTIONS = [
   defineProduction('TimePhrase = [not] long *ago'),
   defineProduction('TimePhrase = *NounGroup', ({ head, first }) => {
     if (first === head.first || !hasTrait(head, 'duration')) return false;
-    return head.text === 'times' ? addCost(0.3) : addDoubt(0.7, 2.5);
+    const isExpected =
+      head.text === 'times' || matchesText(first.previous, /^(?:(?:wait|stay|last)(?:s|ed)?|sleeps?|slept)$/);
+    return isExpected ? addCost(0.3) : addDoubt(0.7, 2.5);
   }),
   defineProduction('Rate = a|an|per *Noun', isPeriod),
   defineProduction('TimePhrase = *once|twice modifier:Rate'),

@@ -105,6 +105,7 @@ export const VERB_COMPLEMENT_PRODUCTIONS = [
     'VerbCore = *Verb Gap',
     ({ head }) => hasTrait(head, 'transitive') || head.lemma === 'think',
   ),
+  defineProduction('VerbCore = *Verb the same', ({ head }) => hasTrait(head, 'copular')),
   defineProduction('VerbCore = *Verb yes|no|sorry|bye', ({ head }) => head.lemma === 'say'),
   defineProduction('VerbCore = *Verb [too|very|so] long|longer', ({ head }) => head.lemma === 'take'),
   defineProduction('VerbCore = *Verb object:Object~', checkObject),

@@ -61,8 +61,11 @@ function checkCoordination({ head: first }: Phrase, { head: second }: Phrase): O
 /** After "be", a bare word that can be a verb usually is one: "I am work", "my dream is travel". */
 function checkPredicateNoun({ head, first }: Phrase): Outcome {
   if (hasTrait(head, 'subjectOnly')) return addDoubt(1, 3);
+  const isOccupation =
+    hasTrait(head, 'person') && (isBoundary(head.last.next) || head.last.next?.tag === 'ADP');
   const mayBeVerb =
     head.wordClass === 'Noun' &&
+    !isOccupation &&
     head.first === first &&
     (findReading(head.text, 'Verb')?.cost ?? Infinity) < 0.6;
   if (
@@ -141,7 +144,7 @@ export const VERB_PHRASE_PRODUCTIONS = [
   defineProduction('Attribute = *PrepositionalPhrase~', (phrase) =>
     phrase.hasGap ||
     (phrase.first.previous?.text === 'been' && phrase.head.text === 'to') ||
-    /^(?:about|for|against)$/.test(phrase.head.text)
+    /^(?:about|for|against|into)$/.test(phrase.head.text)
       ? addCost(0.5)
       : checkAttachment(phrase.head, phrase),
   ),

@@ -6,6 +6,9 @@ import type { Phrase, Production, Token, Word } from './types';
 
 /** A phrase that costs this much more than another of its category and span cannot be part of the best parse. */
 const BEAM_WIDTH = 7;
+/** These two bound the parsing time of text in which every word has several readings. */
+const MAX_PHRASE_COST = 30;
+const MAX_RIVAL_COUNT = 4;
 
 /** A trie of the productions' right-hand sides. */
 interface TrieNode {
@@ -73,9 +76,15 @@ function isOutsideBeam(phrase: Phrase, rivals: Phrase[]): boolean {
   return rivals.some((rival) => rival.hasGap === phrase.hasGap && rival.cost + BEAM_WIDTH < phrase.cost);
 }
 
+function selectCheapest(rivals: Phrase[]): Phrase[] {
+  const phrases = rivals.filter((rival) => !isOutsideBeam(rival, rivals));
+  if (phrases.length <= MAX_RIVAL_COUNT) return phrases;
+  return phrases.sort((first, second) => first.cost - second.cost).slice(0, MAX_RIVAL_COUNT);
+}
+
 /** Adds `phrase` and the phrases that consist of it alone, unless `cell` has an equivalent that costs no more. */
 function addPhrase(cell: Cell | undefined, phrase: Phrase | null): void {
-  if (!cell || !phrase) return;
+  if (!cell || !phrase || phrase.cost > MAX_PHRASE_COST) return;
   const rivals = getOrInsert(cell, phrase.category, () => []);
   const index = rivals.findIndex((rival) => hasSameFeatures(rival, phrase));
   if ((rivals[index]?.cost ?? Infinity) <= phrase.cost || isOutsideBeam(phrase, rivals)) return;
@@ -108,7 +117,7 @@ export function buildChart(tokens: Token[]): Phrase[][] {
     // Shortest span first: a cell is final before its phrases extend the matches that start earlier.
     for (const cell of cellsByStart.toReversed()) {
       for (const [category, rivals] of cell) {
-        for (const phrase of rivals.filter((rival) => !isOutsideBeam(rival, rivals))) {
+        for (const phrase of selectCheapest(rivals)) {
           phrases.push(phrase);
           const nextNode = TRIE.nodesByCategory.get(category);
           for (const [awaited, node] of nextNode?.nodesByCategory ?? []) {

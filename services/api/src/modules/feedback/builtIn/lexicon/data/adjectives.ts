@@ -11,7 +11,8 @@ export const ADJECTIVE_TRAITS = {
   clause: `afraid amazed amazing angry ashamed aware certain clear confident convinced disappointed
     essential evident excited funny glad good grateful great happy important impossible interesting known
     likely lucky natural necessary nice obvious pleased positive possible proud relieved sad scared shocked
-    sorry strange sure surprised surprising thankful true undeniable unfair unlikely upset vital worried`,
+    sorry strange sure surprised surprising thankful true unaware undeniable unfair unlikely upset vital
+    worried`,
   /** "This book is easy to read": the subject is the infinitive's object. */
   tough: `cheap comfortable convenient dangerous difficult easy exciting expensive free fun good hard heavy important
     impossible interesting nice pleasant ready safe simple tough`,
@@ -23,14 +24,14 @@ export const ADJECTIVE_TRAITS = {
   colour: `black blue brown gray green grey orange pink purple red white yellow`,
   /** Combines with almost any noun, so a pair needs no corpus evidence. */
   general: `amazing ancient awful bad beautiful big boring bright broken busy certain cheap classic clean
-    cold comfortable common cool cozy crowded cute dangerous dark delicious different difficult dirty easy
-    empty enormous entire excellent exciting expensive extra famous fantastic favorite favourite first
-    foreign free fresh friendly funny good great happy healthy heavy hot huge important interesting kind
-    large last lazy little local long lovely main major modern new next nice noisy normal old online only
-    ordinary other own peaceful perfect poor popular pretty previous quick quiet real recent relaxing sad
-    same second serious short similar simple slight small smart special spicy strange stressful strict sweet
-    tall tasty terrible third tiny tiring traditional typical unusual useful useless usual various warm
-    whole wonderful wooden wrong young`,
+    cold comfortable common complete cool cozy crowded cute dangerous dark delicious different difficult
+    dirty easy empty enormous entire excellent exciting expensive extra famous fantastic favorite favourite
+    first foreign free fresh friendly funny good great happy healthy heavy hot huge important interesting
+    kind large last lazy little local long lovely main major modern new next nice noisy normal old online
+    only ordinary other own peaceful perfect poor popular pretty previous quick quiet real recent relaxing
+    sad same second serious short similar simple slight small smart special spicy strange stressful strict
+    sweet tall tasty terrible third tiny tiring traditional typical unusual useful useless usual various
+    warm whole wonderful wooden wrong young`,
 };
 
 /** Adjectives whose "-ing" form describes a cause and whose "-ed" form describes a feeling. */

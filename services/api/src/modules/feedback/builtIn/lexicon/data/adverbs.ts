@@ -4,17 +4,17 @@ export const ADVERB_TRAITS = {
   initial: `above_all actually after_all afterward afterwards again all_in_all all_of_a_sudden
     all_things_considered also anyway as_a_matter_of_fact as_a_result as_a_rule as_a_whole as_i_see_it
     as_usual at_first at_first_glance at_last at_least at_present at_the_same_time back_then
-    believe_it_or_not besides by_and_large by_contrast by_the_way even_now even_so even_today finally first
-    first_of_all for_example for_instance for_now for_that_reason for_the_same_reason for_this_reason
-    from_my_point_of_view from_now_on from_time_to_time furthermore hence here however in_addition
-    in_any_case in_conclusion in_contrast in_fact in_general in_hindsight in_my_view in_other_words
-    in_particular in_reality in_short in_the_end in_the_long_run in_the_meantime indeed instead
-    last_but_not_least later later_on little_by_little maybe meanwhile moreover most_of_all needless_to_say
-    nevertheless next no_doubt nonetheless now nowadays of_course often on_average on_balance
-    on_the_contrary on_the_one_hand on_the_other_hand on_the_whole on_top_of_that once otherwise overall
-    perhaps personally right_now second since_then so_far someday somehow sometimes soon still suddenly
-    that_said then there therefore these_days third thus to_be_honest to_begin_with to_conclude to_my_mind
-    to_start_with to_sum_it_up to_sum_up usually what_is_more`,
+    believe_it_or_not besides by_and_large by_contrast by_the_way even_now even_so even_today
+    every_now_and_then finally first first_of_all for_example for_instance for_now for_that_reason
+    for_the_same_reason for_this_reason from_my_point_of_view from_now_on from_time_to_time furthermore
+    hence here however in_addition in_any_case in_conclusion in_contrast in_fact in_general in_hindsight
+    in_my_view in_other_words in_particular in_reality in_short in_the_end in_the_long_run in_the_meantime
+    indeed instead last_but_not_least later later_on little_by_little maybe meanwhile moreover most_of_all
+    needless_to_say nevertheless next no_doubt nonetheless now nowadays of_course often on_average
+    on_balance on_the_contrary on_the_one_hand on_the_other_hand on_the_whole on_top_of_that once otherwise
+    overall perhaps personally right_now second since_then so_far someday somehow sometimes soon still
+    suddenly that_said then there therefore these_days third thus to_be_honest to_begin_with to_conclude
+    to_my_mind to_start_with to_sum_it_up to_sum_up usually what_is_more`,
   /** Between the subject and the main verb. */
   medial: `absolutely actually almost already also always at_least barely certainly completely definitely
     entirely equally especially even ever finally first hardly hardly_ever highly just kind_of mostly nearly
@@ -39,14 +39,14 @@ export const ADVERB_TRAITS = {
     yet`,
   /** Names a place or a direction; it can follow "be". */
   place: `abroad ahead all_over anywhere anywhere_else around away back behind close down_there downstairs
-    downtown east elsewhere everywhere far far_away forward here home in_vain indoors inside left nearby
-    next_door north not_far nowhere out outdoors outside over_here over_there overhead overseas right
-    somewhere somewhere_else south there up_there upstairs west`,
+    downtown east elsewhere everywhere far far_away forward here home in_good_condition in_vain indoors
+    inside left nearby next_door north not_far nowhere out outdoors outside over_here over_there overhead
+    overseas right somewhere somewhere_else south there up_there upstairs west`,
   /** Before an adjective or an adverb. */
-  degree: `a_bit a_little a_little_bit absolutely all almost completely definitely entirely equally especially
-    exactly extremely fairly highly incredibly just kind_of least less more more_and_more most nearly particularly
-    perfectly pretty quite rather really relatively slightly so somewhat super surprisingly terribly that too
-    totally truly very`,
+  degree: `a_bit a_little a_little_bit absolutely all all_but almost completely definitely entirely equally
+    especially exactly extremely fairly far_from highly incredibly just kind_of least less more
+    more_and_more most nearly particularly perfectly pretty quite rather really relatively slightly so
+    somewhat super surprisingly terribly that too totally truly very`,
   /** Before a comparative. */
   comparativeDegree: `a_bit a_little a_little_bit a_lot any even far much no significantly slightly so_much way`,
   /** Before a noun phrase or a preposition. */

@@ -1,9 +1,9 @@
 export const DETERMINER_TRAITS = {
   takesSingular: `a an another any each either every half_a half_an her his its my neither no our quite_a
     quite_an such_a such_an that the their this your`,
-  takesPlural: `a_couple_of a_few a_few_more a_lot_of all any any_more both enough few fewer her his its lots_of
-    many many_more more more_and_more most my no no_more our plenty_of quite_a_few several so_many some some_more
-    such the their these those too_many very_few your`,
+  takesPlural: `a_couple_of a_few a_few_more a_growing_number_of a_lot_of all any any_more both enough few
+    fewer her his its lots_of many many_more more more_and_more most my no no_more our plenty_of quite_a_few
+    several so_many some some_more such the their these those too_many very_few your`,
   takesMass: `a_bit_of a_great_deal_of a_little a_little_more a_lot_of all any any_more enough her his its less
     little lots_of more more_and_more most much much_more my no no_more our plenty_of so_much some some_more such
     that the their this too_much very_little your`,

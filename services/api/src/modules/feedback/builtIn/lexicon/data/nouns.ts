@@ -62,8 +62,8 @@ export const NOUN_TRAITS = {
   unit: `block cent centimeter centimetre degree dollar euro foot inch kilo kilogram kilometer kilometre km meter
     metre mile percent pound size step yen`,
   /** An occasion that "during", "before" and "after" can refer to. */
-  event: `birthday breakfast class college concert dinner exam film game lesson lunch meal meeting movie party
-    rain school storm test trip university vacation wedding work`,
+  event: `birthday breakfast class college concert conference dinner exam film game lesson lunch meal
+    meeting movie party rain school storm test trip university vacation wedding work`,
   relative: `aunt boss boyfriend brother cousin dad daughter family father girlfriend grandfather grandma
     grandmother grandpa hometown husband mom mother mum sister son uncle wife`,
   /** There is one of it, so it takes "the". */

@@ -9,6 +9,7 @@ export const VERB_PREPOSITIONS = {
     receive recover resign result retire save separate steal stop suffer take`,
   in: `believe engage fail include interest invest involve join lie major participate result specialise
     specialize succeed`,
+  into: `break bump change cut divide look run translate turn`,
   like: `feel look seem smell sound taste`,
   of: `accuse approve consist convince die dream hear inform make remind rid speak suspect think`,
   on: `act agree base comment concentrate congratulate count decide depend focus get go have hinge impose insist
@@ -27,7 +28,7 @@ export const ADJECTIVE_PREPOSITIONS = {
     embarrassed enthusiastic excited glad good guilty happy honest mad nervous optimistic passionate right sad
     serious sorry stressed sure unhappy upset worried wrong`,
   at: `amazed angry awful bad brilliant excellent good great hopeless mad poor shocked skilled surprised terrible`,
-  for: `appropriate available bad beneficial convenient dangerous difficult easy essential famous good grateful
+  for: `well_known appropriate available bad beneficial convenient dangerous difficult easy essential famous good grateful
     great happy hard healthy helpful important impossible known late necessary perfect possible prepared ready
     responsible right safe sorry suitable thankful useful`,
   from: `absent different exhausted far free safe separate tired`,
@@ -78,7 +79,7 @@ export const PREPOSITION_OBJECTS = {
     plane planet plate platform radio right river road roof sand scale screen shelf ship shoulder side sidewalk
     site smartphone sofa stage stair stove street subject subway surface table team telephone topic tour train
     tram tree trip wall way website weekday weekend`,
-  in: `accident afternoon age air article autumn bed book car case century childhood class condition country
+  in: `free_time spare_time accident afternoon age air article autumn bed book car case century childhood class condition country
     countryside culture dark day decade direction dream end environment essay evening exam eye face fall family
     field film form future game garden hand head heart history hour hurry industry job lake language lesson letter
     life line market meeting middle mind minute mirror moment month mood morning mountain movie news newspaper

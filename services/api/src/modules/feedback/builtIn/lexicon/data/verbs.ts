@@ -1,21 +1,23 @@
 /** The complements that each verb takes. WordNet supplies transitivity where the first three lists do not. */
 export const VERB_TRAITS = {
   intransitiveOnly: `agree apologise apologize appear arise arrive belong care chat come come_back come_in
-    come_out come_over come_up communicate compete complain consist cry depend die disagree disappear eat_out
-    emigrate exist fall fall_down get_up go go_away go_back go_on go_out graduate grow_up happen hesitate hope
-    insist laugh lie listen live look matter object occur participate proceed react rely remain reply respond rise
-    seem sit sit_down sleep smile sneeze stand_up stay stay_up succeed talk tend think wait wonder`,
+    come_out come_over come_up compete complain consist cry depend die disagree disappear eat_out emigrate
+    exist fall fall_down get_up go go_away go_back go_on go_out graduate grow_up happen hesitate hope insist
+    laugh lie listen live look matter meet_up object occur participate proceed react rely remain reply
+    respond rise seem sit sit_down sleep smile sneeze stand_up stay stay_up succeed talk tend think wait
+    wonder`,
   transitiveOnly: `accept achieve admire affect afford allow appreciate attract avoid borrow bring build
     buy carry catch cause collect consider contain create damage describe deserve destroy discuss dislike earn
     enable encourage enjoy find fix give hate have include introduce invite involve keep lend let like love
     make mention need own prefer prevent produce protect provide put raise reach receive recommend reduce regret
     remind replace require respect say send solve spend suggest support take tell thank throw use want waste wear`,
-  ambitransitive: `answer ask attend begin bite break get hurry_up search call calm_down change check check_in choose clean clean_up close
-    continue cook dance decide decrease develop do draw drink drive eat end exercise explain fail fight find_out
-    finish fly forget get_off get_on give_up grow guess help hurry hurt improve increase join know last learn leave
-    lose marry meet mind move open order pack paint pass pay play practice practise promise read relax remember
-    rest return ring run see sing slow_down speak stand start stop study swim take_off teach travel try turn
-    understand visit wake_up walk wash watch win work work_out worry write`,
+  ambitransitive: `answer ask attend begin bite break call calm_down change check check_in choose clean
+    clean_up close continue cook cut_down dance decide decrease develop do draw drink drive eat end exercise
+    explain fail fight find_out finish fly forget get get_off get_on give_up grow guess help hurry hurry_up
+    hurt improve increase join know last learn leave lose marry meet mind move open order pack paint pass
+    pay play practice practise promise read relax remember rest return ring run search see sing slow_down
+    speak stand start stop study swim take_off teach travel try turn understand visit wake_up walk wash
+    watch win work work_out worry write`,
   ditransitive: `allow ask bake bring build buy charge cook cost deny do find get give grant hand knit draw pour leave lend make
     offer owe pass pay promise read save sell send serve show sing take teach tell throw wish write`,
   /** "They call him Sam." */
@@ -62,9 +64,9 @@ export const VERB_TRAITS = {
 };
 
 /** Verb and adjective pairs that are fixed: "fall asleep". */
-export const VERB_ADJECTIVE_PAIRS = `break_free come_alive come_clean come_close come_true fall_asleep fall_ill
-  fall_sick fall_silent go_bad go_bankrupt go_blank go_blind go_crazy go_dark go_mad go_quiet go_wrong hold_true
-  make_sure run_dry run_late run_short sit_still stand_still`;
+export const VERB_ADJECTIVE_PAIRS = `break_free come_alive come_clean come_close come_true fall_asleep
+  fall_ill fall_sick fall_silent go_bad go_bankrupt go_blank go_blind go_crazy go_dark go_mad go_quiet
+  go_wrong hold_true make_sure run_dry run_late run_short sit_still stand_still`;
 
 /** The activities that follow "go". */
 export const GO_ACTIVITIES = `bowl camp climb cycle dance dive fish hike hunt jog ride run sail shop sightsee

@@ -30,6 +30,13 @@ function findNominalStart(noun: Word): Word {
   return start.previous && /^(?:first|second|third)$/.test(start.previous.text) ? start.previous : start;
 }
 
+/** "Take full advantage", "good reason to", "second hand". */
+function isIdiom(noun: Word, first: Word): boolean {
+  if (noun.text === 'reason') return noun.next?.text === 'to';
+  if (noun.text === 'hand') return first.text === 'second';
+  return noun.relation === 'object' && BARE_OBJECT_PAIRS.has(`${noun.parent?.lemma} ${noun.text}`);
+}
+
 /** "Day by day", "husband and wife", "Thanks, doctor", and the like take no article. */
 function mayStandBare(noun: Word, first: Word): boolean {
   const conjunct = findDependent(noun, 'conjunct');
@@ -39,10 +46,6 @@ function mayStandBare(noun: Word, first: Word): boolean {
   const isRepeated = noun.next?.next?.text === noun.text || first.previous?.previous?.text === noun.text;
   const isLabel = ['Number', 'Name', 'Noun', 'Possessive'].includes(noun.next?.wordClass ?? '');
   const isName = noun.first.isCapitalized && noun.previous !== undefined && noun.text !== 'internet';
-  const isIdiom =
-    (noun.text === 'reason' && noun.next?.text === 'to') ||
-    (first.text === 'second' && noun.text === 'hand') ||
-    (noun.relation === 'object' && BARE_OBJECT_PAIRS.has(`${noun.parent?.lemma} ${noun.text}`));
   const mayBeAdjective = !hasTrait(noun, 'countOnly') && findReading(noun.text, 'Adjective')?.cost === 0;
   const mayBeOwned = first.previous?.text === "'s" && first.previous.previous?.wordClass !== 'Pronoun';
   const isDetached = !noun.parent || (isBoundary(first.previous) && isBoundary(noun.next));
@@ -51,7 +54,7 @@ function mayStandBare(noun: Word, first: Word): boolean {
     isRepeated ||
     isLabel ||
     isName ||
-    isIdiom ||
+    isIdiom(noun, first) ||
     mayBeAdjective ||
     mayBeOwned ||
     isDetached ||

@@ -7,7 +7,9 @@ import { defineViolationRule } from '../defineRule';
 export const missingPossessive = defineViolationRule(
   'missingPossessive',
   ({ word: owner, trigger: noun }, sentence) => {
+    const isGroup = /^(?:people|children)$/.test(owner.text);
     const isFamiliar =
+      isGroup ||
       hasTrait(owner, 'relative') ||
       /^(?:friend|best friend|parent|grandparent|neighbou?r|teacher|person)$/.test(owner.lemma);
     const mayBeVerb =
@@ -17,10 +19,10 @@ export const missingPossessive = defineViolationRule(
       noun.text === 'bill' || !hasTrait(noun, 'countOnly', 'relative', 'uncountable', 'modifier', 'body');
     if (
       !isFamiliar ||
-      (mayBeName && owner.text !== 'people') ||
+      (mayBeName && !isGroup) ||
       mayBeVerb ||
       !sentence.isComplete ||
-      !(hasTrait(owner.previous, 'possessive') || owner.text === 'people')
+      !(hasTrait(owner.previous, 'possessive') || isGroup)
     )
       return null;
     return {

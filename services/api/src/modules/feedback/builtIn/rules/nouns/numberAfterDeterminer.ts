@@ -82,6 +82,7 @@ function repairMismatch(determiner: Word, noun: Word): Edit | null {
   if (noun.form === 'plural') return repairPlural(determiner, noun);
   const isUncounted =
     hasTrait(noun, 'uncountable') ||
+    (determiner.text === 'few' && noun.text === 'time') ||
     (/many/.test(determiner.text) && USUALLY_UNCOUNTED_PATTERN.test(noun.text));
   return isUncounted ? repairUncountable(determiner, noun) : repairSingular(determiner, noun);
 }

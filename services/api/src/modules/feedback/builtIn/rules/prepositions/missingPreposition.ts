@@ -67,18 +67,18 @@ export const incompletePhrase = definePatternRule(
   `
   @have|@be|@see|@meet|@eat|@buy|@make|@spend|with a [lot] <Object.plural>|money|time|fun|food|work|homework !more|less|fewer => lot of
   @take [care] my|his|her|our|their|your|the|me|him|them|us => care of
-  @look [forward] <Gerund>|the|your|my|it => forward to
+  @look [forward] <VerbPhrase.gerund>|the|your|my|it => forward to
   in [front] my|the|our|his|her => front of
   @be|@sit|@live [next] my|the|our|his|her|me|him => next to
   @be <Adverb.degree>? [afraid] <Object.animal> $ => afraid of
   [because] the|my|this|his|her <Nominal> $ !, => because of
   [according] the|my|this => according to
-  [instead] <Gerund> , => instead of
+  [instead] <VerbPhrase.gerund> , => instead of
   [@explain] me|us|him|them how|why|what|that !$ => $1 to
   @explain [me|us|him|them <Determiner> <Nominal>] $ => $3 $4 to $2
   @get|@wake [up] <Number.clock> o'clock|a.m.|am => up at
   [@pay] the|my|our @ticket|@meal|dinner|lunch|food|coffee $|and|with|by => $1 for
   [looking] my|his|her|a|an <Adjective>? @key|job|wallet|apartment => looking for
-  i|we|he|she|they @be <Adverb.degree>? [interested] <Object>|<Gerund> $ => interested in
+  i|we|he|she|they @be <Adverb.degree>? [interested] <Object>|<VerbPhrase.gerund> $ => interested in
   `,
 );

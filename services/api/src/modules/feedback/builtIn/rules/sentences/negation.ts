@@ -1,5 +1,6 @@
 import { conjugateLike } from '../../editing/conjugate';
 import { DEMAND_PATTERN } from '../../grammar/agreement';
+import { hasTrait } from '../../lexicon/types';
 import { findDependent, joinSpans } from '../../parser/dependencies';
 import { hasEarlierToken } from '../../parser/tokenContext';
 import { definePatternRule, defineViolationRule } from '../defineRule';
@@ -9,7 +10,7 @@ export const missingDo = defineViolationRule('missingDo', ({ word: negator, trig
   if (
     !findDependent(verb, 'subject') ||
     hasEarlierToken(negator.first, DEMAND_PATTERN) ||
-    negator.first.previous?.tag === 'VERB' ||
+    (negator.previous?.wordClass === 'Noun' && !hasTrait(negator.previous, 'person', 'animal')) ||
     negator.previous?.text === 'don' ||
     (verb.form === 'past' && verb.text.endsWith('ed') && !findDependent(verb, 'object'))
   )

@@ -8,10 +8,13 @@ import { selectSpelling } from './selectSpelling';
 
 /** Misspellings whose correction is not the nearest word, or that word lists accept as rare words. */
 const COMMON_MISSPELLINGS =
-  parseWordMap(`alot:a_lot aswell:as_well atleast:at_least belive:believe borned:born
-  decreasement:decrease eachother:each_other everytime:every_time hight:high hisself:himself increasement:increase
-  infact:in_fact infront:in_front inspite:in_spite noone:no_one ofcourse:of_course okey:okay teh:the
-  thankyou:thank_you theirselves:themselves todays:today's uneffective:ineffective unpolite:impolite unpossible:impossible wether:whether wich:which`);
+  parseWordMap(`airplain:airplane airplains:airplanes alot:a_lot aswell:as_well atleast:at_least
+  belive:believe borned:born decreasement:decrease dicide:decide eachother:each_other everytime:every_time
+  hight:high hisself:himself increasement:increase infact:in_fact infront:in_front inspite:in_spite
+  morden:modern noone:no_one nowdays:nowadays ofcourse:of_course okey:okay pleasent:pleasant preper:prepare
+  puples:pupils stadion:stadium teh:the thankyou:thank_you theirselves:themselves thier:their todays:today's
+  undoubtfully:undoubtedly undoubtly:undoubtedly uneffective:ineffective unpolite:impolite
+  unpossible:impossible wether:whether wich:which widespreaded:widespread`);
 /** Chat spellings, which are deliberate. */
 const INFORMAL_PATTERN =
   /^(?:gonna|wanna|gotta|kinda|sorta|dunno|lol|omg|btw|idk|pls|plz|thx|a?(?:ha|he|ja)+h?|[hmu]+|.*(.)\1\1)$/;

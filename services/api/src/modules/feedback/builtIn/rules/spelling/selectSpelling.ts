@@ -12,7 +12,7 @@ const CANDIDATE_COUNT = 8;
 const MIN_ZIPF = 2.2;
 const SPELLING_BY_SOUND_COST = 3;
 const FIRST_LETTER_COST = 2;
-const UNSUPPORTED_SPELLING_PENALTY = 2;
+const EDIT_COST_PER_ATTESTED_PAIR = 1.5;
 const ATTESTED_PAIR_BONUS = 1.5;
 /** Candidates that score within this of the best are told apart by parsing the sentence with each. */
 const CLOSE_SCORE_RANGE = 2;
@@ -71,6 +71,6 @@ export function selectSpelling(token: Token, { text }: ParsedSentence, maxEditCo
   if (!best || (runnerUp && runnerUp.score - best.score < MIN_SCORE_MARGIN)) return null;
   // A correction that no neighbor supports may replace a rare or foreign word with an unrelated one.
   const costLimit =
-    countAttestedPairs(token, best.spelling) > 0 ? maxEditCost : maxEditCost - UNSUPPORTED_SPELLING_PENALTY;
+    maxEditCost + EDIT_COST_PER_ATTESTED_PAIR * (countAttestedPairs(token, best.spelling) - 1);
   return computeSpellingCost(token.text, best.spelling) <= costLimit ? best.spelling : null;
 }

@@ -22,6 +22,7 @@ function hasOwnComplement(verb: Word): boolean {
 function isMeantAsPassive(verb: Word): boolean {
   if (
     !hasTrait(verb, 'transitive') ||
+    verb.lemma === 'survive' ||
     (hasOwnComplement(verb) && !/^(?:call|name|allow|suppose)$/.test(verb.lemma))
   )
     return false;
@@ -70,7 +71,8 @@ export const formAfterBe = defineViolationRule('verbAfterBe', ({ word: verb, tri
   const isPersonal = hasTrait(subject, 'subjectOnly', 'person');
   const mayBeNoun =
     isFinite(be) && isOftenReadAs(verb.text, 'Noun') && !isPersonal && !hasOwnComplement(verb);
-  if (mayBeNoun || verb.text === 'further' || (verb.text === 'agreed' && !isPersonal)) return null;
+  if (mayBeNoun || findReading(verb.text, 'Adverb') || (/^(?:agreed|need)$/.test(verb.text) && !isPersonal))
+    return null;
   if (verb.form === 'base' && isFinite(be) && GOAL_NOUNS.has(subject.lemma))
     return { kind: 'infinitive', span: verb, replacement: `to ${verb.text}`, cue: joinSpans(subject, be) };
   if (verb.form === 'base' && subject.lemma === 'hobby')

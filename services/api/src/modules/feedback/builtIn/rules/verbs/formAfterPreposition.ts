@@ -1,4 +1,5 @@
 import { inflectVerb } from '../../../../../language/inflection/inflectVerb';
+import { isAttestedWordPair } from '../../../../../language/wordPairs';
 import { isBareNounPhrase, selectsPreposition } from '../../grammar/prepositionEvidence';
 import { isOftenReadAs } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
@@ -13,7 +14,12 @@ export const formAfterPreposition = defineViolationRule(
     // "Take into account the cost", "from start to finish".
     const isIdiom =
       isBareNounPhrase(preposition, verb) || (preposition.text === 'from' && verb.next?.text === 'to');
-    if (mayBeNoun || isIdiom || preposition.next !== verb) return null;
+    // In "with repair costs", the word modifies the noun.
+    const mayBeModifier =
+      /^(?:with|by)$/.test(preposition.text) &&
+      verb.next?.wordClass === 'Noun' &&
+      !isAttestedWordPair(preposition.text, inflectVerb(verb.lemma, 'gerund'));
+    if (mayBeNoun || mayBeModifier || isIdiom || preposition.next !== verb) return null;
     const host = preposition.parent;
     const isPurpose =
       preposition.text === 'for' &&

@@ -28,7 +28,7 @@ function mayBeFiniteVerb(word: Word): boolean {
 }
 
 function isClearPredicate(first: Word, predicate: Word): boolean {
-  if (/^(?:more|less|by|plus|everyday)$/.test(predicate.text)) return false;
+  if (/^(?:everyday|major)$/.test(first.text) || /^(?:more|less|by|plus)$/.test(predicate.text)) return false;
   if (predicate.text.endsWith('ed') && predicate.next?.text === 'to') return false;
   if (predicate.wordClass === 'Adjective' || findDependent(predicate, 'adjunct')?.text === 'by') return true;
   return ![first, predicate].some(mayBeFiniteVerb);

@@ -5,6 +5,7 @@ import { findReading } from '../../lexicon/getReadings';
 import { hasTrait } from '../../lexicon/types';
 import { findSenses } from '../../lexicon/wordNet';
 import { findDependent, findFirstWord, findLastWord, joinSpans } from '../../parser/dependencies';
+import { matchesText } from '../../parser/tokenContext';
 import type { Word } from '../../parser/types';
 import { defineViolationRule } from '../defineRule';
 import { followsInvertedAuxiliary } from './timeReference';
@@ -60,35 +61,46 @@ function mayBeCompound(subject: Word, verb: Word): boolean {
   );
 }
 
+/** In "travelling by plane is fast" and "until you know it", the word belongs to the one before it. */
+function followsOtherGovernor(subject: Word, { previous, first }: Word): boolean {
+  if (first.previous?.text === 'by') return true;
+  if (!previous || previous === subject || subject.start > first.start) return false;
+  return (
+    previous.wordClass === 'Preposition' ||
+    (previous.wordClass === 'Pronoun' && !hasTrait(previous, 'objectOnly'))
+  );
+}
+
+/** A subject with a clause or a list inside it is easily misread. */
+function isComplexSubject(words: Word[], subject: Word, verb: Word): boolean {
+  return words.some(
+    ({ start, wordClass, text }) =>
+      start > subject.start && start < verb.start && (/Verb|Auxiliary/.test(wordClass) || text === ','),
+  );
+}
+
+function mayBeMisparsed(words: Word[], subject: Word, verb: Word): boolean {
+  return (
+    matchesText(verb.previous, /^(?:to|not)$/) ||
+    findFirstWord(subject).previous?.text === 'all' ||
+    followsInvertedAuxiliary(verb) ||
+    followsOtherGovernor(subject, verb) ||
+    isComplexSubject(words, subject, verb) ||
+    mayBeName(subject) ||
+    mayBeCompound(subject, verb)
+  );
+}
+
 /** "She like coffee", "there is many cars". */
 export const subjectVerbAgreement = defineViolationRule(
   'agreement',
   ({ word: verb, trigger: subject }, { violations, words }) => {
     // In "student are busy", the noun is as likely to be wrong as the verb.
     const isSubjectWrong = violations.some(({ word }) => word === subject) && subject.start < verb.start;
-    // A subject with a clause or a list inside it is easily misread.
-    const isComplex = words.some(
-      ({ start, wordClass, text }) =>
-        start > subject.start && start < verb.start && (/Verb|Auxiliary/.test(wordClass) || text === ','),
-    );
-    // In "travelling by plane is fast" and "until you know it", the verb belongs to the word before it.
-    const isDetached =
-      verb.previous !== subject &&
-      subject.start < verb.start &&
-      ['Preposition', 'Pronoun'].includes(verb.previous?.wordClass ?? '') &&
-      !hasTrait(verb.previous, 'objectOnly');
-    if (isDetached || findFirstWord(subject).previous?.text === 'all' || followsInvertedAuxiliary(verb))
-      return null;
-    if (
-      isSubjectWrong ||
-      isComplex ||
-      mayBeName(subject) ||
-      mayBeCompound(subject, verb) ||
-      verb.previous?.text === 'to'
-    )
-      return null;
+    if (isSubjectWrong || mayBeMisparsed(words, subject, verb)) return null;
+
     const agreement = getSubjectAgreement(subject);
-    if (verb.text === "'s" || agreesWith(verb, agreement)) return null;
+    if (/^(?:'s|wanna)$/.test(verb.text) || agreesWith(verb, agreement)) return null;
     if (allowsEitherNumber(subject, verb) || hasUncertainAntecedent(subject, verb)) return null;
 
     const conjunct = findDependent(subject, 'conjunct');

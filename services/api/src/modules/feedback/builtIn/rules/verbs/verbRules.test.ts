@@ -127,6 +127,6 @@ describeRule('willInCondition', willInCondition, {
 });
 
 describeRule('wrongAuxiliary', wrongAuxiliary, {
-  flagged: ['[Do>Are] you thirsty?', 'I [am>was] born in Lima.'],
+  flagged: ['[Do>Are] you thirsty?', 'I [have>am] hungry.'],
   correct: ['I am not like my brother.'],
 });

@@ -28,8 +28,8 @@ describeRule('fixedPhrase', fixedPhrase, {
 });
 
 describeRule('mistypedWord', mistypedWord, {
-  flagged: ['I want to [by>buy] a new phone.'],
-  correct: ['I walked by a new shop.'],
+  flagged: ['There is a park in [out>our] city.'],
+  correct: ['I went out in the city.'],
 });
 
 describeRule('similarMeaning', similarMeaning, {
@@ -43,8 +43,8 @@ describeRule('similarSpelling', similarSpelling, {
 });
 
 describeRule('wordFamily', wordFamily, {
-  flagged: ['The [true>truth] is that I forgot.'],
-  correct: ['The story is true.'],
+  flagged: ['This change is [significantly>significant] for my family.'],
+  correct: ['The price changed significantly.'],
 });
 
 describeRule('wordForm', wordForm, {
