@@ -44,6 +44,7 @@ export function createTestServices() {
     purchases: createTestPurchases(clock),
     reminders: createFakeReminders(),
     systemLinks: { openSettings: jest.fn(async () => undefined) },
+    systemTheme: { setAppearance: jest.fn() },
     TimePicker: FakeTimePicker,
   };
 }

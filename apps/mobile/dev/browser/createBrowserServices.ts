@@ -34,6 +34,7 @@ export async function createBrowserServices(): Promise<PhoneServices> {
     fileExchange: browserFileExchange,
     reminders: browserReminders,
     systemLinks: { openSettings: async () => showToast('On a phone, this opens the system settings.') },
+    systemTheme: { setAppearance: () => undefined },
     TimePicker: BrowserTimePicker,
   };
 }

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 import { createExpoAudioPlayer } from '@/adapters/expoAudioPlayer';
 import type { AudioChannel, AudioPlayer } from '@/services/AudioPlayer';
@@ -28,5 +29,13 @@ function ignorePlayRejection(event: PromiseRejectionEvent): void {
 export function createDevAudioPlayer(): AudioPlayer {
   if (Platform.OS === 'web') addEventListener('unhandledrejection', ignorePlayRejection, { capture: true });
   const player = createExpoAudioPlayer();
-  return { ...player, narration: addOfflineFailure(player.narration), clip: addOfflineFailure(player.clip) };
+  return {
+    ...player,
+    narration: addOfflineFailure(player.narration),
+    clip: addOfflineFailure(player.clip),
+    showLockScreenControls(metadata) {
+      // On Android these need a service that only the config plugin declares, and Expo Go runs no plugins.
+      if (!isRunningInExpoGo()) player.showLockScreenControls(metadata);
+    },
+  };
 }

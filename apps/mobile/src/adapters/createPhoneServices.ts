@@ -3,13 +3,21 @@ import type { AppServices } from '@/services/AppServices';
 import { expoFileExchange } from './expoFileExchange';
 import { expoFileStore } from './expoFileStore';
 import { createExpoReminders } from './expoReminders';
+import { nativeSystemTheme } from './nativeSystemTheme';
 import { NativeTimePicker } from './NativeTimePicker';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { secureTokenStore } from './secureTokenStore';
 
 export type PhoneServices = Pick<
   AppServices,
-  'connectivity' | 'tokenStore' | 'fileStore' | 'fileExchange' | 'reminders' | 'systemLinks' | 'TimePicker'
+  | 'connectivity'
+  | 'tokenStore'
+  | 'fileStore'
+  | 'fileExchange'
+  | 'reminders'
+  | 'systemLinks'
+  | 'systemTheme'
+  | 'TimePicker'
 >;
 
 /** Builds the services that the phone's operating system provides. */
@@ -21,6 +29,7 @@ export function createPhoneServices(apiUrl: string): PhoneServices {
     fileExchange: expoFileExchange,
     reminders: createExpoReminders(),
     systemLinks: { openSettings },
+    systemTheme: nativeSystemTheme,
     TimePicker: NativeTimePicker,
   };
 }

@@ -40,7 +40,7 @@ describe('commands', () => {
     expect(calls.slice(1)).toEqual([
       ['pause'],
       ['replace', { uri: URL }],
-      ['setPlaybackRate', 0.75, 'high'],
+      ['setPlaybackRate', 0.75, 'medium'],
       ['play'],
     ]);
   });

@@ -5,6 +5,8 @@ import type { AudioChannel, ChannelStatus } from '@/services/AudioPlayer';
 /** iOS waits on a dead connection indefinitely, without reporting an error. */
 const BUFFERING_TIMEOUT_MS = 20_000;
 const END_TOLERANCE_SECONDS = 0.05;
+/** On iOS this selects the time-domain algorithm, which is for speech. `high` is the one for music. */
+const PITCH_CORRECTION_QUALITY = 'medium';
 
 type ChannelState = ChannelStatus['state'];
 
@@ -102,7 +104,7 @@ export function createExpoAudioChannel(player: AudioPlayer): AudioChannel {
       pendingSeek = null;
       player.replace({ uri: url });
       // iOS sets pitch correction on each source.
-      player.setPlaybackRate(rate, 'high');
+      player.setPlaybackRate(rate, PITCH_CORRECTION_QUALITY);
     },
 
     play() {
@@ -125,7 +127,7 @@ export function createExpoAudioChannel(player: AudioPlayer): AudioChannel {
 
     setRate(nextRate) {
       rate = nextRate;
-      player.setPlaybackRate(rate, 'high');
+      player.setPlaybackRate(rate, PITCH_CORRECTION_QUALITY);
     },
 
     subscribe(listener) {

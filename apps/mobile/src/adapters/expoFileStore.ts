@@ -6,12 +6,23 @@ const ROOT_DIRECTORY_NAME = 'mynah';
 
 const getFile = (path: string): File => new File(Paths.document, ROOT_DIRECTORY_NAME, path);
 const getDirectory = (path: string): Directory => new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
-const createTemporaryFile = (): File => new File(Paths.cache, randomUUID());
 
 async function moveIntoStore(source: File, path: string): Promise<void> {
   const destination = getFile(path);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
   await source.move(destination, { overwrite: true });
+}
+
+/** Stores what `writeFile` writes only once it is complete. A partial file would keep a full disk full. */
+async function writeThroughTemporaryFile(path: string, writeFile: (file: File) => unknown): Promise<void> {
+  const temporaryFile = new File(Paths.cache, randomUUID());
+  try {
+    await writeFile(temporaryFile);
+    await moveIntoStore(temporaryFile, path);
+  } catch (error) {
+    if (temporaryFile.exists) temporaryFile.delete();
+    throw error;
+  }
 }
 
 export const expoFileStore: FileStore = {
@@ -20,6 +31,7 @@ export const expoFileStore: FileStore = {
   getByteCount: (path) => getFile(path).size,
   readText: (path) => getFile(path).text(),
   readBytes: (path) => getFile(path).bytes(),
+  writeText: (path, text) => writeThroughTemporaryFile(path, (file) => file.write(text)),
   importFile: (sourceUri, path) => moveIntoStore(new File(sourceUri), path),
 
   listDirectory(path) {
@@ -27,20 +39,14 @@ export const expoFileStore: FileStore = {
     return directory.exists ? directory.list().map((child) => child.name) : [];
   },
 
-  async writeText(path, text) {
-    const temporaryFile = createTemporaryFile();
-    temporaryFile.write(text);
-    await moveIntoStore(temporaryFile, path);
-  },
-
-  async downloadFile(url, path, { signal, onProgress } = {}) {
-    const temporaryFile = await File.downloadFileAsync(url, createTemporaryFile(), {
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) =>
-        onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-    });
-    await moveIntoStore(temporaryFile, path);
-  },
+  downloadFile: (url, path, { signal, onProgress } = {}) =>
+    writeThroughTemporaryFile(path, (file) =>
+      File.downloadFileAsync(url, file, {
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+      }),
+    ),
 
   appendToForm(form, fieldName, path) {
     const { uri, name } = getFile(path);

@@ -1,5 +1,6 @@
 import type { Card } from '@mynah/shared';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { WordDraft } from '@/domain/review/createCard';
 import { playHaptic } from '@/interaction/haptics';
 import { showToast } from '@/interaction/toast';
@@ -22,6 +23,7 @@ export function useCardActions(): CardActions {
       runAction(async () => {
         await cardStore.saveWord(draft);
         playHaptic();
+        AccessibilityInfo.announceForAccessibility(t('dictionary.save.saved'));
       }),
 
     deleteCard: (card) =>

@@ -29,12 +29,19 @@ import { StoryGameScreen } from '@/screens/StoryGameScreen';
 import { WeekRecapScreen } from '@/screens/WeekRecapScreen';
 import { WordDetailScreen } from '@/screens/WordDetailScreen';
 import { WritingScreen } from '@/screens/WritingScreen';
+import { GUTTER } from '@/theme';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-const COMMON_OPTIONS = { headerShown: false, detachPreviousScreen: false, cardStyle: { flex: 1 } };
+const COMMON_OPTIONS = {
+  headerShown: false,
+  detachPreviousScreen: false,
+  cardStyle: { flex: 1 },
+  // At the default of 50 points, iOS's back swipe would take drags that start on the scrubber's thumb.
+  gestureResponseDistance: GUTTER,
+};
 
 export function RootStack(): ReactNode {
   const hasProfile = useStore(useRuntime().profileStore, (profile) => profile !== null);

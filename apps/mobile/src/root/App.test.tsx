@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { createTestServices } from '@test/createTestServices';
 import { seedStorage } from '@test/openTestRuntime';
-import { pressControl } from '@test/renderApp';
+import { pressControl, renderApp } from '@test/renderApp';
 import { App } from './App';
 
 async function launchWithShard(shardText: string, isReadFailing = false) {
@@ -42,4 +42,10 @@ it('asks for an update when a value has a newer format', async () => {
   await launchWithShard('{"version":2,"data":[]}');
 
   expect(screen.getByText(/newer version of Mynah/)).toBeOnTheScreen();
+});
+
+it('applies the chosen appearance to the system’s own controls', async () => {
+  const { systemTheme } = await renderApp({ values: { preferences: { appearance: 'dark' } } });
+
+  expect(systemTheme.setAppearance).toHaveBeenLastCalledWith('dark');
 });

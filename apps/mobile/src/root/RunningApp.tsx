@@ -14,6 +14,7 @@ export function RunningApp({ runtime }: { runtime: Runtime }): ReactNode {
   const appearance = useStore(preferenceStore, (preferences) => preferences.appearance);
   const [queryClient] = useState(createQueryClient);
 
+  useEffect(() => services.systemTheme.setAppearance(appearance), [services, appearance]);
   useEffect(
     () =>
       deviceStore.subscribeToResume(() => void queryClient.refetchQueries({ type: 'active', stale: true })),

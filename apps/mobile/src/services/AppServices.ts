@@ -10,6 +10,7 @@ import type { Microphone } from './Microphone';
 import type { Purchases } from './Purchases';
 import type { Reminders } from './Reminders';
 import type { SystemLinks } from './SystemLinks';
+import type { SystemTheme } from './SystemTheme';
 import type { TimePicker } from './TimePicker';
 import type { TokenStore } from './TokenStore';
 
@@ -36,5 +37,6 @@ export interface AppServices {
   purchases: Purchases;
   reminders: Reminders;
   systemLinks: SystemLinks;
+  systemTheme: SystemTheme;
   TimePicker: TimePicker;
 }

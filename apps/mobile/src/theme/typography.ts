@@ -12,6 +12,9 @@ export const FONTS = {
   phonetic: 'NotoSans_400Regular',
 };
 
+/** The system's text size applies up to this factor. iOS's largest is above 3.5. */
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_STYLES = StyleSheet.create({
   // The interface.
   title: { fontFamily: FONTS.bold, fontSize: 25, lineHeight: 33, letterSpacing: -0.4 },

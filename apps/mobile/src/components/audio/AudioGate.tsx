@@ -21,6 +21,7 @@ export function AudioGate({ reading, children }: AudioGateProps): ReactNode {
   return (
     <Notice
       icon="volume-off"
+      isAlert={hasFailed}
       message={t('common.audioUnavailable')}
       action={hasFailed ? retryAction : undefined}
     />

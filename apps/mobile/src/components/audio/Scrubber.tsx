@@ -35,7 +35,8 @@ export function Scrubber({ reading, style }: ScrubberProps): ReactNode {
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` sets no trait on iOS, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={t('player.position')}
       aria-valuetext={t('player.sentencePosition', {
         current: sentenceIndex + 1,

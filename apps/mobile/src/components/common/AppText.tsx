@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { type ColorName, TEXT_STYLES, type TextVariant, useTheme } from '@/theme';
-
-const MAX_FONT_SCALE = 2;
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { type ColorName, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant, useTheme } from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,8 +20,18 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color], textAlign: align },
+        style,
+        props.adjustsFontSizeToFit && styles.fittedText,
+      ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS does not shrink a fixed line height, so a frame rounded just below it would shrink the font to 4 points.
+  fittedText: { lineHeight: undefined },
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { BUTTON_HEIGHT, MIN_TARGET_SIZE, RADII, type Tone, useTheme } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,13 +11,22 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress(): void };
+  /** A screen reader says the message when it appears. For the result of an action, or a failure. */
+  isAlert?: boolean;
 }
 
 /** A tinted line within a screen: a tip, a hint or a condition. */
-export function Notice({ icon, message, tone = 'accent', action }: NoticeProps): ReactNode {
+export function Notice({
+  icon,
+  message,
+  tone = 'accent',
+  action,
+  isAlert = tone === 'error',
+}: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(isAlert ? message : undefined);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
+    <View style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
       <Icon name={icon} size={20} color={tone} />
       <AppText style={styles.message}>{message}</AppText>
       {action && (

@@ -15,6 +15,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactN
     <ListRow
       role="switch"
       aria-label={props.title}
+      accessibilityHint={props.subtitle}
       aria-checked={value}
       onPress={() => onChange(!value)}
       accessory={

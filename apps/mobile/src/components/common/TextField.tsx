@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { BUTTON_HEIGHT, createStylesHook, RADII, TEXT_STYLES, useTheme } from '@/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { BUTTON_HEIGHT, createStylesHook, MAX_FONT_SCALE, RADII, TEXT_STYLES, useTheme } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -39,6 +40,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = props.value?.length ?? 0;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -51,6 +53,7 @@ export function TextField({
         {icon && <Icon name={icon} size={22} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -75,7 +78,7 @@ export function TextField({
       </View>
       {(error !== undefined || characterLimit !== undefined) && (
         <View style={styles.footer}>
-          <AppText aria-live="polite" variant="caption" color="error" style={styles.error}>
+          <AppText variant="caption" color="error" style={styles.error}>
             {error}
           </AppText>
           {characterLimit !== undefined && (

@@ -42,7 +42,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <SheetContext value={controls}>
-      <View aria-hidden={sheet.isOpen} style={styles.fill}>
+      {/* If it were collapsable, each change of `aria-hidden` would detach and reattach every native screen. */}
+      <View collapsable={false} aria-hidden={sheet.isOpen} style={styles.fill}>
         {children}
       </View>
       <Modal

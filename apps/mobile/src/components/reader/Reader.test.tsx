@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { buildLesson } from '@test/builders';
 import { MORNING_LESSON } from '@test/fixtures';
 import { advanceTimers, pressControl } from '@test/renderApp';
 import { getSentenceRow, renderLesson } from '@test/renderLesson';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 
 it('moves the highlight within 100 ms of a sentence’s start', async () => {
   await renderLesson();
@@ -37,6 +43,26 @@ describe.each([15, 150])('rendering a lesson of %i sentences', (sentenceCount) =
 
   it('renders two sentences on a sentence change', async () => {
     expect(await listRenderedIndexes(3000)).toEqual([1, 2]);
+  });
+});
+
+describe('auto-lock', () => {
+  it('is prevented while the narration plays', async () => {
+    await renderLesson();
+
+    await pressControl('Play');
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  });
+
+  it.each(['Pause', 'Back'])('is allowed again after %s', async (buttonName) => {
+    await renderLesson();
+    await pressControl('Play');
+
+    await pressControl(buttonName);
+
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -128,7 +154,7 @@ describe('with a screen reader', () => {
   it('adjusts the position one sentence at a time', async () => {
     await renderLesson();
 
-    fireEvent(screen.getByLabelText('Position'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Position' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

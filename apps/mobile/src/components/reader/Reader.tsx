@@ -12,10 +12,11 @@ import { isPlaybackActive } from '@/stores/playback/playbackState';
 import { GUTTER, SHADOWS, type Tone } from '@/theme';
 import { Button } from '../common';
 import { SentenceRow } from './SentenceRow';
-import { useSentenceScroll } from './useSentenceScroll';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { useOpenWordDetail } from './useOpenWordDetail';
 import { useSegments } from './useSegments';
+import { useSentenceScroll } from './useSentenceScroll';
+import { useWakeLock } from './useWakeLock';
 
 interface ReaderProps {
   reading: Reading;
@@ -65,6 +66,8 @@ function ReaderBody({
   );
   const scrollRef = useRef<ScrollView>(null);
   const sentenceScroll = useSentenceScroll(scrollRef, currentIndex, topInset);
+  // A learner who reads along does not touch the screen.
+  useWakeLock(isPlaying);
 
   const lastIndex = sentences.length - 1;
   const [hasReachedEnd, setHasReachedEnd] = useState(false);

@@ -43,19 +43,14 @@ export function SaveBar({ draft, variant }: SaveBarProps): ReactNode {
   const { t } = useTranslation();
   const { saveWord } = useCardActions();
   const card = useWordCard(draft.headword);
+  if (card) return <SavedStatus card={card} />;
   return (
-    <View aria-live="polite">
-      {card ? (
-        <SavedStatus card={card} />
-      ) : (
-        <Button
-          label={t(draft.headword.includes(' ') ? 'dictionary.save.phrase' : 'dictionary.save.word')}
-          icon="bookmark-border"
-          variant={variant}
-          onPress={() => saveWord(draft)}
-        />
-      )}
-    </View>
+    <Button
+      label={t(draft.headword.includes(' ') ? 'dictionary.save.phrase' : 'dictionary.save.word')}
+      icon="bookmark-border"
+      variant={variant}
+      onPress={() => saveWord(draft)}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { AccessibilityInfo } from 'react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { NOW } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/createTestServices';
@@ -78,6 +79,17 @@ it.each([
   await pressControl('Subscribe');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('announces a failed purchase to a screen reader', async () => {
+  services.purchases.settings.setState({ purchaseOutcome: 'failed' });
+  await openPaywall();
+
+  await pressControl('Subscribe');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/didn’t go through/),
+  );
 });
 
 it('opens the lesson when a pending purchase is approved', async () => {

@@ -45,6 +45,7 @@ export function PurchaseActions({ offer, controls, result }: PurchaseActionsProp
     return (
       <>
         <Notice
+          isAlert
           icon="cloud-off"
           message={t(isOnline ? 'paywall.storeUnavailable' : 'paywall.storeOffline')}
         />
@@ -68,6 +69,7 @@ export function PurchaseActions({ offer, controls, result }: PurchaseActionsProp
     <>
       {result && (
         <Notice
+          isAlert
           icon={isFailure ? 'error-outline' : 'info-outline'}
           tone={isFailure ? 'error' : 'info'}
           message={t(`paywall.results.${result}`)}

@@ -3,6 +3,7 @@ import { createTestServices, type TestServices } from '@test/createTestServices'
 import { seedDownloads } from '@test/downloadHelpers';
 import { MARKET_LESSON } from '@test/fixtures';
 import { advanceTimers, pressControl, renderApp, typeText } from '@test/renderApp';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const buildValues = (lessonIds: string[]) => ({ playlists: [{ id: 'bus', name: 'On the bus', lessonIds }] });
@@ -58,6 +59,15 @@ describe('the Listen tab', () => {
     await pressControl('Create playlist');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('announces a refused name to a screen reader', async () => {
+    await renderListenTab();
+
+    await pressControl('New playlist');
+    await pressControl('Create playlist');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Give your playlist a name.');
   });
 
   it('keeps the typed name when it cannot be stored', async () => {
