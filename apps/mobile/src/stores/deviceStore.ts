@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { AppServices } from '@/services/AppServices';
 import type { ReadonlyStore } from './persistedStore';
-
-const MINUTE_MS = 60_000;
 
 interface DeviceState {
   isOnline: boolean;
@@ -27,9 +26,9 @@ export function createDeviceStore({
 
   function refreshMinute(): void {
     const nowMs = clock.getNow().getTime();
-    store.setState({ epochMinute: Math.floor(nowMs / MINUTE_MS) });
+    store.setState({ epochMinute: Math.floor(nowMs / millisecondsInMinute) });
     clearTimeout(minuteTimer);
-    minuteTimer = setTimeout(refreshMinute, MINUTE_MS - (nowMs % MINUTE_MS));
+    minuteTimer = setTimeout(refreshMinute, millisecondsInMinute - (nowMs % millisecondsInMinute));
   }
 
   refreshMinute();

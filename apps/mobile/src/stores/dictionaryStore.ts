@@ -1,4 +1,5 @@
 import { type DictEntry, headwordSchema, MAX_LOOKUP_BATCH_SIZE, normalizeHeadword } from '@mynah/shared';
+import { chunk } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { fetchEntries } from '@/api/dictionary';
 import { createEntryAudioFiles } from '@/storage/entryAudioFiles';
@@ -32,9 +33,7 @@ function splitIntoBatches(headwords: readonly string[]): string[][] {
   const keys = [...new Set(headwords.map(normalizeHeadword))].filter(
     (key) => headwordSchema.safeParse(key).success,
   );
-  return Array.from({ length: Math.ceil(keys.length / MAX_LOOKUP_BATCH_SIZE) }, (_, index) =>
-    keys.slice(index * MAX_LOOKUP_BATCH_SIZE, (index + 1) * MAX_LOOKUP_BATCH_SIZE),
-  );
+  return chunk(keys, MAX_LOOKUP_BATCH_SIZE);
 }
 
 export async function openDictionaryStore(core: CoreRuntime): Promise<DictionaryStore> {

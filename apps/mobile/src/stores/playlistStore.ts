@@ -4,8 +4,6 @@ import { moveItem } from '@/domain/playlists/reordering';
 import type { CoreRuntime } from './coreRuntime';
 import { openPersistedStore, type PersistedStore } from './persistedStore';
 
-export { type Playlist, playlistSchema };
-
 /** Playlists, newest first. A playlist holds a lesson at most once. */
 export interface PlaylistStore extends PersistedStore<Playlist[]> {
   createPlaylist(name: string, lessonIds?: readonly string[]): Promise<Playlist>;

@@ -1,7 +1,7 @@
 import type { Course, LessonSummary, Level } from '@mynah/shared';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { sumBy } from 'es-toolkit/math';
 import { estimateReadingMinutes } from '../duration';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the lessons of `lessonIds` in order, without those that are no longer published. */
 export function findLessons(
@@ -13,12 +13,11 @@ export function findLessons(
 
 /** Returns the total length in whole minutes. A lesson whose narration is pending counts as its reading time. */
 export function sumMinutes(lessons: readonly LessonSummary[]): number {
-  const totalMs = lessons.reduce(
-    (total, { durationMs, wordCount }) =>
-      total + (durationMs ?? estimateReadingMinutes(wordCount) * MINUTE_MS),
-    0,
+  const totalMs = sumBy(
+    lessons,
+    ({ durationMs, wordCount }) => durationMs ?? estimateReadingMinutes(wordCount) * millisecondsInMinute,
   );
-  return Math.max(1, Math.round(totalMs / MINUTE_MS));
+  return Math.max(1, Math.round(totalMs / millisecondsInMinute));
 }
 
 export function listStarterLessons(courses: readonly Course[], level: Level): LessonSummary[] {

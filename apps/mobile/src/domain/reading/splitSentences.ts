@@ -1,4 +1,11 @@
-import { type PhraseSpan, type Sentence, sliceSpan, type Span, type Token } from '@mynah/shared';
+import {
+  containsSpan,
+  type PhraseSpan,
+  type Sentence,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '@mynah/shared';
 import { curlQuotes } from './curlQuotes';
 import { findSavedPhraseSpans } from './findSavedPhraseSpans';
 import type { SavedWords } from './savedWords';
@@ -28,9 +35,7 @@ function listSpans({ text, tokens }: Sentence): Pick<Segment, 'start' | 'end' | 
 }
 
 function listContainingPhrases(phraseSpans: readonly PhraseSpan[], span: Span): string[] {
-  return phraseSpans
-    .filter(({ start, end }) => start <= span.start && span.end <= end)
-    .map(({ phrase }) => phrase);
+  return phraseSpans.filter((phraseSpan) => containsSpan(phraseSpan, span)).map(({ phrase }) => phrase);
 }
 
 /** Splits each sentence into segments that cover its whole text, and marks phrases and saved words. */

@@ -1,10 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateView } from '@/components/common';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useAccessRetry } from '@/hooks/useAccessRetry';
 import { useSubscription } from '@/hooks/useSubscription';
-import { showToast } from '@/interaction/toast';
 
 interface SubscribedViewProps {
   continueLabel: string;
@@ -28,19 +26,13 @@ export function SubscribedView({ continueLabel, onContinue }: SubscribedViewProp
 /** For a learner who has just paid: it offers a new check, and no purchase. */
 export function UnconfirmedView(): ReactNode {
   const { t } = useTranslation();
-  const { entitlementStore } = useRuntime();
-  const refresh = useMutation({
-    mutationFn: entitlementStore.refreshEntitlement,
-    onSuccess() {
-      if (entitlementStore.getAccess({ free: false }) !== 'granted') showToast(t('paywall.stillUnconfirmed'));
-    },
-  });
+  const retryAction = useAccessRetry(t('paywall.stillUnconfirmed'));
   return (
     <StateView
       illustration="offline"
       title={t('paywall.unconfirmedTitle')}
       message={t('paywall.results.unconfirmed')}
-      action={{ label: t('common.retry'), isBusy: refresh.isPending, onPress: refresh.mutate }}
+      action={retryAction}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { type MenuItem, MenuSheet } from '@/components/overlay/MenuSheet';
 import { AddToPlaylistSheet } from '@/components/playlist/AddToPlaylistSheet';
 import type { Playlist } from '@/domain/playlists/Playlist';
 import type { Reading } from '@/domain/reading/Reading';
 import { usePlayback } from '@/hooks/usePlayback';
+import { usePlaylist } from '@/hooks/usePlaylist';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheet } from '@/hooks/useSheet';
 
@@ -21,7 +21,7 @@ interface PlayerState {
 export function usePlayer(): PlayerState {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { playbackStore, playlistStore } = useRuntime();
+  const { playbackStore } = useRuntime();
   const { openSheet } = useSheet();
   const playlistId = usePlayback((state) => state.playlistId);
 
@@ -54,7 +54,7 @@ export function usePlayer(): PlayerState {
 
   return {
     reading: usePlayback((state) => state.reading),
-    playlist: useStore(playlistStore, (playlists) => playlists.find(({ id }) => id === playlistId)),
+    playlist: usePlaylist(playlistId),
     isLoading: usePlayback((state) => state.reading === null && state.status === 'loading'),
     openText,
     openMenu,

@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { CourseBrowser } from '@/components/catalog/CourseBrowser';
 import { AppText, BottomBar, Button, Header, Screen, Skeleton, SkeletonBlock } from '@/components/common';
 import { MediaRowSkeleton } from '@/components/lesson/MediaRowSkeleton';
 import { MissingPlaylistState } from '@/components/playlist/MissingPlaylistState';
+import { usePlaylist } from '@/hooks/usePlaylist';
 import { usePlaylistLessons } from '@/hooks/usePlaylistLessons';
-import { useRuntime } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
 import { CourseChecklist } from './CourseChecklist';
 
 /** Each tap is stored at once, so leaving by any route loses nothing. */
 export function PlaylistPickerScreen({ navigation, route }: ScreenProps<'PlaylistPicker'>): ReactNode {
   const { t } = useTranslation();
-  const playlist = useStore(useRuntime().playlistStore, (playlists) =>
-    playlists.find(({ id }) => id === route.params.playlistId),
-  );
+  const playlist = usePlaylist(route.params.playlistId);
   const { description } = usePlaylistLessons(playlist?.lessonIds ?? []);
 
   return (
@@ -33,7 +30,7 @@ export function PlaylistPickerScreen({ navigation, route }: ScreenProps<'Playlis
             }
           />
           <BottomBar isRaised>
-            <AppText aria-live="polite" variant="label" color="textSecondary" align="center">
+            <AppText variant="label" color="textSecondary" align="center">
               {description}
             </AppText>
             <Button label={t('common.done')} onPress={navigation.goBack} />

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { MiniPlayer } from '@/components/audio/MiniPlayer';
 import { Header, Screen, StateView } from '@/components/common';
 import { MissingPlaylistState } from '@/components/playlist/MissingPlaylistState';
-import { useRuntime } from '@/hooks/useRuntime';
+import { usePlaylist } from '@/hooks/usePlaylist';
 import type { ScreenProps } from '@/navigation/routes';
 import { PlaylistBody } from './PlaylistBody';
 import { PlaylistMenuButton } from './PlaylistMenuButton';
@@ -17,9 +16,7 @@ export function PlaylistScreen({ navigation, route }: ScreenProps<'Playlist'>): 
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { playlistId } = route.params;
-  const playlist = useStore(useRuntime().playlistStore, (playlists) =>
-    playlists.find(({ id }) => id === playlistId),
-  );
+  const playlist = usePlaylist(playlistId);
   const openPicker = (): void => navigation.navigate('PlaylistPicker', { playlistId });
 
   function renderBody(): ReactNode {
