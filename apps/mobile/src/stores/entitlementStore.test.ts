@@ -42,6 +42,16 @@ it('uses the account’s subscription when the store has no purchase', async () 
   expect(getPaidAccess()).toBe('granted');
 });
 
+it.each(['pending', 'cancelled'] as const)('unlocks nothing after a %s purchase', async (purchaseOutcome) => {
+  mockBillingApi(services);
+  services.purchases.settings.setState({ purchaseOutcome });
+  const { entitlementStore, getPaidAccess } = await launchApp();
+
+  await entitlementStore.runPurchaseAction('subscribe');
+
+  expect(getPaidAccess()).toBe('locked');
+});
+
 it('keeps a purchase after an offline restart', async () => {
   mockBillingApi(services);
   const firstLaunch = await launchApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
-import { NOW } from '../builders';
+import { buildWordCard, NOW } from '../builders';
 import { createTestServices } from '../createTestServices';
 import { grantFullAccess } from '../grantFullAccess';
 import { pressControl, renderApp } from '../renderApp';
@@ -8,11 +8,11 @@ import { pressControl, renderApp } from '../renderApp';
 const PAYWALL_TITLE = 'Every lesson, with feedback';
 const LESSON_TEXT = /The last tram left at ten/;
 
-function launchAfterTrialStart(dayCount: number) {
+function launchAfterTrialStart(dayCount: number, options: Parameters<typeof renderApp>[0] = {}) {
   const services = createTestServices();
   grantFullAccess(services, 'trial');
   services.clock.now = addDays(NOW, dayCount);
-  return renderApp({ services });
+  return renderApp({ ...options, services });
 }
 
 async function openPaidLesson() {
@@ -56,4 +56,12 @@ it('shows the chosen lesson after subscribing', async () => {
   await pressControl('Subscribe');
 
   expect(await screen.findByText(LESSON_TEXT)).toBeOnTheScreen();
+});
+
+it('still reviews a saved word after the trial has ended', async () => {
+  await launchAfterTrialStart(8, { cards: [buildWordCard({ headword: 'habit' })], route: ['Review'] });
+
+  await pressControl('Show answer');
+
+  expect(await screen.findByText('Something you do often.')).toBeOnTheScreen();
 });
