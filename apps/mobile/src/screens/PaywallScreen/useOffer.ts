@@ -22,9 +22,10 @@ export function useOffer(): QueryState<OfferTerms> {
     gcTime: 0,
   });
   const offer = query.data;
+  const priceKey = offer?.period.count === 1 ? 'price' : 'multiPeriodPrice';
   return {
     data: offer && {
-      price: t(`paywall.price.${offer.period.unit}`, { price: offer.price, count: offer.period.count }),
+      price: t(`paywall.${priceKey}.${offer.period.unit}`, { price: offer.price, count: offer.period.count }),
       store: t(`paywall.stores.${offer.store}`),
       isTrialEligible: offer.isTrialEligible,
     },

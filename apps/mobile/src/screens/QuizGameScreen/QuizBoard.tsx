@@ -1,25 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, BottomBar, Touchable } from '@/components/common';
+import { AppText, BottomBar } from '@/components/common';
 import { AnswerBar } from '@/components/game/AnswerBar';
 import { Hint } from '@/components/game/Hint';
+import { OptionGrid } from '@/components/game/OptionGrid';
 import { QuestionBody } from '@/components/game/QuestionBody';
 import type { BoardProps } from '@/components/game/RoundView';
 import { useTranslateWord } from '@/components/game/useTranslateWord';
 import type { QuizRound } from '@/domain/games/quiz';
 import { QuestionCard } from './QuestionCard';
-import { useStyles } from './styles';
 
 export function QuizBoard({ round, word, controls }: BoardProps<QuizRound>): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const translation = useTranslateWord()(word);
   const { status, wrongAnswers } = controls.activeTurn;
   const isOpen = status === 'open';
   const options = round.questions[controls.activeIndex]?.options ?? [];
   const wrongOption = options.find(({ text }) => wrongAnswers.includes(text));
-  const letter = options.find(({ entry }) => entry === word.entry)?.text.charAt(0);
+  const answer = options.find(({ entry }) => entry === word.entry)?.text;
 
   return (
     <>
@@ -29,20 +27,11 @@ export function QuizBoard({ round, word, controls }: BoardProps<QuizRound>): Rea
         </AppText>
         <QuestionCard word={word} isAnswered={!isOpen} />
         {isOpen && (
-          <View style={styles.options}>
-            {options.map((option) => (
-              <Touchable
-                key={option.entry.headword}
-                disabled={option === wrongOption}
-                onPress={() => controls.submitAnswer(option.text, option.entry === word.entry)}
-                style={styles.option}
-              >
-                <AppText variant="reading" align="center" accessibilityLanguage="en">
-                  {option.text}
-                </AppText>
-              </Touchable>
-            ))}
-          </View>
+          <OptionGrid
+            options={options.map(({ text }) => text)}
+            wrongAnswers={wrongAnswers}
+            onSelect={(option) => controls.submitAnswer(option, option === answer)}
+          />
         )}
       </QuestionBody>
       {!isOpen && <AnswerBar word={word} controls={controls} isSentenceOnBoard />}
@@ -57,7 +46,7 @@ export function QuizBoard({ round, word, controls }: BoardProps<QuizRound>): Rea
           >
             <AppText variant="bodyStrong">
               {translation === null
-                ? t('games.quiz.letterHint', { letter })
+                ? t('games.quiz.letterHint', { letter: answer?.charAt(0) })
                 : t('games.quiz.translationHint', { translation })}
             </AppText>
           </Hint>
