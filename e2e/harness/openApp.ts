@@ -21,6 +21,7 @@ export interface AppSession extends StackUrls {
   t(key: string, values?: Record<string, unknown>): string;
   /** Launches the app at a deep link's path. */
   openPath(path: string): Promise<void>;
+  locateText(text: string | RegExp): Locator;
   pressControl(name: string | RegExp, role?: Role): Promise<void>;
   pressText(text: string | RegExp): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
@@ -76,6 +77,7 @@ export async function openApp(
     t: (key, values) => String(translate(key, values ?? {})),
     openPath: async (path) =>
       void (await page.goto(urls.previewUrl + path, { timeout: PAGE_LOAD_TIMEOUT_MS })),
+    locateText,
     pressControl: (name, role = 'button') => page.getByRole(role, { name, exact: true }).first().click(),
     pressText: (text) => locateText(text).click(),
     waitForText: (text) => locateText(text).waitFor(),
