@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Entitlement, NO_ENTITLEMENT, TRIAL_DURATION_HOURS } from '@mynah/shared';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Clock } from '../../src/clock';
 import { ApiError } from '../../src/errors';
 import type { ReceiptValidator } from '../../src/modules/billing/types';

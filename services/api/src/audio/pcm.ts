@@ -28,13 +28,21 @@ export function convertToMs(sampleCount: number, sampleRate: number): number {
   return Math.round((sampleCount * 1000) / sampleRate);
 }
 
+// The loops below run on the event loop, over millions of samples. Array callbacks are several times slower.
+
 export function computeRms(samples: Int16Array): number {
-  const sumOfSquares = samples.reduce((sum, sample) => sum + sample * sample, 0);
+  let sumOfSquares = 0;
+  for (let index = 0; index < samples.length; index++) {
+    const sample = samples[index] ?? 0;
+    sumOfSquares += sample * sample;
+  }
   return Math.sqrt(sumOfSquares / Math.max(samples.length, 1));
 }
 
 function computePeak(samples: Int16Array): number {
-  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+  let peak = 0;
+  for (let index = 0; index < samples.length; index++) peak = Math.max(peak, Math.abs(samples[index] ?? 0));
+  return peak;
 }
 
 /** Removes leading and trailing silence. */
@@ -51,7 +59,11 @@ export function normalizeLoudness(samples: Int16Array): Int16Array {
   const peak = computePeak(samples);
   if (peak === 0) return samples;
   const gain = Math.min(TARGET_RMS / computeRms(samples), PEAK_LIMIT / peak);
-  return samples.map((sample) => Math.round(sample * gain));
+  const scaledSamples = new Int16Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    scaledSamples[index] = Math.round((samples[index] ?? 0) * gain);
+  }
+  return scaledSamples;
 }
 
 /** Returns the loudness of `WAVEFORM_BAR_COUNT` equal slices, where the loudest is 100. */

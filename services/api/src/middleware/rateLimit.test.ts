@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import express from 'express';
 import supertest from 'supertest';
 import { expect, it } from 'vitest';

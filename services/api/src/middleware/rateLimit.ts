@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { RequestHandler } from 'express';
 import ipaddr from 'ipaddr.js';

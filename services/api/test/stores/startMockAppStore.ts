@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { Router } from 'express';
 import jsrsasign from 'jsrsasign';
 import { TEST_NOW } from '../setUpTestApi';

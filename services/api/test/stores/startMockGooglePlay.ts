@@ -1,5 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import express, { Router } from 'express';
 import jsrsasign from 'jsrsasign';
 import { TEST_NOW } from '../setUpTestApi';

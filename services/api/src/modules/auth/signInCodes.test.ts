@@ -1,4 +1,5 @@
-import { addHours, addSeconds } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addSeconds } from 'date-fns/addSeconds';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createAccountToken, createUniqueEmail } from '../../../test/createTestTokens';

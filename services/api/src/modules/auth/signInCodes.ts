@@ -5,7 +5,8 @@ import {
   SIGN_IN_RESEND_SECONDS,
   type VerifyRequest,
 } from '@mynah/shared';
-import { addHours, addMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { secondsInDay } from 'date-fns/constants';
 import { and, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
 import { signInCodes } from '../../db/schema/auth';

@@ -1,5 +1,7 @@
 import { type Entitlement, TRIAL_DURATION_HOURS } from '@mynah/shared';
-import { addHours, isBefore, min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { isBefore } from 'date-fns/isBefore';
+import { min } from 'date-fns/min';
 
 export function grantsAccess({ status }: Entitlement): boolean {
   return status === 'trial' || status === 'active';

@@ -1,5 +1,7 @@
 import { NO_ENTITLEMENT } from '@mynah/shared';
-import { addHours, addMinutes, subMilliseconds } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { describe, expect, it } from 'vitest';
 import { createInstallationToken } from '../../../test/createTestTokens';
 import { TEST_NOW } from '../../../test/setUpTestApi';

@@ -1,5 +1,7 @@
 import { type Entitlement, NO_ENTITLEMENT } from '@mynah/shared';
-import { compareDesc, differenceInHours, differenceInMinutes } from 'date-fns';
+import { compareDesc } from 'date-fns/compareDesc';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import type { Session } from '../auth/types';

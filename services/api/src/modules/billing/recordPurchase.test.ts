@@ -1,5 +1,5 @@
 import type { PurchaseRequest } from '@mynah/shared';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   BEARER,

@@ -1,5 +1,5 @@
 import { coursesResponseSchema, lessonSchema, WAVEFORM_BAR_COUNT } from '@mynah/shared';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { describe, expect, it } from 'vitest';
 import { BEARER, createInstallationToken, createSubscriberToken } from '../../../test/createTestTokens';
 import { insertTestLesson } from '../../../test/insertTestLesson';

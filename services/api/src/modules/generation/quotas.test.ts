@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { BEARER, createInstallationToken } from '../../../test/createTestTokens';
 import { createStubEngine } from '../../../test/feedbackBuilders';

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { BEARER, createSubscriberToken } from '../../../test/createTestTokens';
