@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { runFeedbackPipeline } from '../src/modules/feedback/runFeedbackPipeline';
 import type { FeedbackEngine, FeedbackTask } from '../src/modules/feedback/types';
@@ -23,6 +24,8 @@ export function predictRows(
   onFailure: (reason: string) => void,
 ): Promise<ScoredRow[]> {
   return pLimit(MAX_CONCURRENT_ROW_COUNT).map(rows, async (row) => {
+    // Without this, rows that finish synchronously would starve one that waits for the event loop.
+    await setImmediate();
     const feedback = await runFeedbackPipeline(engine, createWritingTask(row.text), { onFailure });
     return {
       ...row,

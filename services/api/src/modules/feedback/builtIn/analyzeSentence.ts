@@ -1,4 +1,5 @@
-import type { PracticeMode } from '@mynah/shared';
+import type { PracticeMode, Span } from '@mynah/shared';
+import { findSuspectPhrases } from './evidence/suspectPhrases';
 import { parseSentence } from './parser/parseSentence';
 import type { Finding, SentenceInContext } from './rules/defineRule';
 import { RULE_STAGES } from './rules/ruleStages';
@@ -7,6 +8,7 @@ export interface Analysis extends SentenceInContext {
   mode: PracticeMode;
   /** The findings of each stage of rules. They may overlap. */
   findingsByStage: Finding[][];
+  suspectSpans: Span[];
 }
 
 export type SentenceAnalyzer = (text: string, storyTime?: string) => Analysis;
@@ -20,7 +22,7 @@ function analyzeSentence(sentence: SentenceInContext, mode: PracticeMode): Analy
   const findingsByStage = RULE_STAGES.map((rules) =>
     rules.flatMap((rule) => rule(sentence)).filter((finding) => mode === 'write' || appliesToSpeech(finding)),
   );
-  return { ...sentence, mode, findingsByStage };
+  return { ...sentence, mode, findingsByStage, suspectSpans: findSuspectPhrases(sentence) };
 }
 
 /** Returns an analyzer that remembers its results. Use one for each answer, so that it stays small. */

@@ -35,6 +35,7 @@ it.each([
   'We took full advantage of the sale.',
   'Please take into account the price.',
   'Mars is a cold planet.',
+  'She put on her boots and left.',
   'The bride wore white.',
   'Only then did she tell me.',
   'Plenty of us work at night.',
@@ -51,6 +52,10 @@ it.each([
   'asdf qwer zxcv',
 ])('gives no feedback on "%s", which is not English', async (input) => {
   expect(await checkAnswer(input)).toBeNull();
+});
+
+it('gives no feedback on text that is too ambiguous to parse', async () => {
+  expect(await checkAnswer('work like love play watch back light '.repeat(4))).toBeNull();
 });
 
 describe('speaking', () => {

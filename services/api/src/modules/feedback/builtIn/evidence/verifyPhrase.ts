@@ -3,7 +3,6 @@ import type { Analysis } from '../analyzeSentence';
 import { joinSpans } from '../parser/dependencies';
 import type { Phrase } from '../parser/types';
 import { DOUBT_CHECKS } from './doubtChecks';
-import { findSuspectPhrases } from './suspectPhrases';
 
 const DOUBT_LIMIT = 1;
 /** Any word can be a wrong choice that no check sees, so a longer sentence needs better evidence. */
@@ -31,7 +30,7 @@ export function isVerifiedPhrase(analysis: Analysis, phrase: Phrase): boolean {
   return (
     !analysis.findingsByStage.flat().some(overlapsPhrase) &&
     computeDoubt(analysis, phrase) < DOUBT_LIMIT &&
-    !findSuspectPhrases(analysis).some(overlapsPhrase)
+    !analysis.suspectSpans.some(overlapsPhrase)
   );
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { getWordAgreement } from '../grammar/agreement';
 import { PRODUCTIONS } from '../grammar/productions';
 import { applyProduction } from './applyProduction';
@@ -6,9 +7,8 @@ import type { Phrase, Production, Token, Word } from './types';
 
 /** A phrase that costs this much more than another of its category and span cannot be part of the best parse. */
 const BEAM_WIDTH = 7;
-/** These two bound the parsing time of text in which every word has several readings. */
-const MAX_PHRASE_COST = 30;
-const MAX_RIVAL_COUNT = 4;
+/** Bounds the parsing time of text in which every word has several readings. Real sentences rarely reach it. */
+const MAX_PHRASE_COUNT = 8000;
 
 /** A trie of the productions' right-hand sides. */
 interface TrieNode {
@@ -29,8 +29,11 @@ type Cell = Map<string, Phrase[]>;
 type Agenda = Map<string, PartialMatch[]>;
 
 function getOrInsert<Value>(map: Map<string, Value>, key: string, createValue: () => Value): Value {
-  const value = map.get(key) ?? createValue();
-  map.set(key, value);
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue();
+    map.set(key, value);
+  }
   return value;
 }
 
@@ -76,15 +79,9 @@ function isOutsideBeam(phrase: Phrase, rivals: Phrase[]): boolean {
   return rivals.some((rival) => rival.hasGap === phrase.hasGap && rival.cost + BEAM_WIDTH < phrase.cost);
 }
 
-function selectCheapest(rivals: Phrase[]): Phrase[] {
-  const phrases = rivals.filter((rival) => !isOutsideBeam(rival, rivals));
-  if (phrases.length <= MAX_RIVAL_COUNT) return phrases;
-  return phrases.sort((first, second) => first.cost - second.cost).slice(0, MAX_RIVAL_COUNT);
-}
-
 /** Adds `phrase` and the phrases that consist of it alone, unless `cell` has an equivalent that costs no more. */
 function addPhrase(cell: Cell | undefined, phrase: Phrase | null): void {
-  if (!cell || !phrase || phrase.cost > MAX_PHRASE_COST) return;
+  if (!cell || !phrase) return;
   const rivals = getOrInsert(cell, phrase.category, () => []);
   const index = rivals.findIndex((rival) => hasSameFeatures(rival, phrase));
   if ((rivals[index]?.cost ?? Infinity) <= phrase.cost || isOutsideBeam(phrase, rivals)) return;
@@ -105,10 +102,15 @@ function extendMatch(match: PartialMatch, phrase: Phrase, cells: Cell[], agenda:
   }
 }
 
-/** Parses `tokens` bottom-up. Item `n` of the result holds every phrase whose last token has the index `n`. */
+/**
+ * Parses `tokens` bottom-up. Item `n` of the result holds every phrase whose last token has the index `n`.
+ * The result is empty for text that is too ambiguous, which is then neither corrected nor verified.
+ */
 export function buildChart(tokens: Token[]): Phrase[][] {
   const agendas: Agenda[] = [];
-  return tokens.map((token) => {
+  const chart: Phrase[][] = [];
+  for (const token of tokens) {
+    if (sumBy(chart, ({ length }) => length) > MAX_PHRASE_COUNT) return [];
     const cellsByStart = Array.from({ length: token.index + 1 }, (): Cell => new Map());
     const agenda: Agenda = new Map();
     const phrases: Phrase[] = [];
@@ -117,7 +119,7 @@ export function buildChart(tokens: Token[]): Phrase[][] {
     // Shortest span first: a cell is final before its phrases extend the matches that start earlier.
     for (const cell of cellsByStart.toReversed()) {
       for (const [category, rivals] of cell) {
-        for (const phrase of selectCheapest(rivals)) {
+        for (const phrase of rivals.filter((rival) => !isOutsideBeam(rival, rivals))) {
           phrases.push(phrase);
           const nextNode = TRIE.nodesByCategory.get(category);
           for (const [awaited, node] of nextNode?.nodesByCategory ?? []) {
@@ -130,6 +132,7 @@ export function buildChart(tokens: Token[]): Phrase[][] {
       }
     }
     agendas.push(agenda);
-    return phrases;
-  });
+    chart.push(phrases);
+  }
+  return chart;
 }

@@ -60,5 +60,9 @@ export function parseSentence(text: string): ParsedSentence {
   });
   const violations = phrases.flatMap((phrase) => phrase.outcome.violation ?? []);
   const isComplete = fragments.length === 1 && fragments[0]?.category === 'Sentence';
-  return { text, tokens, words, fragments, phrases, isComplete, cost, violations };
+  const vocabulary = new Set([
+    ...tokens.map((token) => token.text),
+    ...words.map(({ lemma }) => `@${lemma}`),
+  ]);
+  return { text, tokens, words, vocabulary, fragments, phrases, isComplete, cost, violations };
 }

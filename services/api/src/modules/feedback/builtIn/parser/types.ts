@@ -104,6 +104,8 @@ export interface ParsedSentence {
   text: string;
   tokens: Token[];
   words: Word[];
+  /** Each token's text and each word's "@lemma", as patterns write them. */
+  vocabulary: ReadonlySet<string>;
   /** The fewest, cheapest phrases that cover the text. */
   fragments: Phrase[];
   /** Every phrase of `fragments`, parents first. */

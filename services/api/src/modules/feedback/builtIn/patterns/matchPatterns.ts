@@ -112,22 +112,19 @@ function createMatch(sentence: ParsedSentence, pattern: RewritePattern, captures
 }
 
 /** Returns false if the sentence lacks a word that `element` requires, which rules out most patterns cheaply. */
-function canMatch({ alternatives, isOptional, isNegated }: PatternElement, vocabulary: Set<string>): boolean {
+function canMatch(
+  { alternatives, isOptional, isNegated }: PatternElement,
+  vocabulary: ReadonlySet<string>,
+): boolean {
   return (
     isOptional ||
     isNegated ||
-    alternatives.some((alternative) => vocabulary.has(alternative) || alternative.startsWith('<'))
+    alternatives.some((alternative) => vocabulary.has(alternative) || '<^$'.includes(alternative.charAt(0)))
   );
 }
 
 export function matchPatterns(sentence: ParsedSentence, patterns: readonly RewritePattern[]): PatternMatch[] {
-  const { tokens, words } = sentence;
-  const vocabulary = new Set([
-    '^',
-    '$',
-    ...tokens.map(({ text }) => text),
-    ...words.map(({ lemma }) => `@${lemma}`),
-  ]);
+  const { tokens, vocabulary } = sentence;
   return patterns
     .filter(({ elements }) => elements.every((element) => canMatch(element, vocabulary)))
     .flatMap((pattern) =>

@@ -66,7 +66,10 @@ function mayStandBare(noun: Word, first: Word): boolean {
 function findPluralCue(noun: Word): Word | undefined {
   const verb = noun.parent;
   if (noun.relation === 'subject')
-    return verb && !agreesWith(verb, 'singular') && !hasTrait(noun, 'unique', 'relative', 'quantity')
+    return verb &&
+      verb.text !== 'half' &&
+      !agreesWith(verb, 'singular') &&
+      !hasTrait(noun, 'unique', 'relative', 'quantity')
       ? verb
       : undefined;
   const subject =

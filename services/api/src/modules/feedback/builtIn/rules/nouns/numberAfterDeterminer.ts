@@ -62,7 +62,7 @@ function repairSingular(determiner: Word, noun: Word): Edit | null {
   const isCount =
     (hasTrait(determiner, 'takesPlural') || text === 'how many') &&
     !hasTrait(determiner, 'year') &&
-    !/[%$:.]|\d-|^(?:zero|half)$/.test(text);
+    !/[%$:.]|\d-|^zero$/.test(text);
   // "Some day", "more room" and "all day" are right, and "21 century" means "the 21st century".
   const isLot =
     /^(?:a lot of|lots of)$/.test(text) && hasTrait(noun, 'countOnly') && !/^(?:room|sun)$/.test(noun.text);
