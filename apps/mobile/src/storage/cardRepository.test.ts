@@ -47,3 +47,21 @@ it('keeps both of two concurrent writes to one shard', async () => {
 
   expect((await openCardRepository(createAppStorage(keyValueStore))).listRecords()).toHaveLength(2);
 });
+
+describe('listDirtyCards', () => {
+  it('omits a card once it is stored as clean', async () => {
+    const { repository, cards } = await openRepository(2);
+
+    await repository.writeRecords(() => [{ card: cards[0]!, isDirty: false }]);
+
+    expect(repository.listDirtyCards()).toEqual([cards[1]]);
+  });
+
+  it('is empty after clearRecords', async () => {
+    const { repository } = await openRepository(2);
+
+    await repository.clearRecords();
+
+    expect(repository.listDirtyCards()).toEqual([]);
+  });
+});

@@ -14,6 +14,9 @@ export type CardRecord = z.infer<typeof cardRecordSchema>;
 export interface CardRepository {
   findRecord(cardId: string): CardRecord | undefined;
   listRecords(): CardRecord[];
+  countRecords(): number;
+  /** Its cost does not depend on the count of clean cards. */
+  listDirtyCards(): Card[];
   /** Returns the word cards for `headword`, tombstones included. */
   findWordCards(headword: string): WordCard[];
   /**
@@ -33,6 +36,7 @@ export async function openCardRepository(storage: AppStorage): Promise<CardRepos
   const shards = new Map<number, Shard>();
   const shardIndexByCardId = new Map<string, number>();
   const wordCardsByHeadword = new Map<string, WordCard[]>();
+  const dirtyCardsById = new Map<string, Card>();
   const listeners = new Set<(records: readonly CardRecord[]) => void>();
   let lastShardIndex = 0;
 
@@ -42,14 +46,17 @@ export async function openCardRepository(storage: AppStorage): Promise<CardRepos
   const findOtherCards = (card: WordCard): WordCard[] =>
     findWordCards(card.headword).filter(({ id }) => id !== card.id);
 
-  function indexCard(card: Card, shardIndex: number): void {
+  function indexRecord({ card, isDirty }: CardRecord, shardIndex: number): void {
     shardIndexByCardId.set(card.id, shardIndex);
+    if (isDirty) dirtyCardsById.set(card.id, card);
+    else dirtyCardsById.delete(card.id);
     if (card.type !== 'word') return;
     wordCardsByHeadword.set(normalizeHeadword(card.headword), [...findOtherCards(card), card]);
   }
 
-  function unindexCard(card: Card): void {
+  function unindexRecord({ card }: CardRecord): void {
     shardIndexByCardId.delete(card.id);
+    dirtyCardsById.delete(card.id);
     if (card.type !== 'word') return;
     wordCardsByHeadword.set(normalizeHeadword(card.headword), findOtherCards(card));
   }
@@ -60,7 +67,7 @@ export async function openCardRepository(storage: AppStorage): Promise<CardRepos
     const changedRecords = [...shard.values()].filter(
       (record) => record !== previousShard?.get(record.card.id),
     );
-    for (const { card } of changedRecords) indexCard(card, shardIndex);
+    for (const record of changedRecords) indexRecord(record, shardIndex);
     shards.set(shardIndex, shard);
     lastShardIndex = Math.max(lastShardIndex, shardIndex);
     return changedRecords;
@@ -90,6 +97,8 @@ export async function openCardRepository(storage: AppStorage): Promise<CardRepos
     findWordCards,
     findRecord: (cardId) => shards.get(shardIndexByCardId.get(cardId) ?? -1)?.get(cardId),
     listRecords: () => [...shards.values()].flatMap((shard) => [...shard.values()]),
+    countRecords: () => shardIndexByCardId.size,
+    listDirtyCards: () => [...dirtyCardsById.values()],
 
     writeRecords: (computeRecords) =>
       storage.enqueueWrite(async (writeValue) => {
@@ -110,7 +119,7 @@ export async function openCardRepository(storage: AppStorage): Promise<CardRepos
           for (const [shardIndex, shard] of [...shards]) {
             await writeValue(SHARD_KEY_PREFIX + shardIndex, []);
             shards.delete(shardIndex);
-            shard.forEach(({ card }) => unindexCard(card));
+            shard.forEach(unindexRecord);
           }
         } finally {
           listeners.forEach((listener) => listener([]));

@@ -6,7 +6,7 @@ import { hasErrorCode, RequestError } from '@/api/RequestError';
 import { type Account, accountSchema, isSignedIn } from '@/domain/account/Account';
 import type { AppServices } from '@/services/AppServices';
 import { StorageWriteError } from '@/storage/errors';
-import { listDirtyCards, markAllCardsDirty } from '@/sync/cardRecords';
+import { markAllCardsDirty } from '@/sync/cardRecords';
 import { findUnsentProfile } from '@/sync/profileRecord';
 import { runSync } from '@/sync/runSync';
 import { createSyncScheduler } from '@/sync/syncScheduler';
@@ -64,7 +64,7 @@ export async function openAccountStore(
   function countUnsentEdits(): number {
     const account = store.getState();
     const isProfileUnsent = account && findUnsentProfile(profileStore.getState(), account);
-    return listDirtyCards(cardRepository).length + (isProfileUnsent ? 1 : 0);
+    return cardRepository.listDirtyCards().length + (isProfileUnsent ? 1 : 0);
   }
 
   function markRevoked(): Promise<void> {
@@ -136,7 +136,7 @@ export async function openAccountStore(
 
   /** Records are missing after a corrupt shard was set aside. Pulling from cursor 0 restores them. */
   function resetCursorAfterLoss(account: Account | null): Account | null {
-    const hasLostRecords = account && cardRepository.listRecords().length < account.recordCount;
+    const hasLostRecords = account && cardRepository.countRecords() < account.recordCount;
     return hasLostRecords ? { ...account, cursor: 0 } : account;
   }
 

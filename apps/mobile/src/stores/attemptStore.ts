@@ -1,13 +1,12 @@
 import type { Feedback } from '@mynah/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Attempt, Exercise } from '@/domain/feedback/Attempt';
+import { compareTimestamps } from '@/domain/timestamps';
 import { createAttemptRepository } from '@/storage/attemptRepository';
 import { getAttemptAudioPath, moveAudio } from '@/storage/recordingFiles';
 import type { CoreRuntime } from './coreRuntime';
 import { type DraftStore, EMPTY_DRAFT, openDraftStore } from './draftStore';
 import type { ReadonlyStore } from './persistedStore';
-
-export { attemptSchema } from '@/domain/feedback/Attempt';
 
 /** The learner's answers, which never leave the phone once checked. `revision` increases with each write. */
 export interface AttemptStore extends ReadonlyStore<{ revision: number }> {
@@ -32,7 +31,7 @@ export interface AttemptStore extends ReadonlyStore<{ revision: number }> {
 }
 
 function sortNewestFirst(attempts: Attempt[]): Attempt[] {
-  return attempts.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  return attempts.sort((first, second) => compareTimestamps(second.createdAt, first.createdAt));
 }
 
 function isRetryOf(attempt: Attempt, earlierAttempt: Attempt): boolean {

@@ -6,12 +6,11 @@ import {
   type MistakeDraft,
   type WordDraft,
 } from '@/domain/review/createCard';
+import { type MistakeKey, serializeMistakeKey } from '@/domain/review/mistakeKey';
 import { getNextUpdatedAt } from '@/domain/timestamps';
 import type { AppServices } from '@/services/AppServices';
 import type { CardRepository } from '@/storage/cardRepository';
 import { createCardIndex } from './cardIndex';
-
-type MistakeKey = Pick<MistakeDraft, 'wrong' | 'correct'>;
 
 /** The learner's cards. Reads omit deleted cards; each write resolves once it is stored. */
 export interface CardStore {
@@ -31,10 +30,6 @@ export interface CardStore {
   editCard(cardId: string, computeCard: (card: Card) => Card): Promise<void>;
   deleteCard(cardId: string): Promise<void>;
   restoreCard(cardId: string): Promise<void>;
-}
-
-function serializeMistakeKey({ wrong, correct }: MistakeKey): string {
-  return JSON.stringify([wrong, correct]);
 }
 
 export function createCardStore(

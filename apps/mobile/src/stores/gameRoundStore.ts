@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { type GameRound, gameRoundSchema } from '@/domain/games/GameRound';
-import { compareTimestamps } from '@/domain/saved/compareTimestamps';
+import { compareTimestamps } from '@/domain/timestamps';
 import type { CoreRuntime } from './coreRuntime';
 import { openPersistedStore, type PersistedStore } from './persistedStore';
-
-export { gameRoundSchema };
 
 /** In UTF-16 code units, so at most 300 kB of UTF-8. Android cannot read a row over 2 MB. */
 const MAX_JSON_LENGTH = 100_000;

@@ -1,6 +1,6 @@
 import type { Card, WordCard } from '@mynah/shared';
 import { isCardDue } from '@/domain/review/isCardDue';
-import { compareTimestamps } from '@/domain/saved/compareTimestamps';
+import { compareTimestamps } from '@/domain/timestamps';
 import type { AppServices } from '@/services/AppServices';
 import type { CoreRuntime } from './coreRuntime';
 

@@ -2,13 +2,6 @@ import { type Card, selectNewest } from '@mynah/shared';
 import isEqual from 'fast-deep-equal';
 import type { CardRecord, CardRepository } from '@/storage/cardRepository';
 
-export function listDirtyCards(repository: CardRepository): Card[] {
-  return repository
-    .listRecords()
-    .filter(({ isDirty }) => isDirty)
-    .map(({ card }) => card);
-}
-
 export function markAllCardsDirty(repository: CardRepository): Promise<void> {
   return repository.writeRecords(() =>
     repository

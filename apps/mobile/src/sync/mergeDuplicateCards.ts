@@ -1,12 +1,13 @@
 import { type Card, normalizeHeadword } from '@mynah/shared';
 import { computeMergeStep } from '@/domain/account/computeMergeStep';
+import { serializeMistakeKey } from '@/domain/review/mistakeKey';
 import type { CardRepository } from '@/storage/cardRepository';
 
 function groupMistakeCards(repository: CardRepository): Card[][] {
   const cardsByMistake = new Map<string, Card[]>();
   for (const { card } of repository.listRecords()) {
     if (card.type !== 'mistake') continue;
-    const key = JSON.stringify([card.wrong, card.correct]);
+    const key = serializeMistakeKey(card);
     cardsByMistake.set(key, [...(cardsByMistake.get(key) ?? []), card]);
   }
   return [...cardsByMistake.values()];

@@ -2,7 +2,6 @@ import { buildWordCards, listSyncBatches, openSignedInRuntime } from '@test/acco
 import { buildMistakeCard, buildWordCard } from '@test/builders';
 import { createFakeAccountApi, type FakeAccountApi } from '@test/fakes/fakeAccountApi';
 import { openTestRuntime } from '@test/openTestRuntime';
-import { listDirtyCards } from './cardRecords';
 import { RecordsRejectedError } from './runSync';
 
 let server: FakeAccountApi;
@@ -145,7 +144,7 @@ describe('later syncs', () => {
 
     await accountStore.syncNow();
 
-    expect(listDirtyCards(cardRepository)).toMatchObject([{ headword: 'rejected' }]);
+    expect(cardRepository.listDirtyCards()).toMatchObject([{ headword: 'rejected' }]);
   });
 
   it('reports a rejected profile', async () => {

@@ -4,7 +4,7 @@ import { sendSyncBatch, type SyncBatch } from '@/api/sync';
 import { type Account, isSignedIn } from '@/domain/account/Account';
 import type { Clock } from '@/services/Clock';
 import type { CardRepository } from '@/storage/cardRepository';
-import { listDirtyCards, markAllCardsDirty, storeServerCards } from './cardRecords';
+import { markAllCardsDirty, storeServerCards } from './cardRecords';
 import { mergeDuplicateCards } from './mergeDuplicateCards';
 import { findUnsentProfile, mergeServerProfile } from './profileRecord';
 
@@ -57,7 +57,7 @@ async function storeResponse(
   await profileStore.updateState(
     (profile) => profile && mergeServerProfile(profile, serverProfile, accountId),
   );
-  const recordCount = cardRepository.listRecords().length;
+  const recordCount = cardRepository.countRecords();
   await accountStore.updateState((account) => account && { ...account, cursor, recordCount, serverProfile });
 }
 
@@ -75,7 +75,7 @@ export async function runSync(dependencies: SyncDependencies): Promise<void> {
     const unsentProfile = findUnsentProfile(profileStore.getState(), account);
     const batch = {
       cursor: account.cursor,
-      cards: selectBatchCards(listDirtyCards(cardRepository).filter((card) => !sentRecords.has(card))),
+      cards: selectBatchCards(cardRepository.listDirtyCards().filter((card) => !sentRecords.has(card))),
       profile: sentRecords.has(unsentProfile) ? null : unsentProfile,
     };
     if (!hasMorePages && batch.cards.length === 0 && !batch.profile) break;

@@ -1,7 +1,6 @@
 import { type Card, selectNewest } from '@mynah/shared';
 import isEqual from 'fast-deep-equal';
-import { compareTimestamps } from '../saved/compareTimestamps';
-import { getNextUpdatedAt } from '../timestamps';
+import { compareTimestamps, getNextUpdatedAt } from '../timestamps';
 
 /** A merge is not an edit, so it takes no time from the clock: a later edit on any device overrides it. */
 function getMergeUpdatedAt(card: Card): string {

@@ -6,7 +6,7 @@ import {
   overlapsSpan,
   type Span,
 } from '@mynah/shared';
-import { listWordKeys } from './listWordKeys';
+import { listWords } from '../dictionary/findEntrySpans';
 
 /** Cuts the context of `error` at the last whole word before `dismissedSpan`, or the first after it. */
 function narrowContext(input: string, error: FeedbackError, dismissedSpan: Span): Span {
@@ -30,7 +30,7 @@ export function dismissError(input: string, feedback: Feedback, dismissedSpan: S
     .filter(({ start }) => start !== dismissedSpan.start)
     .map((error) => ({ ...error, context: narrowContext(input, error, dismissedSpan) }));
 
-  const joinWords = (text: string): string => ` ${listWordKeys(text).join(' ')} `;
+  const joinWords = (text: string): string => ` ${listWords(text).join(' ')} `;
   const { upgrade } = feedback;
   const isUpgradeKept =
     upgrade !== null && joinWords(applyCorrections(input, errors)).includes(joinWords(upgrade.original));

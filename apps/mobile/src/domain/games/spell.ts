@@ -1,6 +1,6 @@
-import { takeWhile, zip } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 import { listWords } from '../dictionary/findEntrySpans';
+import { countCommonPrefix } from '../review/compareTokens';
 import { QUESTION_COUNT, type Round, type RoundInput } from './Round';
 import { listSpellings } from './spellingVariants';
 
@@ -17,10 +17,6 @@ export function normalizeSpelling(text: string): string {
 
 export function isSpellingCorrect(input: string, headword: string): boolean {
   return listSpellings(normalizeSpelling(headword)).includes(normalizeSpelling(input));
-}
-
-function countCommonPrefix(first: readonly string[], second: readonly string[]): number {
-  return takeWhile(zip(first, second), ([left, right]) => left === right).length;
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Card } from '@mynah/shared';
-import { compareTimestamps } from '../saved/compareTimestamps';
+import { compareTimestamps } from '../timestamps';
 import { isCardDue } from './isCardDue';
 
 /** Returns the cards that are due at `now`, the longest overdue first. */

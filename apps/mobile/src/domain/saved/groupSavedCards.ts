@@ -1,6 +1,6 @@
 import type { Card } from '@mynah/shared';
 import { isCardDue } from '../review/isCardDue';
-import { compareTimestamps } from './compareTimestamps';
+import { compareTimestamps } from '../timestamps';
 
 export interface CardSection {
   type: 'section';

@@ -19,7 +19,7 @@ import { createStylesHook, MIN_TARGET_SIZE, RADII } from '@/theme';
 import { HeroFallback } from './HeroFallback';
 import { HERO_HEIGHT } from './styles';
 
-const MAX_FONT_SCALE = 1.5;
+const MAX_CAPTION_FONT_SCALE = 1.5;
 
 interface ArticleHeroProps {
   week: DailyReadWeek;
@@ -47,14 +47,14 @@ function ArticleHero({ week, article, isRead }: ArticleHeroProps): ReactNode {
       onPress={() => navigation.navigate('DailyRead', { date })}
     >
       <WeekCover url={week.coverUrl} minHeight={HERO_HEIGHT} style={styles.cover}>
-        <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
           {week.question}
         </AppText>
         <View style={styles.titleRow}>
           <AppText
             variant="studyTitle"
             color="onImage"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
             style={styles.title}
           >
             {article.title}

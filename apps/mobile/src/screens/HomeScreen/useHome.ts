@@ -2,7 +2,7 @@ import type { LessonSummary } from '@mynah/shared';
 import { useStore } from 'zustand';
 import { rankLessons } from '@/domain/catalog/suggestLessons';
 import { listStarterLessons } from '@/domain/playlists/playlistLessons';
-import { isCardDue } from '@/domain/review/isCardDue';
+import { countDueCards } from '@/domain/review/isCardDue';
 import type { QueryState } from '@/hooks/queries/useCachedQuery';
 import { useCourses } from '@/hooks/queries/useCourses';
 import { useCards } from '@/hooks/useCards';
@@ -42,7 +42,7 @@ export function useHome(): HomeState {
 
   return {
     now,
-    dueCount: cards.filter((card) => isCardDue(card, now)).length,
+    dueCount: countDueCards(cards, now),
     savedWordCount: cards.filter((card) => card.type === 'word').length,
     currentLesson,
     isCurrentLessonOpened: lastLesson !== undefined,

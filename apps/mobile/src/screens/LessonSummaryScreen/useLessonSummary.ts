@@ -4,7 +4,7 @@ import { listLessonCards } from '@/domain/catalog/listLessonCards';
 import { findNextLesson } from '@/domain/catalog/suggestLessons';
 import type { Attempt } from '@/domain/feedback/Attempt';
 import type { LessonStep } from '@/domain/lessonSteps';
-import { isCardDue } from '@/domain/review/isCardDue';
+import { countDueCards } from '@/domain/review/isCardDue';
 import { useAttempts } from '@/hooks/queries/useAttempts';
 import { useCourses } from '@/hooks/queries/useCourses';
 import { useCards } from '@/hooks/useCards';
@@ -48,7 +48,7 @@ export function useLessonSummary(lesson: Lesson): LessonSummaryState {
       attempts.some(({ feedback }) => feedback?.phrasesUsed.includes(phrase)),
     ),
     savedCards: listLessonCards(cards, lesson, attempts),
-    dueCount: cards.filter((card) => isCardDue(card, now)).length,
+    dueCount: countDueCards(cards, now),
     nextLesson,
     closeLesson,
     openStep: (step) => navigation.navigate(STEP_ROUTES[step], { lessonId: lesson.id }),

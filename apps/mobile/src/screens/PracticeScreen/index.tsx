@@ -10,6 +10,17 @@ import { ReviewHero } from './ReviewHero';
 import { StoryTile } from './StoryTile';
 import { useStyles } from './styles';
 
+const GAME_ROWS = [
+  [
+    { game: 'match', tone: 'primary', route: 'MatchGame' },
+    { game: 'spell', tone: 'accent', route: 'SpellGame' },
+  ],
+  [
+    { game: 'quiz', tone: 'info', route: 'QuizGame' },
+    { game: 'collocation', tone: 'error', route: 'CollocationGame' },
+  ],
+] as const;
+
 export function PracticeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,34 +41,19 @@ export function PracticeScreen(): ReactNode {
           <SectionHeader title={t('practice.games')} />
           <View style={styles.games}>
             <StoryTile isLocked={isLocked} onPress={() => navigation.navigate('StoryGame')} />
-            <View style={styles.gameRow}>
-              <GameTile
-                game="match"
-                tone="primary"
-                isLocked={isLocked}
-                onPress={() => navigation.navigate('MatchGame')}
-              />
-              <GameTile
-                game="spell"
-                tone="accent"
-                isLocked={isLocked}
-                onPress={() => navigation.navigate('SpellGame')}
-              />
-            </View>
-            <View style={styles.gameRow}>
-              <GameTile
-                game="quiz"
-                tone="info"
-                isLocked={isLocked}
-                onPress={() => navigation.navigate('QuizGame')}
-              />
-              <GameTile
-                game="collocation"
-                tone="error"
-                isLocked={isLocked}
-                onPress={() => navigation.navigate('CollocationGame')}
-              />
-            </View>
+            {GAME_ROWS.map((tiles, rowIndex) => (
+              <View key={rowIndex} style={styles.gameRow}>
+                {tiles.map(({ game, tone, route }) => (
+                  <GameTile
+                    key={game}
+                    game={game}
+                    tone={tone}
+                    isLocked={isLocked}
+                    onPress={() => navigation.navigate(route)}
+                  />
+                ))}
+              </View>
+            ))}
           </View>
         </View>
       </ScrollBody>

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 import { findNextDueCard } from '@/domain/review/findNextDueCard';
-import { isCardDue } from '@/domain/review/isCardDue';
+import { countDueCards } from '@/domain/review/isCardDue';
 import { useCards } from '@/hooks/useCards';
 import { useNow } from '@/hooks/useDevice';
 import { useFormatDate } from '@/hooks/useFormatDate';
@@ -20,7 +20,7 @@ export function useNextReview(): NextReview {
   const formatDate = useFormatDate();
   const cards = useCards();
   const now = useNow();
-  const dueCount = cards.filter((card) => isCardDue(card, now)).length;
+  const dueCount = countDueCards(cards, now);
 
   function getMessage(): string {
     if (dueCount > 0) return t('review.next.now', { count: dueCount });

@@ -1,6 +1,6 @@
 import type { Card } from '@mynah/shared';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { isCardDue } from '@/domain/review/isCardDue';
+import { countDueCards } from '@/domain/review/isCardDue';
 import { filterSavedCards } from '@/domain/saved/filterSavedCards';
 import { useCards } from '@/hooks/useCards';
 import { useNow } from '@/hooks/useDevice';
@@ -45,6 +45,6 @@ export function useSavedCards(): SavedCards {
     setCardType,
     matchesByType,
     hasCards: cards.length > 0,
-    dueCount: cards.filter((card) => isCardDue(card, now)).length,
+    dueCount: countDueCards(cards, now),
   };
 }

@@ -1,10 +1,10 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
-import { AppText, BottomBar, Button, Header, Panel, Screen, ScrollBody, StepBar } from '@/components/common';
+import { AppText, BottomBar, Button, Header, Panel, Screen, StepBar } from '@/components/common';
 import { SentenceAudioButton } from '@/components/dailyRead/SentenceAudioButton';
 import { Hint } from '@/components/game/Hint';
 import { OptionGrid } from '@/components/game/OptionGrid';
+import { QuestionBody } from '@/components/game/QuestionBody';
 import { TurnNote } from '@/components/game/TurnNote';
 import { MarkedSentence } from '@/components/reader/MarkedSentence';
 import { SenseBody } from '@/components/word/SenseBody';
@@ -55,16 +55,10 @@ export function QuestionView({ recap, question }: QuestionViewProps): ReactNode 
   const { t } = useTranslation();
   const { questions, questionIndex } = recap;
   const { phrase, article, options } = question;
-  const { status, wrongAnswers } = recap.getTurn(phrase);
+  const turn = recap.getTurn(phrase);
+  const { status, wrongAnswers } = turn;
   const isOpen = status === 'open';
-  const hasHint = isOpen && wrongAnswers.length > 0;
-  const hasFeedback = hasHint || !isOpen;
-
-  // On a small screen, the hint would otherwise cover the options.
-  const scrollRef = useRef<ScrollView>(null);
-  const keepOptionsVisible = (): void => {
-    if (hasHint) scrollRef.current?.scrollToEnd({ animated: false });
-  };
+  const hasFeedback = !isOpen || wrongAnswers.length > 0;
 
   return (
     <Screen>
@@ -82,7 +76,7 @@ export function QuestionView({ recap, question }: QuestionViewProps): ReactNode 
         label={t('common.position', { current: questionIndex + 1, total: questions.length })}
         style={styles.progress}
       />
-      <ScrollBody key={phrase} ref={scrollRef} onLayout={keepOptionsVisible} hasBottomInset={!hasFeedback}>
+      <QuestionBody key={phrase} turn={turn}>
         <AppText role="heading" color="textSecondary">
           {t('daily.recap.prompt')}
         </AppText>
@@ -109,7 +103,7 @@ export function QuestionView({ recap, question }: QuestionViewProps): ReactNode 
             onSelect={(option) => recap.submitAnswer(phrase, option)}
           />
         )}
-      </ScrollBody>
+      </QuestionBody>
       {hasFeedback && <FeedbackBar recap={recap} question={question} />}
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { cardSchema, profileSchema, timestampSchema } from '@mynah/shared';
 import { z } from 'zod';
+import { attemptSchema } from '@/domain/feedback/Attempt';
+import { gameRoundSchema } from '@/domain/games/GameRound';
 import { playlistSchema } from '@/domain/playlists/Playlist';
-import { attemptSchema } from '../attemptStore';
 import { dailyReadHistorySchema } from '../dailyReadStore';
-import { gameRoundSchema } from '../gameRoundStore';
 import { progressSchema } from '../progressStore';
 
 export const BACKUP_FORMAT = 'mynah-backup';
