@@ -26,4 +26,4 @@ frames:
   - I signed up for ___ because ___.
   - It was hard to keep up with ___.
   - I kept going because ___.
-writingPrompt: Write two sentences about a time when you wanted to stop but kept going.
+writingPrompt: Write one sentence about a time when you wanted to stop but kept going.

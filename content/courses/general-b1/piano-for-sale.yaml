@@ -58,4 +58,4 @@ frames:
   - I could never get rid of ___.
   - It is still in good condition because ___.
   - I might change my mind if ___.
-writingPrompt: Write two sentences about something you should get rid of but still keep.
+writingPrompt: Write one sentence about something you should get rid of but still keep.

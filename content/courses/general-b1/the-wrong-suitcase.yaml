@@ -26,4 +26,4 @@ frames:
   - I once ___ by mistake.
   - I only found out when ___.
   - I was on my way to ___ when ___.
-writingPrompt: Write a short message to someone about something you did by mistake.
+writingPrompt: Write one sentence to someone about something you did by mistake.

@@ -26,4 +26,4 @@ frames:
   - I have always looked up to ___ because ___.
   - I knew I could count on ___ when ___.
   - It never crossed my mind that ___.
-writingPrompt: Write two sentences about a person you can always count on.
+writingPrompt: Write one sentence about a person you can always count on.

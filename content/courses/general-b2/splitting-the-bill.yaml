@@ -67,4 +67,4 @@ frames:
   - To be honest, I prefer to ___.
   - When we split the bill, ___.
   - I find it hard to speak up when ___.
-writingPrompt: Write a message to a friend suggesting a cheaper way to meet from now on.
+writingPrompt: Write one sentence to a friend, suggesting a cheaper way to meet from now on.

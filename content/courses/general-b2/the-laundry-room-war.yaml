@@ -28,4 +28,4 @@ frames:
   - Things got out of hand when ___.
   - I didn't want to back down because ___.
   - In the end, it turned out that ___.
-writingPrompt: Write a polite note that points out a problem to someone you live near.
+writingPrompt: Write one sentence that politely points out a problem to someone you live near.

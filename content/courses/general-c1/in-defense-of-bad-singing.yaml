@@ -32,4 +32,4 @@ frames:
   - I could cut my losses and ___, but ___.
   - Having to ___ every day takes its toll.
   - I have stopped trying to live up to ___.
-writingPrompt: Write two or three sentences about an expectation you no longer try to live up to.
+writingPrompt: Write one sentence about an expectation you no longer try to live up to.

@@ -29,4 +29,4 @@ frames:
   - I thought I had gotten away with ___.
   - It was only a matter of time before ___.
   - When I finally came clean, ___.
-writingPrompt: Write two or three sentences about a time when you decided to come clean.
+writingPrompt: Write one sentence about a time when you decided to come clean.

@@ -74,4 +74,4 @@ frames:
   - I went back and forth about ___.
   - On paper, ___, but in reality ___.
   - It was a weight off my mind when ___.
-writingPrompt: Write two or three sentences about a choice that looked right on paper.
+writingPrompt: Write one sentence about a choice that looked right on paper.

@@ -32,4 +32,4 @@ frames:
   - I could wax lyrical about ___, but ___.
   - The last time I set foot in ___, ___.
   - The people there went to great lengths to ___.
-writingPrompt: Write a brief, affectionate obituary for something of yours that is on its last legs.
+writingPrompt: Write one sentence of an affectionate obituary for something of yours that is on its last legs.

@@ -73,4 +73,4 @@ frames:
   - For years I believed in good faith that ___.
   - It goes against the grain to ___, but ___.
   - To play devil's advocate, one could say that ___.
-writingPrompt: Play devil's advocate against one of your own opinions in two or three sentences.
+writingPrompt: Play devil's advocate against one of your own opinions in one sentence.

@@ -31,4 +31,4 @@ frames:
   - By all means ___, but please ___.
   - I knew full well that ___, and yet ___.
   - When it comes to ___, I would leave well enough alone.
-writingPrompt: Write two or three sentences about an effort of yours that took years to bear fruit.
+writingPrompt: Write one sentence about an effort of yours that took years to bear fruit.

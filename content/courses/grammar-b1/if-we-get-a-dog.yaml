@@ -55,4 +55,4 @@ frames:
   - If I ___, I will have to look after ___.
   - Everything will be fine as long as ___.
   - If I get tired of ___, I will ___.
-writingPrompt: Write a promise to someone, using "will" and "as long as".
+writingPrompt: Make someone a promise in one sentence, using "will" and "as long as".

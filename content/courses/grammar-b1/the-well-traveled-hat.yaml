@@ -26,4 +26,4 @@ frames:
   - So far, I have ___.
   - I have never ___ in my life.
   - I have loved ___ ever since ___.
-writingPrompt: Write two sentences about places you have visited so far and one you haven't seen yet.
+writingPrompt: Write one sentence about the places you have visited so far.

@@ -28,4 +28,4 @@ frames:
   - It was built in honor of ___.
   - Repairs were carried out when ___.
   - I think ___ should be looked into.
-writingPrompt: Write two sentences of local news in the passive, using "called off" or "carried out".
+writingPrompt: Write one sentence of local news in the passive, using "called off" or "carried out".

@@ -61,4 +61,4 @@ frames:
   - I have never figured out why ___.
   - Someone must have ___.
   - I can rule out ___, because they can't have ___.
-writingPrompt: A friend didn't arrive for dinner. Write two guesses, using "must have" and "can't have".
+writingPrompt: A friend didn't arrive for dinner. Guess why in one sentence, using "must have" or "can't have".

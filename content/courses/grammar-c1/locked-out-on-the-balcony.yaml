@@ -33,4 +33,4 @@ frames:
   - Having taken stock of the situation, I ___.
   - Not knowing ___, I was on the verge of ___.
   - All things considered, ___.
-writingPrompt: Write two sentences about an awkward moment, beginning one with "Having" and the other with "Judging by".
+writingPrompt: Write one sentence about an awkward moment, beginning "Having" or "Judging by".

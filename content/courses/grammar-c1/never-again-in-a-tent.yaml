@@ -34,4 +34,4 @@ frames:
   - No sooner had I ___ than ___.
   - Not only did ___, but ___.
   - Under no circumstances would I ___.
-writingPrompt: Write two sentences about a bad day, beginning one with "No sooner" and the other with "Not only".
+writingPrompt: Write one sentence about a bad day, beginning "No sooner" or "Not only".

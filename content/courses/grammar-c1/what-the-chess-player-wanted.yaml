@@ -31,4 +31,4 @@ frames:
   - What struck me about ___ was ___.
   - It wasn't until ___ that I ___.
   - What finally dawned on me was that ___.
-writingPrompt: Write two sentences about a first impression, using "What struck me" and "It wasn't until".
+writingPrompt: Write one sentence about a first impression, beginning "What struck me" or "It wasn't until".

@@ -95,4 +95,4 @@ frames:
   - I was going to ___, but I thought better of it.
   - People assume I ___, but I don't; if anything, ___.
   - Come to think of it, I could have ___, and perhaps I should have.
-writingPrompt: Write a short message that asks a delicate question and continues with "If so" and "If not".
+writingPrompt: You have just asked whether a friend is upset with you. Continue with one sentence that begins "If so" or "If not".

@@ -32,4 +32,4 @@ frames:
   - Far be it from me to ___, but I suggest that ___.
   - Be that as it may, it is essential that ___.
   - If that means ___, so be it.
-writingPrompt: Write a formal request in two sentences, using "be that as it may" and "I ask that" with the subjunctive.
+writingPrompt: Write a formal request in one sentence, using "I ask that" with the subjunctive.

@@ -34,4 +34,4 @@ frames:
   - Much as I admire ___, I ___.
   - Strange as it may seem, ___.
   - Say what you will about ___, it ___.
-writingPrompt: Write two sentences about a word in your language that resists translation, beginning one with "Much as".
+writingPrompt: Write one sentence about a word in your language that resists translation, beginning "Much as".

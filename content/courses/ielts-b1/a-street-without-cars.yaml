@@ -24,4 +24,4 @@ frames:
   - As a result, people now ___.
   - In my opinion, ___.
   - On the other hand, ___.
-writingPrompt: Should city centers be closed to cars? Write two sentences, using "in my opinion" and "as a result".
+writingPrompt: Should city centers be closed to cars? Answer in one sentence, beginning "In my opinion".

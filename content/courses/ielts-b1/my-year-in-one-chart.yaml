@@ -22,4 +22,4 @@ frames:
   - Compared with last year, I spend more on ___.
   - The time I spend on ___ has stayed the same.
   - My spending reached a peak when ___.
-writingPrompt: Write two sentences about something in your life that rose sharply, and give the reason.
+writingPrompt: Write one sentence about something in your life that rose sharply, and why.

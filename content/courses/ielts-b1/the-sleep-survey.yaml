@@ -58,4 +58,4 @@ frames:
   - I once took part in ___.
   - It wasn't a waste of time, because ___.
   - I learned that good results depend on ___.
-writingPrompt: Write two sentences about what a good night's sleep depends on for you.
+writingPrompt: Write one sentence about what a good night's sleep depends on for you.

@@ -55,4 +55,4 @@ frames:
   - I have mixed feelings about ___ because ___.
   - When it comes to protecting animals, ___.
   - As far as I'm concerned, ___.
-writingPrompt: Write two sentences about how ordinary people can play a role in protecting wildlife.
+writingPrompt: Write one sentence about how ordinary people can play a role in protecting wildlife.

@@ -24,4 +24,4 @@ frames:
   - I had to throw away ___ because ___.
   - It is often said that ___, but ___.
   - On balance, I think ___.
-writingPrompt: Who is to blame for waste, companies or consumers? Write two sentences, and begin the second with "On balance".
+writingPrompt: Who is to blame for waste, companies or consumers? Answer in one sentence, beginning "On balance".

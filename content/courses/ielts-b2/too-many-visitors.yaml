@@ -24,4 +24,4 @@ frames:
   - There is no doubt that tourism has ___.
   - I am in favor of ___ because ___.
   - In the long run, ___.
-writingPrompt: Does tourism do more good than harm? Give your view in two sentences, using "to some extent".
+writingPrompt: Does tourism do more good than harm? Give your view in one sentence, using "to some extent".

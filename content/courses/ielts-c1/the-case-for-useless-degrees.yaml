@@ -32,4 +32,4 @@ frames:
   - At first glance, ___ seems pointless, but ___.
   - Our education system rests on the assumption that ___.
   - That is not to say that ___.
-writingPrompt: Challenge a common view of education in two or three sentences, using "rests on the assumption".
+writingPrompt: Challenge a common view of education in one sentence, using "rests on the assumption".

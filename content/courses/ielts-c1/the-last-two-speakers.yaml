@@ -69,4 +69,4 @@ frames:
   - Many people have given up ___ for the sake of ___.
   - Progress has come at the expense of ___.
   - It remains to be seen whether ___.
-writingPrompt: Does the spread of English come at the expense of other languages? Answer in two or three sentences.
+writingPrompt: Does the spread of English come at the expense of other languages? Answer in one sentence.

@@ -29,4 +29,4 @@ frames:
   - People tend to brush aside ___, yet ___.
   - In my area, ___ has given rise to ___.
   - Progress and ___ do not always go hand in hand.
-writingPrompt: Write two or three sentences about a modern convenience that has given rise to an unexpected problem.
+writingPrompt: Write one sentence about a modern convenience that has given rise to an unexpected problem.

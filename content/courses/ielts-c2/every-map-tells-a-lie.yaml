@@ -28,4 +28,4 @@ frames:
   - I used to take ___ at face value.
   - The claim that ___ does not stand up to scrutiny.
   - Whether ___ is beside the point, because ___.
-writingPrompt: Can news reporting ever be objective? In two or three sentences, examine one claim that does not stand up to scrutiny.
+writingPrompt: Can news reporting ever be objective? In one sentence, examine one claim that does not stand up to scrutiny.

@@ -68,4 +68,4 @@ frames:
   - It was by no means inevitable that ___.
   - I agree up to a point that ___, but ___.
   - The crux of the matter is whether ___.
-writingPrompt: Is a true meritocracy possible? Write two or three sentences that identify the crux of the matter.
+writingPrompt: Is a true meritocracy possible? Write one sentence that identifies the crux of the matter.

@@ -33,4 +33,4 @@ frames:
   - Success hinged on ___, so people ___.
   - Those in charge turned a blind eye to ___.
   - Although ___, it does not follow that ___.
-writingPrompt: Should schools dispense with examinations? Concede a point and then limit it, using "it does not follow".
+writingPrompt: Should schools dispense with examinations? In one sentence, concede a point and limit it with "it does not follow".

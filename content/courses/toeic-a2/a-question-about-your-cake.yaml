@@ -21,4 +21,4 @@ frames:
   - I placed an order for ___.
   - Now I always make sure ___.
   - They gave me ___ free of charge.
-writingPrompt: Write a short message that asks someone to call you back.
+writingPrompt: Write one sentence that asks someone to call you back.

@@ -21,4 +21,4 @@ frames:
   - When I am out of the office, ___.
   - I am in charge of ___.
   - I turn off my phone when ___.
-writingPrompt: Write a short message that says when you will be out of the office.
+writingPrompt: Write one sentence that says when you will be out of the office.

@@ -21,4 +21,4 @@ frames:
   - We had to wait for ___, and in the meantime ___.
   - The company apologized for ___.
   - I always carry ___ in case ___.
-writingPrompt: Write a short message to a client to apologize for a delay.
+writingPrompt: Write one sentence to a client to apologize for a delay.

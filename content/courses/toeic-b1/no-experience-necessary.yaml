@@ -55,4 +55,4 @@ frames:
   - I would like to apply for ___.
   - I learned to deal with ___ when ___.
   - When I am under pressure, I ___.
-writingPrompt: Write two sentences about a problem and the solution you came up with.
+writingPrompt: Write one sentence about a problem and the solution you came up with.

@@ -24,4 +24,4 @@ frames:
   - I got in touch with ___ because ___.
   - They promised to look into ___.
   - I would ask for a full refund if ___.
-writingPrompt: Write two sentences to tell a customer that an item is out of stock.
+writingPrompt: Write one sentence to tell a customer that an item is out of stock.

@@ -60,4 +60,4 @@ frames:
   - For me, ___ was out of the question.
   - I agreed to ___, provided that ___.
   - We would both be better off if ___.
-writingPrompt: Write an offer to a supplier or client using "provided that".
+writingPrompt: Make an offer to a supplier or client in one sentence, using "provided that".

@@ -28,4 +28,4 @@ frames:
   - Please keep in mind that ___.
   - This team is responsible for ___.
   - I think we should invest in ___.
-writingPrompt: Write two sentences explaining what you are responsible for.
+writingPrompt: Write one sentence explaining what you are responsible for.

@@ -25,4 +25,4 @@ frames:
   - Every week, ___ takes place, even though ___.
   - I am not sure why we ___ in the first place.
   - It would help to know ___ in advance.
-writingPrompt: Write a two-sentence memo asking colleagues to do something in advance.
+writingPrompt: Write one sentence asking colleagues to do something in advance.

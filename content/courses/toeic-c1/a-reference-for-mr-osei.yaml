@@ -32,4 +32,4 @@ frames:
   - Since ___ took over, ___.
   - This person has a track record of ___.
   - I would recommend ___ without reservation because ___.
-writingPrompt: Write two or three sentences of a reference that describes someone's track record.
+writingPrompt: Write one sentence of a reference that describes someone's track record.

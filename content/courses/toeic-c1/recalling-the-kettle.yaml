@@ -34,4 +34,4 @@ frames:
   - The response fell short of ___.
   - When people raised concerns about ___, ___.
   - A leader should step down if ___.
-writingPrompt: Write a short statement in which you take full responsibility for a mistake at work.
+writingPrompt: Write one sentence in which you take full responsibility for a mistake at work.

@@ -72,4 +72,4 @@ frames:
   - For me, job satisfaction comes down to ___.
   - It took me ___ to find my feet as ___.
   - If I were offered ___ out of the blue, I would ___.
-writingPrompt: Write two or three sentences explaining what your next career decision will come down to.
+writingPrompt: Write one sentence explaining what your next career decision will come down to.

@@ -75,4 +75,4 @@ frames:
   - To all intents and purposes, I was ___.
   - I once agreed to ___ on the strength of ___.
   - With all due respect to those who ___, I believe ___.
-writingPrompt: Write a courteous objection to a senior colleague, beginning "With all due respect".
+writingPrompt: Object courteously to a senior colleague in one sentence, beginning "With all due respect".

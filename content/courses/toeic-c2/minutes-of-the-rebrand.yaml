@@ -34,4 +34,4 @@ frames:
   - I went along with ___ in deference to ___.
   - Objecting would have been tantamount to ___.
   - In order to save face, we ___.
-writingPrompt: Write two or three sentences of diplomatic minutes for a meeting that went badly, using "with a view to".
+writingPrompt: Write one sentence of diplomatic minutes for a meeting that went badly, using "with a view to".

@@ -34,4 +34,4 @@ frames:
   - With the benefit of hindsight, I ___.
   - I tend to err on the side of caution when ___.
   - Without ___, I would in all likelihood have ___.
-writingPrompt: Review your past year in two or three sentences, with the benefit of hindsight.
+writingPrompt: Review your past year in one sentence, with the benefit of hindsight.

@@ -81,7 +81,7 @@ export const lessonFileSchema = z.strictObject({
   free: z.stringbool('Must be true or false'),
   note: textSchema.optional(),
   speakingPrompt: textSchema,
-  writingPrompt: textSchema,
+  writingPrompt: textSchema.refine((prompt) => !/\bsentences\b/i.test(prompt), 'Must ask for one sentence, because Writing refuses two'),
   frames: z
     .array(
       textSchema

@@ -92,6 +92,7 @@ describe('a problem in a lesson', () => {
     [SENTENCE, 'I picked my son.', '8: The phrase "pick up" does not occur in the text'],
     ['pick up]', 'my son]', '8: The phrase "my son" has no core dictionary entry'],
     [' when ___', '', '11: frames: Must contain a blank (___)'],
+['Finish this', 'Write two sentences', '12: writingPrompt: Must ask for one sentence'],
     [SENTENCE, 'Mina: I picked my son up.', '7: sentences: Must be a sentence, or have the field "text"'],
     ['A slow morning', 'Room #4', '1: Quote a value that contains " #"'],
     [SENTENCE, 'I picked # up.', '7: Quote a value that contains " #"'],
