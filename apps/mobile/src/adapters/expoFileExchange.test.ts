@@ -35,6 +35,12 @@ it('reports a file that is not text', async () => {
   expect(await expoFileExchange.pickTextFile(100)).toEqual({ status: 'unreadable' });
 });
 
+it('reports a cloud file that the picker cannot download', async () => {
+  jest.mocked(getDocumentAsync).mockRejectedValueOnce(new Error('The input stream was null'));
+
+  expect(await expoFileExchange.pickTextFile(100)).toEqual({ status: 'unreadable' });
+});
+
 it('reports a cancelled picker', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: true, assets: null });
 

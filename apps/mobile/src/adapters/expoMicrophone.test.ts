@@ -153,6 +153,17 @@ it('restores the audio mode when the recorder cannot be prepared', async () => {
   expect(calls).toEqual(['allowsRecording=true', 'allowsRecording=false']);
 });
 
+it('stops a recorder that fails to start, so that it can be prepared again', async () => {
+  const { recordAudio, nativeRecorder } = setUpRecorder();
+  nativeRecorder.record.mockImplementation(() => {
+    throw new Error('The microphone is in use');
+  });
+
+  await expect(recordAudio()).rejects.toThrow('The microphone is in use');
+
+  expect(nativeRecorder.stop).toHaveBeenCalled();
+});
+
 it('releases the wake lock that it took', async () => {
   await recordOneSecond(setUpRecorder());
 

@@ -57,6 +57,16 @@ function waitUntilEnd(
   });
 }
 
+async function startRecorder(recorder: AudioRecorder, maxDurationMs: number): Promise<void> {
+  try {
+    recorder.record({ forDuration: maxDurationMs / 1000 + NATIVE_LIMIT_MARGIN_SECONDS });
+  } catch (error) {
+    // On Android the recorder stays prepared, and `prepareToRecordAsync` throws until it is stopped.
+    await recorder.stop();
+    throw error;
+  }
+}
+
 async function stopRecorder(recorder: AudioRecorder, preparedUri: string | null): Promise<string | null> {
   try {
     await recorder.stop();
@@ -76,7 +86,7 @@ async function recordAudio(recorder: AudioRecorder, options: RecordOptions): Pro
     // Without the options, iOS would reuse the previous recording's file.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     const preparedUri = recorder.uri;
-    recorder.record({ forDuration: options.maxDurationMs / 1000 + NATIVE_LIMIT_MARGIN_SECONDS });
+    await startRecorder(recorder, options.maxDurationMs);
     const end = await waitUntilEnd(recorder, options);
     const uri = await stopRecorder(recorder, preparedUri);
     if (uri === null) throw new Error('The recorder stopped with a null uri');

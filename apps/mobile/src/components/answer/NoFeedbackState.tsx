@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/RequestError';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useDevice';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -81,6 +82,7 @@ export function NoFeedbackState({
 
   const { actions, ...stateProps } = describeState();
   const [mainAction, secondaryAction] = actions;
+  useAnnouncement(stateProps.title);
   return (
     <>
       {offer ? (

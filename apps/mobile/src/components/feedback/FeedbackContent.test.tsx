@@ -19,6 +19,7 @@ import {
 } from '@test/feedbackBuilders';
 import { readStoredCards } from '@test/readStoredCards';
 import { advanceTimers, pressControl } from '@test/renderApp';
+import { AccessibilityInfo } from 'react-native';
 
 const FIRST_MISTAKE = 'Mistake 1 of 2: waking';
 const SECOND_MISTAKE = 'Mistake 2 of 2: make';
@@ -32,6 +33,12 @@ async function renderFeedback(feedback = SPOKEN_FEEDBACK) {
 }
 
 describe('verdict', () => {
+  it('is announced to a screen reader', async () => {
+    await renderFeedback();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 corrections');
+  });
+
   it('does not say "No errors found" for an empty list of errors', async () => {
     await renderFeedback(buildFeedback());
 

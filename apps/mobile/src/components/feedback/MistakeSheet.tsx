@@ -1,8 +1,9 @@
-import type { FeedbackError } from '@mynah/shared';
+import { type FeedbackError, sliceSpan } from '@mynah/shared';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createMistakeDraft } from '@/domain/feedback/createMistakeDraft';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { BUTTON_HEIGHT, GUTTER } from '@/theme';
 import { AppText, BottomBar, IconButton, ScrollBody } from '../common';
 import { DisputeButton } from './DisputeButton';
@@ -20,6 +21,9 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
   const { t } = useTranslation();
   const [index, setIndex] = useState(initialIndex);
   const error = errors[index];
+  useAnnouncement(
+    error && t('feedback.mistake.change', { wrong: sliceSpan(input, error), correct: error.suggestion }),
+  );
   if (!error) return null;
   const draft = createMistakeDraft(input, errors, error);
   const hasSeveral = errors.length > 1;
@@ -38,7 +42,7 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
   return (
     <>
       {hasSeveral && (
-        <AppText aria-live="polite" variant="label" color="textSecondary" style={styles.position}>
+        <AppText variant="label" color="textSecondary" style={styles.position}>
           {t('common.position', { current: index + 1, total: errors.length })}
         </AppText>
       )}

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import type { Turn } from '@/domain/games/turn';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { DURATIONS_MS, MIN_TARGET_SIZE, RADII, useTheme } from '@/theme';
 import { AppText, Icon } from '../common';
 
@@ -28,9 +29,7 @@ export function TurnNote({ status, announcement, action, children }: TurnNotePro
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   const { icon, tone } = APPEARANCES[status];
   const title = t(`games.status.${status}`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${announcement}`);
-  }, [title, announcement]);
+  useAnnouncement(`${title}. ${announcement}`);
 
   return (
     <Animated.View
@@ -41,6 +40,8 @@ export function TurnNote({ status, announcement, action, children }: TurnNotePro
         style={{ flexGrow: 0, maxHeight }}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        // Spell and Story Weave show the hint inside another ScrollView.
+        nestedScrollEnabled
       >
         <View style={styles.heading}>
           <Icon name={icon} size={20} color={tone} />

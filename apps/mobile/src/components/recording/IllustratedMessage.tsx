@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADII } from '@/theme';
 import { AppText, Illustration } from '../common';
 
@@ -11,8 +12,9 @@ interface IllustratedMessageProps {
 
 /** A compact `StateView`, for a state that leaves the rest of the screen usable. */
 export function IllustratedMessage({ illustration, title, message }: IllustratedMessageProps): ReactNode {
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.row}>
+    <View style={styles.row}>
       <Illustration name={illustration} style={styles.picture} />
       <View style={styles.texts}>
         <AppText role="heading" variant="bodyStrong">

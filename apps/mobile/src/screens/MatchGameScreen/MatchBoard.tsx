@@ -9,6 +9,7 @@ import type { BoardProps } from '@/components/game/RoundView';
 import { useTranslateWord } from '@/components/game/useTranslateWord';
 import type { GameWord } from '@/domain/games/GameWord';
 import { arrangeMeanings, listUsages, type MatchRound } from '@/domain/games/match';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MatchTile, type TileState } from './MatchTile';
 import { useStyles } from './styles';
 
@@ -22,6 +23,8 @@ export function MatchBoard({ round, word, controls }: BoardProps<MatchRound>): R
   const matchedWords = round.words.filter((_, index) => controls.turns[index]?.status !== 'open');
   const rows = zip(round.words, arrangeMeanings(round, matchedWords));
   const usages = listUsages(word);
+  const instruction = t('games.match.instruction', { headword: word.entry.headword });
+  useAnnouncement(instruction);
 
   function getWordState(rowWord: GameWord): TileState {
     if (matchedWords.includes(rowWord)) return 'matched';
@@ -35,8 +38,8 @@ export function MatchBoard({ round, word, controls }: BoardProps<MatchRound>): R
 
   return (
     <>
-      <AppText aria-live="polite" color="textSecondary" style={styles.instruction}>
-        {t('games.match.instruction', { headword: word.entry.headword })}
+      <AppText color="textSecondary" style={styles.instruction}>
+        {instruction}
       </AppText>
       <ScrollBody hasBottomInset>
         {/* One parent holds every tile, so that a meaning can slide to another row. */}

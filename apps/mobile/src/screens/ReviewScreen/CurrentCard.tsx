@@ -21,8 +21,12 @@ export function CurrentCard({ session, queuedCard }: CurrentCardProps): ReactNod
   const { t } = useTranslation();
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { queue, queueIndex } = useStore(session);
-  const card = useLatestCard(queuedCard);
+  const { queue, queueIndex, answers } = useStore(session);
+  const latestCard = useLatestCard(queuedCard);
+  const answer = answers.at(-1);
+  // A rated word keeps its previous version while it leaves, so that the interval previews do not change.
+  const card =
+    answer?.queueIndex === queueIndex && latestCard.type === 'word' ? answer.previousCard : latestCard;
   const remainingCount = queue.length - queueIndex;
   const reviewProps = { session, hasNextCard: remainingCount > 1 };
   return (

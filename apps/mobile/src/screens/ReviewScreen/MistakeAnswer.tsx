@@ -1,11 +1,12 @@
 import type { MistakeCard } from '@mynah/shared';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, IconTile, ScrollBody } from '@/components/common';
 import { MistakeNotes } from '@/components/word/MistakeNotes';
 import { isReworded } from '@/domain/review/checkRetype';
 import type { MistakeResult } from '@/domain/review/scheduleMistake';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStyles } from './styles';
 
 const OUTCOME_ICONS = {
@@ -27,9 +28,7 @@ export function MistakeAnswer({ card, result, retypedText }: MistakeAnswerProps)
   const styles = useStyles();
   const outcome = card.state === 'fixed' ? 'fixed' : result;
   const title = t(`review.mistake.results.${outcome}.title`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <ScrollBody
       alwaysBounceVertical={false}

@@ -23,7 +23,7 @@ export function RetypeForm({ card, retype }: { card: MistakeCard; retype: Retype
       contentContainerStyle={[styles.mistakeContent, styles.retypeForm]}
     >
       {retype.isInconclusive ? (
-        <Notice icon="lightbulb" message={t('review.mistake.inconclusive')} />
+        <Notice isAlert icon="lightbulb" message={t('review.mistake.inconclusive')} />
       ) : (
         <View style={styles.titleRow}>
           <IconTile icon="edit" tone="accent" />

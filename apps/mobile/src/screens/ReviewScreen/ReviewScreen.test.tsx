@@ -95,6 +95,16 @@ describe('a word card', () => {
     expect(await readStoredCards(services)).toMatchObject([{ intervalDays: 8 }, { intervalDays: 0 }]);
   });
 
+  it('keeps its interval previews while it leaves', async () => {
+    await openReview([HABIT]);
+    await pressControl('Show answer');
+
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Good, 8 days' })));
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Good, 8 days' })).toBeOnTheScreen();
+  });
+
   it('returns after Undo', async () => {
     await openReview([HABIT]);
     await pressControl('Show answer');

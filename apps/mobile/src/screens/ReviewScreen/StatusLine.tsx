@@ -1,9 +1,10 @@
 import type { WordCard } from '@mynah/shared';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, Button, Icon } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDueLabel } from '@/hooks/useDueLabel';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { ReviewSession } from '@/stores/reviewSession';
@@ -20,9 +21,7 @@ function LastRating({ card, isNew, onUndo }: LastRatingProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const text = `${card.headword} · ${useDueLabel(card)}`;
-  useEffect(() => {
-    if (isNew) AccessibilityInfo.announceForAccessibility(text);
-  }, [isNew, text]);
+  useAnnouncement(isNew ? text : undefined);
   return (
     <>
       <Icon name="schedule" size={16} color="textSecondary" />

@@ -1,11 +1,12 @@
 import type { DictEntry, WordCard } from '@mynah/shared';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/common';
 import { CollocationChips } from '@/components/word/CollocationChips';
 import { SpanText } from '@/components/word/SpanText';
 import { findEntrySpans } from '@/domain/dictionary/findEntrySpans';
 import { selectSense } from '@/domain/dictionary/selectSense';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslationLanguage } from '@/hooks/useProfile';
 import { useStyles } from './styles';
 
@@ -16,9 +17,7 @@ export function WordMeaning({ card, entry }: { card: WordCard; entry: DictEntry 
   const styles = useStyles();
   const language = useTranslationLanguage();
   const { translations, def, example, collocations } = selectSense(entry, card.pos);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(def);
-  }, [def]);
+  useAnnouncement(def);
   return (
     <>
       <View style={styles.centredGroup}>

@@ -2,7 +2,7 @@ import { MAX_WRITING_LENGTH, type MistakeCard } from '@mynah/shared';
 import { useState } from 'react';
 import { useController, type UseControllerReturn, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { checkRetype } from '@/domain/review/checkRetype';
 import type { MistakeResult } from '@/domain/review/scheduleMistake';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -50,7 +50,6 @@ export function useRetype(session: ReviewSession, card: MistakeCard): Retype {
     if (verdict !== 'inconclusive') return storeResult(verdict);
     // On a small phone the sentence, the field and the notice do not fit above the keyboard.
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(t('review.mistake.inconclusive'));
     setInconclusiveText(text);
   }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, ListRow, Panel } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import { useSheet } from '@/hooks/useSheet';
 import { ReminderSheet } from './ReminderSheet';
@@ -13,6 +14,8 @@ export function ReminderRow(): ReactNode {
   const { openSheet } = useSheet();
   const reminder = useReminder();
   const { isEnabled, time, missingPermission } = reminder;
+  const permissionMessage = missingPermission ? t(`reminders.permission.${missingPermission}`) : undefined;
+  useAnnouncement(permissionMessage);
 
   return (
     <>
@@ -25,7 +28,7 @@ export function ReminderRow(): ReactNode {
       />
       {missingPermission && (
         <Panel tone="accent" style={styles.permissionPanel}>
-          <AppText aria-live="polite">{t(`reminders.permission.${missingPermission}`)}</AppText>
+          <AppText>{permissionMessage}</AppText>
           <Button
             label={t(missingPermission === 'denied' ? 'common.openSettings' : 'reminders.permission.allow')}
             variant="card"

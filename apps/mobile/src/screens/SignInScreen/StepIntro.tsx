@@ -4,9 +4,11 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText, Illustration } from '@/components/common';
 import type { IllustrationName } from '@/components/common/illustrations';
+import { GUTTER } from '@/theme';
 import { useStyles } from './styles';
 
-const PICTURE_FRAME_HEIGHT = 232;
+const PICTURE_HEIGHT = 212;
+const PICTURE_FRAME_HEIGHT = PICTURE_HEIGHT + GUTTER;
 const MIN_WINDOW_HEIGHT_FOR_PICTURE = 660;
 
 interface StepIntroProps {
@@ -18,7 +20,7 @@ interface StepIntroProps {
 /** The picture gives its space to the field on a short screen, and as the keyboard opens. */
 export function StepIntro({ illustration, title, children }: StepIntroProps): ReactNode {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { progress } = useReanimatedKeyboardAnimation();
   const collapseStyle = useAnimatedStyle(() => ({
     height: PICTURE_FRAME_HEIGHT * (1 - progress.get()),
@@ -29,7 +31,7 @@ export function StepIntro({ illustration, title, children }: StepIntroProps): Re
     <View>
       {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_PICTURE && (
         <Animated.View style={[styles.pictureFrame, collapseStyle]}>
-          <Illustration name={illustration} style={styles.picture} />
+          <Illustration name={illustration} style={{ aspectRatio: (width - 2 * GUTTER) / PICTURE_HEIGHT }} />
         </Animated.View>
       )}
       <View style={styles.titles}>

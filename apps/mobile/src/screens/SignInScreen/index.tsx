@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Header, Screen } from '@/components/common';
 import { isSignedIn } from '@/domain/account/Account';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRuntime } from '@/hooks/useRuntime';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -16,7 +15,8 @@ export function SignInScreen(): ReactNode {
   const account = useStore(useRuntime().accountStore);
   const { pendingSignIn, lastEmail, sendCode, changeEmail } = useSignIn();
   const isAwaitingCode = pendingSignIn !== null && !isSignedIn(account);
-  useHardwareBack(useIsFocused() && isAwaitingCode, changeEmail);
+  // The back button, Android's back key and iOS's back swipe all return to the typed address.
+  usePreventRemove(isAwaitingCode, changeEmail);
 
   function renderStep(): ReactNode {
     if (isSignedIn(account)) return <SignedInStep email={account.email} />;
@@ -26,7 +26,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <Screen avoidsKeyboard>
-      <Header title={t('account.title')} onDismiss={isAwaitingCode ? changeEmail : undefined} />
+      <Header title={t('account.title')} />
       {renderStep()}
     </Screen>
   );

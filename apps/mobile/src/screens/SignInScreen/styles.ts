@@ -2,7 +2,6 @@ import { createStylesHook, RADII } from '@/theme';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   pictureFrame: { overflow: 'hidden' },
-  picture: { flex: 1, aspectRatio: 'auto', marginBottom: 20 },
   titles: { gap: 4 },
   form: { gap: 12 },
   privacyNote: { flexDirection: 'row', gap: 8 },

@@ -3,14 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { styles } from './styles';
 
 export function TranscriptHeading({ isAtLimit }: { isAtLimit: boolean }): ReactNode {
   const { t } = useTranslation();
+  const title = t('speaking.transcript.confirmTitle');
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.transcriptHeading}>
+    <View style={styles.transcriptHeading}>
       <AppText role="heading" variant="title">
-        {t('speaking.transcript.confirmTitle')}
+        {title}
       </AppText>
       <AppText color="textSecondary">
         {isAtLimit

@@ -12,11 +12,11 @@ export function TranscriptNotice({ speaking }: { speaking: Speaking }): ReactNod
   const { error } = speaking.transcription;
 
   if (hasErrorCode(error, 'unreachable'))
-    return <Notice icon="cloud-off" message={t('speaking.transcript.unreachable')} />;
+    return <Notice isAlert icon="cloud-off" message={t('speaking.transcript.unreachable')} />;
   if (hasErrorCode(error, 'quota_exceeded'))
-    return <Notice icon="hourglass-empty" message={t('speaking.transcript.quota')} />;
-  if (error !== null) return <Notice icon="error-outline" message={getErrorMessage(error)} />;
+    return <Notice isAlert icon="hourglass-empty" message={t('speaking.transcript.quota')} />;
+  if (error !== null) return <Notice isAlert icon="error-outline" message={getErrorMessage(error)} />;
   if (speaking.endReason === 'interrupted')
-    return <Notice icon="pause-circle-outline" message={t('speaking.transcript.interrupted')} />;
+    return <Notice isAlert icon="pause-circle-outline" message={t('speaking.transcript.interrupted')} />;
   return <Notice icon="info-outline" tone="info" message={t('speaking.transcript.pending')} />;
 }
