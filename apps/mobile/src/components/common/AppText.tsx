@@ -20,6 +20,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align },
@@ -33,5 +34,5 @@ export function AppText({
 
 const styles = StyleSheet.create({
   // iOS does not shrink a fixed line height, so a frame rounded just below it would shrink the font to 4 points.
-  fittedText: { lineHeight: undefined },
+  fittedText: { lineHeight: undefined, includeFontPadding: false },
 });
