@@ -114,6 +114,9 @@ export const SCENARIOS: Scenario[] = [
       await app.pressControl(app.t('games.story.listen'));
       await app.waitForText(app.t('games.story.stop'));
       await captureScreen('story-finished');
+      await app.pressControl(app.t('games.story.report.action'));
+      await app.waitForText(app.t('games.story.report.message'));
+      await captureScreen('story-report');
     },
   },
   {

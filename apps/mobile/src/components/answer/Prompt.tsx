@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { AppText } from '../common';
 
@@ -25,7 +26,7 @@ export function Prompt({ text, isCompact = false }: PromptProps): ReactNode {
         </AppText>
       )}
       <AppText role="heading" variant={isLarge ? 'prompt' : 'studyTitle'} accessibilityLanguage="en">
-        {text}
+        {curlQuotes(text)}
       </AppText>
     </View>
   );

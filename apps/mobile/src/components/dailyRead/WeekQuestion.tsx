@@ -1,5 +1,6 @@
 import type { WeekSummary } from '@mynah/shared';
 import type { ReactNode } from 'react';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useDescribeWeek } from '@/hooks/useDescribeWeek';
 import { AppText } from '../common';
 
@@ -12,7 +13,7 @@ export function WeekQuestion({ week }: { week: WeekSummary }): ReactNode {
         {describeWeek(week.weekStart)}
       </AppText>
       <AppText variant="studyTitle" color="onImage" accessibilityLanguage="en" maxFontSizeMultiplier={1.5}>
-        {week.question}
+        {curlQuotes(week.question)}
       </AppText>
     </>
   );

@@ -1,10 +1,9 @@
 import type { ReportRequest } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sendReport } from '@/api/reports';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useSheet } from '@/hooks/useSheet';
+import { useSubmitReport } from '@/hooks/useSubmitReport';
 import { showToast } from '@/interaction/toast';
 import { AppText, Button, Panel } from '../common';
 import { SheetContent } from '../overlay/SheetContent';
@@ -20,17 +19,12 @@ interface DisputeSheetProps {
 
 export function DisputeSheet({ title, message, report, onRemove, onRestore }: DisputeSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { api } = useRuntime();
   const { closeSheet } = useSheet();
   const runAction = useRunAction();
-
-  function submitReport(): void {
-    sendReport(api, report).then(
-      () => showToast(t('feedback.dispute.reported')),
-      () =>
-        showToast(t('feedback.dispute.reportFailed'), { label: t('common.retry'), onPress: submitReport }),
-    );
-  }
+  const submitReport = useSubmitReport({
+    sent: t('feedback.dispute.reported'),
+    failed: t('feedback.dispute.reportFailed'),
+  });
 
   function offerUndo(): void {
     showToast(t('feedback.dispute.removed'), {
@@ -49,7 +43,10 @@ export function DisputeSheet({ title, message, report, onRemove, onRestore }: Di
       title={title}
       footer={
         <>
-          <Button label={t('feedback.dispute.report')} onPress={() => removeItem(submitReport)} />
+          <Button
+            label={t('feedback.dispute.report')}
+            onPress={() => removeItem(() => submitReport(report))}
+          />
           <Button
             label={t('feedback.dispute.remove')}
             variant="tonal"

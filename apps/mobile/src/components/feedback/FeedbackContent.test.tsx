@@ -11,6 +11,7 @@ import {
 import { API_URL } from '@test/createTestServices';
 import {
   buildFeedback,
+  buildFeedbackError,
   EXAMPLE,
   EXPLANATION,
   SPOKEN_ANSWER,
@@ -153,6 +154,42 @@ describe('"This correction is wrong"', () => {
 
     expect(screen.getByRole('button', { name: FIRST_MISTAKE })).toBeOnTheScreen();
     expect(await readStoredCards(services)).toMatchObject([{ deleted: false }]);
+  });
+
+  describe('beside a saved mistake of the same sentence', () => {
+    async function removeSecondCorrection() {
+      const services = await renderFeedback(
+        buildFeedback({
+          errors: [
+            buildFeedbackError(SPOKEN_ANSWER, 'waking', 'wake', 'I used to waking up late.'),
+            buildFeedbackError(SPOKEN_ANSWER, 'late', 'lately', 'I used to waking up late.'),
+          ],
+        }),
+      );
+      for (const label of [
+        FIRST_MISTAKE,
+        'Save mistake',
+        'Next mistake',
+        'This correction is wrong',
+        'Only remove it',
+      ])
+        await pressControl(label);
+      return async () => (await readStoredCards(services)).filter((card) => !card.deleted);
+    }
+
+    it('takes the correction out of that card', async () => {
+      const readLiveCards = await removeSecondCorrection();
+
+      expect(await readLiveCards()).toMatchObject([{ correct: 'I used to wake up' }]);
+    });
+
+    it('restores that card on Undo', async () => {
+      const readLiveCards = await removeSecondCorrection();
+
+      await pressControl('Undo');
+
+      expect(await readLiveCards()).toMatchObject([{ correct: 'I used to wake up lately.' }]);
+    });
   });
 
   it('reports only the sentence of the correction', async () => {

@@ -2,6 +2,7 @@ import { type FeedbackError, sliceSpan } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import type { MistakeDraft } from '@/domain/review/createCard';
 import { findMistakeSpans } from '@/domain/review/findMistakeSpans';
 import { FONTS } from '@/theme';
@@ -56,7 +57,7 @@ export function MistakeDetail({ input, error, draft }: MistakeDetailProps): Reac
             {t('feedback.mistake.example')}
           </AppText>
           <AppText variant="study" accessibilityLanguage="en">
-            {error.example}
+            {curlQuotes(error.example)}
           </AppText>
         </View>
         <ClipButton clip={{ url: error.exampleAudioUrl }} label={t('feedback.mistake.playExample')} />

@@ -1,6 +1,7 @@
 import type { Lesson } from '@mynah/shared';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { findPhraseOccurrence } from '@/domain/reading/findPhraseOccurrence';
 import { AppText, Chip } from '../common';
 import { useOpenWordDetail } from '../reader/useOpenWordDetail';
@@ -35,7 +36,7 @@ export function PhraseChips({
             {...chipProps}
             onPress={() => openWordDetail([phrase], findPhraseOccurrence(lesson.sentences, phrase))}
           >
-            {phrase}
+            {curlQuotes(phrase)}
           </Chip>
         ))}
       </View>

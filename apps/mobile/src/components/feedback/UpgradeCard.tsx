@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isRewrite } from '@/domain/feedback/upgrade';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useClip } from '@/hooks/useClip';
 import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import { useSheet } from '@/hooks/useSheet';
@@ -30,7 +31,7 @@ export function UpgradeCard({ mode, upgrade, onDispute }: UpgradeCardProps): Rea
     >
       <Panel tone="primary" style={styles.card}>
         <AppText variant="caption" color="textSecondary">
-          {hasRewrite ? upgrade.original : t('feedback.upgrade.practiceNote')}
+          {hasRewrite ? curlQuotes(upgrade.original) : t('feedback.upgrade.practiceNote')}
         </AppText>
         <UpgradeText upgrade={upgrade} />
         <View style={styles.buttons}>

@@ -2,6 +2,7 @@ import type { Upgrade } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { findNewWordSpans } from '@/domain/feedback/upgrade';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { SpanText } from '../word/SpanText';
 
 interface UpgradeTextProps {
@@ -13,7 +14,7 @@ interface UpgradeTextProps {
 export function UpgradeText({ upgrade, style }: UpgradeTextProps): ReactNode {
   return (
     <SpanText
-      text={upgrade.improved}
+      text={curlQuotes(upgrade.improved)}
       spans={findNewWordSpans(upgrade)}
       emphasis="phrase"
       variant="reading"

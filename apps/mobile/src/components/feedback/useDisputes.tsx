@@ -1,14 +1,14 @@
 import type { Feedback, FeedbackError, Upgrade } from '@mynah/shared';
 import { useTranslation } from 'react-i18next';
-import { createMistakeDraft } from '@/domain/feedback/createMistakeDraft';
 import { dismissError } from '@/domain/feedback/dismissError';
+import { listCardReplacements } from '@/domain/feedback/listCardReplacements';
 import { createCorrectionReport, createUpgradeReport } from '@/domain/feedback/reports';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheet } from '@/hooks/useSheet';
 import { DisputeSheet } from './DisputeSheet';
 
 interface Disputes {
-  /** Removing the error also deletes its card, so that a wrong correction is not drilled. */
+  /** Removing the error also takes its correction out of the saved cards, so that it is not drilled. */
   disputeError(error: FeedbackError): void;
   disputeUpgrade(upgrade: Upgrade): void;
 }
@@ -24,22 +24,36 @@ export function useDisputes(
   const { openSheet } = useSheet();
 
   function disputeError(error: FeedbackError): void {
-    const card = cardStore.findMistakeCard(createMistakeDraft(input, feedback.errors, error));
+    const remainingFeedback = dismissError(input, feedback, error);
+    const replacements = listCardReplacements(input, feedback.errors, remainingFeedback.errors).flatMap(
+      ({ previousDraft, nextDraft }) => {
+        const card = cardStore.findMistakeCard(previousDraft);
+        return card ? { card, nextDraft } : [];
+      },
+    );
+    const hasOwnCard = replacements.some(({ nextDraft }) => nextDraft === null);
 
     async function removeError(): Promise<void> {
-      await storeFeedback(dismissError(input, feedback, error));
-      if (card) await cardStore.deleteCard(card.id);
+      await storeFeedback(remainingFeedback);
+      for (const { card, nextDraft } of replacements) {
+        if (nextDraft && card.state !== 'fixed') await cardStore.saveMistake(nextDraft);
+        await cardStore.deleteCard(card.id);
+      }
     }
 
     async function restoreError(): Promise<void> {
       await storeFeedback(feedback);
-      if (card) await cardStore.restoreCard(card.id);
+      for (const { card, nextDraft } of replacements) {
+        await cardStore.restoreCard(card.id);
+        const nextCard = nextDraft && cardStore.findMistakeCard(nextDraft);
+        if (nextCard) await cardStore.deleteCard(nextCard.id);
+      }
     }
 
     openSheet(
       <DisputeSheet
         title={t('feedback.dispute.correction')}
-        message={t(card ? 'feedback.dispute.messageWithCard' : 'feedback.dispute.message')}
+        message={t(hasOwnCard ? 'feedback.dispute.messageWithCard' : 'feedback.dispute.message')}
         report={createCorrectionReport(input, error)}
         onRemove={removeError}
         onRestore={restoreError}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { createStylesHook, RADII } from '@/theme';
 import { AppText, Touchable } from '../common';
 
@@ -23,7 +24,7 @@ export function OptionGrid({ options, wrongAnswers, onSelect }: OptionGridProps)
           style={styles.option}
         >
           <AppText variant="reading" align="center" accessibilityLanguage="en">
-            {option}
+            {curlQuotes(option)}
           </AppText>
         </Touchable>
       ))}

@@ -1,6 +1,7 @@
 import type { MistakeCard } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { findMistakeSpans } from '@/domain/review/findMistakeSpans';
 import { AppText, Notice, Panel } from '../common';
 import { LabelledBlock } from './LabelledBlock';
@@ -24,7 +25,7 @@ export function MistakeNotes({ card }: { card: MistakeCard }): ReactNode {
       {card.tip !== '' && <Notice icon="lightbulb" message={card.tip} />}
       {card.example !== null && (
         <LabelledBlock label={t('saved.mistake.example')}>
-          <AppText variant="study">{card.example}</AppText>
+          <AppText variant="study">{curlQuotes(card.example)}</AppText>
         </LabelledBlock>
       )}
     </>

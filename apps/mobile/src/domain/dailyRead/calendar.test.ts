@@ -1,3 +1,5 @@
+import { subSeconds } from 'date-fns/subSeconds';
+import { setTimeZone } from '@test/setTimeZone';
 import {
   getLocalDate,
   getPublicationDate,
@@ -43,4 +45,26 @@ it.each([
 
 it.each(['tomorrow', '2027-02-30', '', undefined])('rejects %p as a date', (value) => {
   expect(parseCalendarDate(value)).toBeUndefined();
+});
+
+describe.each([
+  { name: 'UTC+14', timeZone: 'Pacific/Kiritimati', mondayMidnight: '2027-01-03T10:00:00Z' },
+  { name: 'UTC−11', timeZone: 'Pacific/Pago_Pago', mondayMidnight: '2027-01-04T11:00:00Z' },
+])('at $name', ({ timeZone, mondayMidnight }) => {
+  setTimeZone(timeZone);
+
+  it('stays in the year’s last week until local midnight', () => {
+    expect(getWeekStart(getLocalDate(subSeconds(mondayMidnight, 1)))).toBe('2026-12-28');
+  });
+
+  it('starts the next week at local midnight', () => {
+    expect(getWeekStart(getLocalDate(new Date(mondayMidnight)))).toBe('2027-01-04');
+  });
+
+  it.each([
+    [1, '2027-01-04'],
+    [7, '2027-01-10'],
+  ])('publishes day %i on %s', (dayIdx, expectedDate) => {
+    expect(getPublicationDate({ weekStart: '2027-01-04', dayIdx })).toBe(expectedDate);
+  });
 });

@@ -1,4 +1,5 @@
 import type { DailyReadWeek } from '@mynah/shared';
+import { curlQuotes } from '../reading/curlQuotes';
 import { listOpenedArticles } from './articles';
 import { isolatePhrase, listKeyPhrases, listOccurrences, type PhraseOccurrence } from './keyPhrases';
 
@@ -36,6 +37,6 @@ export function createClozeText(occurrence: PhraseOccurrence, blank: string): st
   const { text, phraseSpans } = isolatePhrase(occurrence);
   return phraseSpans.reduceRight(
     (cloze, { start, end }) => cloze.slice(0, start) + blank + cloze.slice(end),
-    text,
+    curlQuotes(text),
   );
 }

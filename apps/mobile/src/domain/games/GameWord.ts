@@ -8,6 +8,7 @@ import {
 import { uniqBy } from 'es-toolkit/array';
 import { findEntrySpans } from '../dictionary/findEntrySpans';
 import { selectSense } from '../dictionary/selectSense';
+import { curlQuotes } from '../reading/curlQuotes';
 import { type Cloze, createCloze } from './cloze';
 
 /** A saved word, with what the games need from its dictionary entry. */
@@ -24,13 +25,16 @@ export interface GameWord {
 function selectSentence(card: WordCard, entry: DictEntry, sense: Sense): Cloze | null {
   const possibleSenses = entry.senses.filter(({ pos }) => card.pos === null || pos === card.pos);
   const sourceSentence = possibleSenses.length === 1 ? card.source?.sentence : undefined;
-  return createCloze(sense.example ?? '', entry) ?? createCloze(sourceSentence ?? '', entry);
+  return (
+    createCloze(curlQuotes(sense.example ?? ''), entry) ??
+    createCloze(curlQuotes(sourceSentence ?? ''), entry)
+  );
 }
 
 function createGameWord(card: WordCard, entry: DictEntry): GameWord {
   const sense = selectSense(entry, card.pos);
   const ellipses = findEntrySpans(sense.def, entry).map((span) => ({ ...span, suggestion: '…' }));
-  const definition = applyCorrections(sense.def, ellipses);
+  const definition = applyCorrections(curlQuotes(sense.def), ellipses);
   return { card, entry, sense, definition, sentence: selectSentence(card, entry, sense) };
 }
 

@@ -9,6 +9,8 @@ it.each([
   ['in  a hurry', 'in a hurry'],
   ['café', 'cafe'],
   ['colour', 'color'],
+  ['analyze', 'analyse'],
+  ['in favour of', 'in favor of'],
 ])('accepts %j for %j', (input, headword) => {
   expect(isSpellingCorrect(input, headword)).toBe(true);
 });

@@ -2,7 +2,7 @@ import { deburr } from 'es-toolkit/string';
 import { listWords } from '../dictionary/findEntrySpans';
 import { countCommonPrefix } from '../review/compareTokens';
 import { QUESTION_COUNT, type Round, type RoundInput } from './Round';
-import { listSpellings } from './spellingVariants';
+import { getAmericanSpelling } from './spellingVariants';
 
 export const HIDDEN_LETTER = '_';
 
@@ -10,13 +10,13 @@ export function buildSpellRound({ words }: RoundInput): Round | null {
   return words.length > 0 ? { words: words.slice(0, QUESTION_COUNT) } : null;
 }
 
-/** Removes what cannot be heard: case, accents, hyphens, extra spaces and punctuation. */
+/** Removes what cannot be heard: case, accents, hyphens, extra spaces, punctuation and British spellings. */
 export function normalizeSpelling(text: string): string {
-  return listWords(deburr(text).replace(/-/g, ' ')).join(' ');
+  return listWords(deburr(text).replace(/-/g, ' ')).map(getAmericanSpelling).join(' ');
 }
 
 export function isSpellingCorrect(input: string, headword: string): boolean {
-  return listSpellings(normalizeSpelling(headword)).includes(normalizeSpelling(input));
+  return normalizeSpelling(input) === normalizeSpelling(headword);
 }
 
 /**

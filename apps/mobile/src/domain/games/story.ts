@@ -2,10 +2,12 @@ import {
   containsSpan,
   MAX_STORY_WORD_COUNT,
   MIN_STORY_WORD_COUNT,
+  type ReportRequest,
   sliceSpan,
   type Story,
 } from '@mynah/shared';
 import { union } from 'es-toolkit/array';
+import { curlQuotes } from '../reading/curlQuotes';
 import { isCardDue } from '../review/isCardDue';
 import type { GameRound } from './GameRound';
 import type { GameWord } from './GameWord';
@@ -16,6 +18,8 @@ import { selectDistinctWords } from './synonyms';
 /** The limits of `recentTitles` in `storyRequestSchema`. */
 const MAX_RECENT_TITLE_COUNT = 20;
 const MAX_TITLE_LENGTH = 100;
+/** The limit of `output` in `reportRequestSchema`. */
+const MAX_REPORT_LENGTH = 4000;
 
 /** Word `n` of `words` fills blank `n` of the story. */
 export interface StoryRound extends Round {
@@ -54,7 +58,11 @@ export function buildStoryRound(
   const wordsByHeadword = new Map(requestedWords.map((word) => [word.entry.headword, word]));
   const blanks = story.blanks.filter(({ headword }) => wordsByHeadword.has(headword));
   const words = blanks.flatMap(({ headword }) => wordsByHeadword.get(headword) ?? []);
-  return { words, story: { ...story, blanks }, wordBank: shuffleItems(words, random) };
+  return {
+    words,
+    story: { ...story, text: curlQuotes(story.text), blanks },
+    wordBank: shuffleItems(words, random),
+  };
 }
 
 export function splitParagraphs({ text, blanks }: Story): StoryParagraph[] {
@@ -74,4 +82,12 @@ export function splitParagraphs({ text, blanks }: Story): StoryParagraph[] {
     });
     return paragraph;
   });
+}
+
+export function createStoryReport({ title, text, blanks }: Story): ReportRequest {
+  return {
+    kind: 'story',
+    input: blanks.map(({ headword }) => headword).join(', '),
+    output: `${title}\n\n${text}`.slice(0, MAX_REPORT_LENGTH),
+  };
 }

@@ -7,6 +7,7 @@ import { CompactControls } from '@/components/reader/CompactControls';
 import { Reader } from '@/components/reader/Reader';
 import { getPublicationDate } from '@/domain/dailyRead/calendar';
 import { estimateReadingMinutes } from '@/domain/duration';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { ArticleFooter } from './ArticleFooter';
 import { KeyPhrases } from './KeyPhrases';
 import { styles } from './styles';
@@ -47,7 +48,7 @@ export function ArticleView({ week, article, onSelectDate }: ArticleViewProps): 
             {details.join(' · ')}
           </AppText>
           <AppText role="heading" variant="studyTitle" accessibilityLanguage="en">
-            {article.title}
+            {curlQuotes(article.title)}
           </AppText>
           <KeyPhrases phrases={article.keyPhrases} seenPhrases={seenPhrases} onPhrasePress={openPhrase} />
         </View>

@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton } from '@/components/common';
 import { TextSizeSheet } from '@/components/reader/TextSizeSheet';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useSheet } from '@/hooks/useSheet';
 import { createStylesHook, DURATIONS_MS } from '@/theme';
 
@@ -49,7 +50,7 @@ export function TopBar({ title, isOpaque }: { title: string; isOpaque: boolean }
       <View style={styles.title}>
         {isOpaque && (
           <AppText variant="button" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-            {title}
+            {curlQuotes(title)}
           </AppText>
         )}
       </View>

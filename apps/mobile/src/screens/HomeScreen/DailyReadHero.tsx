@@ -11,6 +11,7 @@ import { WeekCover } from '@/components/dailyRead/WeekCover';
 import { selectDefaultArticle } from '@/domain/dailyRead/articles';
 import { getPublicationDate } from '@/domain/dailyRead/calendar';
 import { estimateReadingMinutes } from '@/domain/duration';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useWeek } from '@/hooks/queries/useWeek';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -48,7 +49,7 @@ function ArticleHero({ week, article, isRead }: ArticleHeroProps): ReactNode {
     >
       <WeekCover url={week.coverUrl} minHeight={HERO_HEIGHT} style={styles.cover}>
         <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
-          {week.question}
+          {curlQuotes(week.question)}
         </AppText>
         <View style={styles.titleRow}>
           <AppText
@@ -57,7 +58,7 @@ function ArticleHero({ week, article, isRead }: ArticleHeroProps): ReactNode {
             maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
             style={styles.title}
           >
-            {article.title}
+            {curlQuotes(article.title)}
           </AppText>
           <View style={styles.arrow}>
             <Icon name="arrow-forward" color="imageInk" />

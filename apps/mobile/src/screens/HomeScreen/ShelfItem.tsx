@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Cover, Icon, Touchable } from '@/components/common';
 import { isLessonComplete } from '@/domain/catalog/suggestLessons';
 import { estimateReadingMinutes } from '@/domain/duration';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useOpenLesson } from '@/hooks/useOpenLesson';
 import { useSuggestionContext } from '@/hooks/useSuggestionContext';
 import { createStylesHook, RADII } from '@/theme';
@@ -39,7 +40,7 @@ export function ShelfItem({ lesson }: { lesson: LessonSummary }): ReactNode {
         </View>
       )}
       <AppText variant="bodyStrong" numberOfLines={3}>
-        {lesson.title}
+        {curlQuotes(lesson.title)}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {description}

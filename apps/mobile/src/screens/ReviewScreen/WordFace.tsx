@@ -7,6 +7,7 @@ import { AppText } from '@/components/common';
 import { Headword } from '@/components/word/Headword';
 import { SpanText } from '@/components/word/SpanText';
 import { selectSense } from '@/domain/dictionary/selectSense';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStyles } from './styles';
 
@@ -65,7 +66,7 @@ export function WordFace({ card, entry, onPress, children }: WordFaceProps): Rea
         {source && (
           <View style={styles.centredGroup}>
             <SpanText
-              text={source.sentence}
+              text={curlQuotes(source.sentence)}
               spans={[source]}
               emphasis="highlight"
               variant="study"

@@ -6,6 +6,7 @@ import { CollocationChips } from '@/components/word/CollocationChips';
 import { SpanText } from '@/components/word/SpanText';
 import { findEntrySpans } from '@/domain/dictionary/findEntrySpans';
 import { selectSense } from '@/domain/dictionary/selectSense';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslationLanguage } from '@/hooks/useProfile';
 import { useStyles } from './styles';
@@ -27,7 +28,7 @@ export function WordMeaning({ card, entry }: { card: WordCard; entry: DictEntry 
           </AppText>
         ) : null}
         <AppText align="center" accessibilityLanguage="en">
-          {def}
+          {curlQuotes(def)}
         </AppText>
       </View>
       {collocations.length > 0 && (
@@ -39,7 +40,7 @@ export function WordMeaning({ card, entry }: { card: WordCard; entry: DictEntry 
       )}
       {!card.source && example !== null && (
         <SpanText
-          text={example}
+          text={curlQuotes(example)}
           spans={findEntrySpans(example, entry)}
           emphasis="highlight"
           variant="study"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, Text, type TextStyle } from 'react-native';
 import { AppText } from '@/components/common';
 import { splitFrame } from '@/domain/feedback/frames';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { createStylesHook, FONTS } from '@/theme';
 
 const BLANK_TEXT = '______';
@@ -17,7 +18,7 @@ export function FrameText({ frame, blankValues, style }: FrameTextProps): ReactN
   const styles = useStyles();
   return (
     <AppText variant="reading" accessibilityLanguage="en" style={style}>
-      {splitFrame(frame, blankValues).map(({ kind, text }, index) => (
+      {splitFrame(curlQuotes(frame), blankValues).map(({ kind, text }, index) => (
         <Text key={index} style={kind !== 'fixed' && styles[kind]}>
           {kind === 'blank' ? BLANK_TEXT : text}
         </Text>

@@ -4,6 +4,7 @@ import { Button } from '@/components/common';
 import { splitParagraphs, type StoryRound } from '@/domain/games/story';
 import { useClip } from '@/hooks/useClip';
 import { ParagraphText } from './ParagraphText';
+import { ReportButton } from './ReportButton';
 import { StoryHeading } from './StoryHeading';
 
 export function FinishedStory({ round: { story } }: { round: StoryRound }): ReactNode {
@@ -23,6 +24,7 @@ export function FinishedStory({ round: { story } }: { round: StoryRound }): Reac
       {splitParagraphs(story).map((paragraph, index) => (
         <ParagraphText key={index} paragraph={paragraph} filledCount={story.blanks.length} />
       ))}
+      <ReportButton story={story} />
     </>
   );
 }

@@ -48,6 +48,20 @@ it('lets the learner read and hear the finished story', async () => {
   expect(audioPlayer.playedUrls).toEqual([API_URL + STORY.audioUrl]);
 });
 
+it('reports a finished story once the learner confirms', async () => {
+  const { mockApi } = await renderStory();
+  await finishStory();
+  await pressControl('Report this story');
+
+  await pressControl('Send report');
+
+  const request = mockApi.history.post.find(({ url }) => url === '/reports');
+  expect(JSON.parse(request?.data)).toMatchObject({
+    kind: 'story',
+    output: `${STORY.title}\n\n${STORY.text}`,
+  });
+});
+
 it('sends the title of a finished story with the next request', async () => {
   const services = await renderStory();
   await finishStory();

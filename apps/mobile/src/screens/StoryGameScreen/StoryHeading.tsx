@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Illustration } from '@/components/common';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useStyles } from './styles';
 
 export function StoryHeading({ title }: { title: string }): ReactNode {
@@ -9,7 +10,7 @@ export function StoryHeading({ title }: { title: string }): ReactNode {
     <View style={styles.heading}>
       <Illustration name="story" style={styles.picture} />
       <AppText role="heading" variant="studyTitle" accessibilityLanguage="en" style={styles.title}>
-        {title}
+        {curlQuotes(title)}
       </AppText>
     </View>
   );
