@@ -19,6 +19,20 @@ function verifyCorrection(input: string, quote: string, suggestion: string) {
   return verifyInput(input, { errors: [buildError(input, quote, suggestion)] });
 }
 
+describe('a grammar fix in a long sentence', () => {
+  it('is confirmed when its clause is verified', async () => {
+    const input = 'My sister like tea, and the old brown fence quietly argues with seven purple mountains.';
+
+    expect((await verifyCorrection(input, 'like', 'likes')).confirmedErrors).toHaveLength(1);
+  });
+
+  it('is dropped when its clause is not verified', async () => {
+    const input = 'My sister like the old brown fence of seven purple arguments under a liquid pension.';
+
+    expect((await verifyCorrection(input, 'like', 'likes')).confirmedErrors).toEqual([]);
+  });
+});
+
 describe('verdict', () => {
   it('is correct when every sentence is verified', async () => {
     expect((await verifyInput('She likes tea. I prefer coffee.')).verdict).toBe('correct');

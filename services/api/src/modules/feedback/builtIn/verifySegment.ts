@@ -8,6 +8,9 @@ import type { Segment } from './splitSegments';
 
 /** A fix of word choice can make the parse slightly costlier without making it worse. */
 const MAX_COST_INCREASE = 2;
+/** The parse of a longer sentence is less reliable, so a grammar fix in it needs a verified clause. */
+const MAX_SHORT_SENTENCE_WORD_COUNT = 12;
+const CLAUSE_CATEGORIES = new Set(['Clause', 'Question', 'Sentence']);
 /** The phrases that make sense on a card without the rest of their sentence. */
 const CONTEXT_CATEGORIES = new Set([
   'Clause',
@@ -54,6 +57,25 @@ function isImprovement(
   return wasWrong && !isStillWrong && (fixesUnknownWord || after.cost <= before.cost + MAX_COST_INCREASE);
 }
 
+/** Returns true if `correction` needs no parse, or the parse that it relies on can be trusted. */
+function hasReliableParse(
+  { text, analyze }: Segment,
+  correction: Correction,
+  corrections: Correction[],
+): boolean {
+  const [wordFormFindings = []] = analyze(text).findingsByStage;
+  if (wordFormFindings.some((finding) => overlapsSpan(finding, correction))) return true;
+  const analysis = analyze(applyCorrections(text, corrections));
+  if (analysis.words.length <= MAX_SHORT_SENTENCE_WORD_COUNT) return true;
+  const correctedSpan = mapToCorrected(correction, corrections);
+  return analysis.phrases.some(
+    (phrase) =>
+      CLAUSE_CATEGORIES.has(phrase.category) &&
+      containsSpan(joinSpans(phrase.first, phrase.last), correctedSpan) &&
+      isVerifiedPhrase(analysis, phrase),
+  );
+}
+
 /** Returns the largest verified phrase around `span`, or `span` itself if there is none. */
 function findVerifiedContext(analysis: Analysis, span: Span): Span {
   const phrase = analysis.phrases.find(
@@ -69,8 +91,9 @@ function findVerifiedContext(analysis: Analysis, span: Span): Span {
 /** Rules on each correction of one sentence, and on the sentence that the confirmed ones make. */
 export function verifySegment(segment: Segment, corrections: Correction[]): SegmentVerification {
   const { text, analyze } = segment;
-  const confirmedCorrections = corrections.filter((correction) =>
-    isImprovement(segment, correction, corrections),
+  const confirmedCorrections = corrections.filter(
+    (correction) =>
+      isImprovement(segment, correction, corrections) && hasReliableParse(segment, correction, corrections),
   );
   const analysis = analyze(applyCorrections(text, confirmedCorrections));
   const isVerified = isVerifiedSentence(analysis);

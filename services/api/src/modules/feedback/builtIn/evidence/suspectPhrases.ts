@@ -8,6 +8,7 @@ const SUSPECT_PATTERNS = parseSearchPatterns(`
   @have a|one|some|many @doubt about|$
   @have|@make a promise with
   @have the hair|eyes|skin|face|nose|legs|hands
+  @have <AdjectiveGroup> <Adjective>? hairs
   @have a <AdjectiveGroup> <Adjective>? hair|skin
   @have <Determiner>? reason|fear|cold|heat|sleep|shame|hurry|luck|sure $|of|because|and|when
   i|we @pretend to

@@ -129,11 +129,11 @@ export const CHINESE_TEMPLATES: Templates = {
   },
   adverbForm: {
     explanation: '这个词修饰动词“{cue}”，要用副词：“{right}”，不是“{wrong}”。',
-    tip: '回答“怎么样地做”就加 -ly。good 要变成 well。',
+    tip: '说明动作“怎么做”就加 -ly。good 要变成 well。',
   },
   adjectiveOrder: {
     explanation: '形容词要放在“{cue}”前面：“{right}”，不是“{wrong}”。',
-    tip: '和中文一样，先形容，再说名字：a red car。',
+    tip: '和中文一样，形容词在前，名词在后：a red car。',
   },
   dependentPreposition: {
     explanation: '有些词有固定搭配的介词。英语说“{cue}”，用“{right}”，不用“{wrong}”。',
@@ -173,7 +173,7 @@ export const CHINESE_TEMPLATES: Templates = {
   },
   wordForm: {
     explanation: '词根选对了，但这个位置需要另一种词性：“{right}”，不是“{wrong}”。',
-    tip: '把一家词一起记：success、successful、succeed。',
+    tip: '同根词一起记：success、successful、succeed。',
   },
   age: {
     explanation: '英语用“be”加数字再加“years old”表示年龄，所以“{wrong}”要改成“{right}”。',
@@ -200,7 +200,7 @@ export const CHINESE_TEMPLATES: Templates = {
     tip: 'I、星期、月份、地名和语言都要大写。',
   },
   missingRelativePronoun: {
-    explanation: '“{wrong}”开始说明前面的人。中文可以直接连着说，英语需要关系词：“{right}”。',
+    explanation: '从“{wrong}”开始的部分修饰前面的人。中文可以直接连着说，英语需要关系词：“{right}”。',
     tip: '第二个动词需要第二个主语，可以用 who。',
   },
 };

@@ -156,7 +156,7 @@ export const JAPANESE_TEMPLATES: Templates = {
     tip: '何も足さずに何度か言ってみましょう：「{cue}」。',
   },
   timePreposition: {
-    explanation: 'この時の表現には「{wrong}」ではなく「{right}」を使い、「{cue}」と言います。',
+    explanation: '時を表すこの表現には「{wrong}」ではなく「{right}」を使い、「{cue}」と言います。',
     tip: '時刻と night は at、日や曜日は on、月・年・午前午後は in です。',
   },
   sinceOrFor: {
@@ -185,7 +185,7 @@ export const JAPANESE_TEMPLATES: Templates = {
   wordForm: {
     explanation:
       '語の選び方は合っていますが、この位置では品詞が変わります。「{wrong}」ではなく「{right}」です。',
-    tip: '家族ごと覚えましょう：success、successful、succeed。',
+    tip: '派生語もまとめて覚えましょう：success、successful、succeed。',
   },
   age: {
     explanation: '年齢は be 動詞、数、years old で表します。「{wrong}」は「{right}」になります。',
@@ -212,7 +212,7 @@ export const JAPANESE_TEMPLATES: Templates = {
     tip: 'I・曜日・月・地名・言語名は大文字で始めます。',
   },
   missingRelativePronoun: {
-    explanation: '「{wrong}」から前の人の説明が始まるので、関係代名詞を入れて「{right}」とします。',
+    explanation: '「{wrong}」以降は直前の人を説明しているので、関係代名詞を入れて「{right}」とします。',
     tip: '二つ目の動詞には二つ目の主語が要ります。それが who です。',
   },
 };

@@ -54,7 +54,7 @@ export const JAPANESE_VERB_TEMPLATES = {
     tip: 'be と -ing は二つで一組です。',
   },
   missingBe: {
-    explanation: '「{cue}」の前に be 動詞が必要です。「{wrong}」だけでなく「{right}」とします。',
+    explanation: '「{cue}」の前に be 動詞が必要です。「{wrong}」ではなく「{right}」とします。',
     tip: 'be はイコールの記号です：my sister = very kind。',
   },
   purpose: {

@@ -108,7 +108,7 @@ export const KOREAN_TEMPLATES: Templates = {
   },
   adverbPosition: {
     explanation: '“{wrong}”의 단어는 맞지만 영어 어순은 “{right}”처럼 돼요.',
-    tip: '동사와 목적어는 붙여 쓰세요. always는 일반동사 앞, be동사 뒤예요.',
+    tip: '목적어는 동사 바로 뒤에 두세요. always는 일반동사 앞, be동사 뒤예요.',
   },
   doubleConjunction: {
     explanation: '접속사(“{cue}”)가 이미 두 내용을 이어 주고 있어요. “{wrong}” 대신 “{right}”만 쓰면 돼요.',
@@ -156,7 +156,7 @@ export const KOREAN_TEMPLATES: Templates = {
   },
   timePreposition: {
     explanation: '이 시간 표현에는 “{wrong}” 대신 “{right}” 쪽을 골라 “{cue}”처럼 말해요.',
-    tip: '시각과 night은 at, 날짜와 요일은 on, 달과 해와 오전, 오후는 in이에요.',
+    tip: '시각과 night은 at, 날짜와 요일은 on, 월, 연도, 오전, 오후는 in이에요.',
   },
   sinceOrFor: {
     explanation: '기간에는 for, 시작 시점에는 since를 써요. 여기서는 “{wrong}” 대신 “{right}”처럼 써 보세요.',
@@ -180,7 +180,7 @@ export const KOREAN_TEMPLATES: Templates = {
   },
   wordForm: {
     explanation: '단어는 잘 골랐지만 이 자리에는 다른 품사가 와요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
-    tip: '단어 가족을 함께 외우세요: success, successful, succeed.',
+    tip: '파생어를 함께 외우세요: success, successful, succeed.',
   },
   age: {
     explanation: '나이는 be동사, 숫자, years old로 말해요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
@@ -195,11 +195,11 @@ export const KOREAN_TEMPLATES: Templates = {
     tip: '소리 내어 세어 보세요: one child, two children. one person, two people.',
   },
   apostrophe: {
-    explanation: '줄임말에는 아포스트로피가 필요해요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
+    explanation: '축약형에는 아포스트로피가 필요해요. “{wrong}” 대신 “{right}”처럼 써 보세요.',
     tip: '아포스트로피는 글자가 빠진 자리를 표시해요.',
   },
   spelling: {
-    explanation: '거의 맞았어요. “{wrong}”의 올바른 철자는 “{right}”입니다.',
+    explanation: '거의 맞았어요. 철자를 “{wrong}” 대신 “{right}”처럼 써 보세요.',
     tip: '“{right}” 철자를 보고, 가리고, 써 보고, 확인하세요.',
   },
   capitalization: {

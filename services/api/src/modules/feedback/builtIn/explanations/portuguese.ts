@@ -97,12 +97,12 @@ export const PORTUGUESE_TEMPLATES: Templates = {
   negation: {
     explanation:
       'Em inglês não basta pôr “não”: usamos “not” depois de um auxiliar como do, can ou be. Diga “{right}”, e não “{wrong}”.',
-    tip: 'Not precisa de um auxiliar na frente. Se não houver, chame o do.',
+    tip: '“Not” precisa de um auxiliar antes dele. Se não houver, use “do”.',
   },
   doubleNegative: {
     explanation:
       'Ao contrário de “não vi nada”, o inglês padrão nega uma vez só: “{cue}”, com “{right}” no lugar de “{wrong}”.',
-    tip: 'Depois de not, troque no por any.',
+    tip: 'Depois de “not”, troque “no” por “any”.',
   },
   questionOrder: {
     explanation:

@@ -26,7 +26,7 @@ export const PORTUGUESE_VERB_TEMPLATES = {
   },
   willInCondition: {
     explanation:
-      'Depois de “{cue}”, o inglês usa o presente para falar do futuro: “{right}”, e não “{wrong}”. É onde o português diz “se chover”.',
+      'Depois de “{cue}”, o inglês usa o presente para falar do futuro: “{right}”, e não “{wrong}”.',
     tip: 'Deixe will fora da parte com if ou when.',
   },
   stativeContinuous: {

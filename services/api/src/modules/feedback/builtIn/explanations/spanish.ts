@@ -102,7 +102,7 @@ export const SPANISH_TEMPLATES: Templates = {
   doubleNegative: {
     explanation:
       'A diferencia de “no vi nada”, el inglés estándar niega una sola vez: “{cue}”, con “{right}” en lugar de “{wrong}”.',
-    tip: 'Después de not, cambia no por any.',
+    tip: 'Después de “not”, cambia “no” por “any”.',
   },
   questionOrder: {
     explanation:
@@ -172,8 +172,7 @@ export const SPANISH_TEMPLATES: Templates = {
     tip: 'For responde a “¿cuánto tiempo?” y since, a “¿desde cuándo?”.',
   },
   placePreposition: {
-    explanation:
-      'El “en” del español se reparte entre varias preposiciones. Se dice “{cue}”, con “{right}” en lugar de “{wrong}”.',
+    explanation: 'En inglés se dice “{cue}”, con “{right}” en lugar de “{wrong}”.',
     tip: 'In es dentro, on es superficie o pantalla, at es un punto y by es el transporte.',
   },
   collocation: {
@@ -213,7 +212,7 @@ export const SPANISH_TEMPLATES: Templates = {
     tip: 'El apóstrofo marca el sitio de las letras que faltan.',
   },
   spelling: {
-    explanation: '“{wrong}” está cerca, pero se escribe “{right}”.',
+    explanation: 'Casi: se escribe “{right}”, no “{wrong}”.',
     tip: 'Mira “{right}”, tápalo, escríbelo y comprueba.',
   },
   capitalization: {

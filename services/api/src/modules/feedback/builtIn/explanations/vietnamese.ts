@@ -46,16 +46,15 @@ export const VIETNAMESE_TEMPLATES: Templates = {
   },
   articleSound: {
     explanation: 'Âm đầu của “{cue}” quyết định mạo từ, nên dùng “{right}”, không phải “{wrong}”.',
-    tip: 'Hãy nghe chứ đừng nhìn: “an” đứng trước âm nguyên âm.',
+    tip: 'Hãy nghe chứ đừng nhìn: dùng “an” khi âm đầu là nguyên âm.',
   },
   extraArticle: {
     explanation: 'Tiếng Anh nói “{cue}” mà không có mạo từ này, nên “{wrong}” thành “{right}”.',
     tip: 'Hầu hết tên nước, ngôn ngữ, môn thể thao và bữa ăn không cần mạo từ.',
   },
   possessive: {
-    explanation:
-      'Để cho biết “{cue}” là của ai, cần thêm dấu sở hữu vào người sở hữu: “{right}”, không phải “{wrong}”.',
-    tip: "'s làm việc của chữ “của”.",
+    explanation: 'Để cho biết “{cue}” là của ai, cần dùng sở hữu cách: “{right}”, không phải “{wrong}”.',
+    tip: "'s có vai trò như chữ “của”.",
   },
   objectPronoun: {
     explanation: 'Sau “{cue}”, đại từ phải ở dạng tân ngữ: “{right}”, không phải “{wrong}”.',
@@ -193,7 +192,7 @@ export const VIETNAMESE_TEMPLATES: Templates = {
   },
   age: {
     explanation: 'Tiếng Anh nói tuổi bằng “be”, con số và “years old”, nên “{wrong}” thành “{right}”.',
-    tip: 'Chỉ có hai cách: I am 20 hoặc I am 20 years old.',
+    tip: 'Hai cách thường dùng: I am 20 hoặc I am 20 years old.',
   },
   fixedPhrase: {
     explanation: 'Cụm này có cấu trúc cố định: “{cue}”. Vì vậy “{wrong}” thành “{right}”.',

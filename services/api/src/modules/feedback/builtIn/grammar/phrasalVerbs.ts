@@ -35,6 +35,15 @@ export const PHRASAL_VERB_PRODUCTIONS = [
       ? addCost(0.2)
       : /^(?:up|down|off)$/.test(particle.head.text) && addDoubt(1, 3),
   ),
+  // "Give me back my pen".
+  defineProduction(
+    'VerbCore = *Verb recipient:Object particle:Particle object:Object',
+    (verb, recipient, particle) =>
+      particle.head.text === 'back' &&
+      hasTrait(verb.head, 'ditransitive') &&
+      recipient.head.wordClass === 'Pronoun' &&
+      addCost(0.4),
+  ),
   defineProduction('VerbCore = *Verb particle:Particle complement:Gerund', requirePhrasalTrait('gerund')),
   defineProduction(
     'VerbCore = *Verb particle:Particle complement:Infinitive',

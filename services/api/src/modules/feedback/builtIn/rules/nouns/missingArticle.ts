@@ -30,10 +30,13 @@ function findNominalStart(noun: Word): Word {
   return start.previous && /^(?:first|second|third)$/.test(start.previous.text) ? start.previous : start;
 }
 
-/** "Take full advantage", "good reason to", "second hand". */
+/** "Take full advantage", "good reason to", "second hand", "first prize". */
 function isIdiom(noun: Word, first: Word): boolean {
   if (noun.text === 'reason') return noun.next?.text === 'to';
-  if (noun.text === 'hand') return first.text === 'second';
+  if (
+    /^(?:first|second|third) (?:hand|prize|place|class|gear|grade|base)$/.test(`${first.text} ${noun.text}`)
+  )
+    return true;
   return noun.relation === 'object' && BARE_OBJECT_PAIRS.has(`${noun.parent?.lemma} ${noun.text}`);
 }
 
@@ -83,7 +86,7 @@ export const missingArticle = defineViolationRule('missingArticle', ({ word: nou
   if (
     noun.wordClass === 'Noun' &&
     (mayStandBare(noun, first) ||
-      matchesText(first, /^(?:last|next|own|other|favou?rite|best friend|so|too|first prize)\b/))
+      matchesText(first, /^(?:last|next|own|other|favou?rite|best friend|so|too)\b/))
   )
     return null;
   const definiteness = inferDefiniteness(noun, first);

@@ -25,7 +25,7 @@ describeRule('missingArticle', missingArticle, {
     'We walked to [station>the station].',
     'I like [cat>cats].',
   ],
-  correct: ['We go to school by bus.', 'She was elected president.'],
+  correct: ['We go to school by bus.', 'She was elected president.', 'Our choir got second prize.'],
 });
 
 describeRule('missingPossessive', missingPossessive, {

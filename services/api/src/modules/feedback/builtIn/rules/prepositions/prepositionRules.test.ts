@@ -12,7 +12,7 @@ describeRule('dependentPreposition', dependentPreposition, {
 
 describeRule('extraPreposition', extraPreposition, {
   flagged: ['We [discussed about>discussed] the plan.'],
-  correct: ['We talked about the plan.'],
+  correct: ['We talked about the plan.', 'The new rules kick in next month.'],
 });
 
 describeRule('incompletePhrase', incompletePhrase, {

@@ -59,7 +59,7 @@ describeRule('gerundAfterTo', gerundAfterTo, {
 
 describeRule('gerundOrInfinitive', gerundOrInfinitive, {
   flagged: ['I enjoy [to bake>baking] bread.', 'We want [buy>to buy] a house.'],
-  correct: ['I stopped to buy some milk.'],
+  correct: ['I stopped to buy some milk.', 'She paid us back the deposit.'],
 });
 
 describeRule('missingBe', missingBe, {
