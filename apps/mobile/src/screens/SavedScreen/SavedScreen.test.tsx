@@ -48,7 +48,7 @@ it('explains a mistake on tap', async () => {
 
   await pressText(card.wrong);
 
-  for (const text of [card.correct, card.explanation, card.tip, card.example!]) {
+  for (const text of [card.correct, card.explanation, card.tip, 'He doesn’t eat meat.']) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });
