@@ -1,19 +1,26 @@
 // Runs the dev API and Expo together. When either exits, so does the other.
 import concurrently from 'concurrently';
+import getPort, { portNumbers } from 'get-port';
+import { lanNetwork } from 'lan-network';
+import { renderUnicodeCompact } from 'uqr';
 
-const expoEnvironment = {
-  EXPO_PUBLIC_DEV_API_PORT: process.env.PORT ?? '3000',
-  // Expo then needs no account and no connection.
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-};
+const previewPort = await getPort({ port: portNumbers(8081, 8099) });
+console.log(`Browser preview: http://localhost:${previewPort}`);
+
+// Expo prints its own QR code only to a terminal.
+if (!process.stdout.isTTY) {
+  const phoneUrl = `exp://${(await lanNetwork()).address}:${previewPort}`;
+  console.log(`Expo Go: ${phoneUrl}\n${renderUnicodeCompact(phoneUrl)}`);
+}
 
 const { result } = concurrently(
   [
     { command: 'npm run --silent dev:api' },
-    { command: 'expo start', cwd: 'apps/mobile/dev', env: expoEnvironment },
+    {
+      command: `npm run --silent dev:app -- --port ${previewPort}`,
+      env: { EXPO_PUBLIC_DEV_API_PORT: process.env.PORT ?? '3000', EXPO_NO_TELEMETRY: '1' },
+    },
   ],
-  // Expo prints its QR code only to a terminal, so the output is not piped.
   { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 

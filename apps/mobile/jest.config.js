@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // A zone with daylight saving time, so that calendar arithmetic is tested across its changes.
 process.env.TZ = 'Europe/Berlin';
 
@@ -30,6 +32,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, and each worker takes about 1 GB.
+  maxWorkers: Math.min(availableParallelism(), 6),
   workerIdleMemoryLimit: '1500MB',
   // Screen tests (.tsx) run under both phone presets. Logic tests (.ts) do not depend on the platform.
   projects: [createProject('ios', ['**/*.test.ts?(x)']), createProject('android', ['**/*.test.tsx'])],

@@ -39,7 +39,7 @@ function buildWeek(weekStart: string, topic: string): DailyReadWeek {
 export const NEW_YEAR_WEEK = buildWeek('2026-12-28', 'Work');
 /** `NOW` is its Wednesday. */
 export const CURRENT_WEEK = buildWeek('2027-01-11', 'Rest');
-export const NEXT_WEEK = buildWeek('2027-01-18', 'Money');
+const NEXT_WEEK = buildWeek('2027-01-18', 'Money');
 
 /** Builds services whose API has `weeks`, oldest first, and serves no article before its date. */
 export function createDailyReadServices(weeks = [NEW_YEAR_WEEK, CURRENT_WEEK, NEXT_WEEK]) {

@@ -28,6 +28,11 @@ console.warn = (message, ...details) => {
     printWarning(message, ...details);
 };
 
+// React's development build captures a stack and reads the time for each element. Jest's 100-frame stacks and
+// the preset's call-recording `performance.now` make that a large share of a screen test.
+Error.stackTraceLimit = 10;
+performance.now = Date.now;
+
 // Timers advance only inside `findBy*` and `waitFor`, or with `jest.advanceTimersByTimeAsync`.
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });

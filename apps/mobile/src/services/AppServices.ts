@@ -14,7 +14,7 @@ import type { SystemTheme } from './SystemTheme';
 import type { TimePicker } from './TimePicker';
 import type { TokenStore } from './TokenStore';
 
-export interface AppConfig {
+interface AppConfig {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
   appVersion: string;

@@ -1,4 +1,4 @@
-export interface DownloadOptions {
+interface DownloadOptions {
   signal?: AbortSignal;
   /** Receives the completed fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;

@@ -17,7 +17,7 @@ export interface RecordResult {
   endReason: 'stopped' | 'limit' | 'interrupted';
 }
 
-export interface Recorder {
+interface Recorder {
   /** Resolves when the recording has ended. Rejects if it cannot start. */
   recordAudio(options: RecordOptions): Promise<RecordResult>;
 }

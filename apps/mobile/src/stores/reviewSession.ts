@@ -9,7 +9,7 @@ import type { CardStore } from './cardStore';
 import type { ReadonlyStore } from './persistedStore';
 
 /** A stored rating or retype. */
-export interface ReviewAnswer {
+interface ReviewAnswer {
   queueIndex: number;
   previousCard: Card;
   card: Card;
