@@ -34,5 +34,10 @@ export async function loadCover(file: YamlFile, context: LoadContext): Promise<s
 }
 
 export function rasterizeCover(sourcePath: string): Promise<Buffer> {
-  return sharp(sourcePath).autoOrient().resize(COVER_SIZE).flatten({ background: 'white' }).webp(WEBP_OPTIONS).toBuffer();
+  return sharp(sourcePath)
+    .autoOrient()
+    .resize(COVER_SIZE)
+    .flatten({ background: 'white' })
+    .webp(WEBP_OPTIONS)
+    .toBuffer();
 }

@@ -30,7 +30,10 @@ const phrasesSchema = z
   .min(1)
   .refine((phrases) => new Set(phrases).size === phrases.length, 'Must not list a phrase twice');
 
-const spokenTextSchema = textSchema.refine((text) => text === '' || countWords(text) > 0, 'Must contain a word');
+const spokenTextSchema = textSchema.refine(
+  (text) => text === '' || countWords(text) > 0,
+  'Must contain a word',
+);
 const sentenceSchema = z.preprocess(
   (sentence, context) => {
     if (typeof sentence === 'string') return { text: sentence };
@@ -81,7 +84,10 @@ export const lessonFileSchema = z.strictObject({
   free: z.stringbool('Must be true or false'),
   note: textSchema.optional(),
   speakingPrompt: textSchema,
-  writingPrompt: textSchema.refine((prompt) => !/\bsentences\b/i.test(prompt), 'Must ask for one sentence, because Writing refuses two'),
+  writingPrompt: textSchema.refine(
+    (prompt) => !/\bsentences\b/i.test(prompt),
+    'Must ask for one sentence, because Writing refuses two',
+  ),
   frames: z
     .array(
       textSchema

@@ -44,24 +44,35 @@ export async function loadBody(
     const { text, speaker = null, lemmas } = sentence;
     const { tokens, unknownWords } = tokenizeSentence(text, { headwordIndex, names: source.names, lemmas });
     for (const word of new Set(unknownWords)) {
-      file.reportProblem(['sentences', idx], `"${word}" has no core dictionary entry. Add one, or list it under names.`);
+      file.reportProblem(
+        ['sentences', idx],
+        `"${word}" has no core dictionary entry. Add one, or list it under names.`,
+      );
     }
     for (const message of listOverrideProblems(sentence, headwordIndex)) {
       file.reportProblem(['sentences', idx, 'lemmas'], message);
     }
     if (speaker && !Object.hasOwn(source.speakers, speaker)) {
-      file.reportProblem(['sentences', idx, 'speaker'], `The speaker "${speaker}" is not listed under speakers`);
+      file.reportProblem(
+        ['sentences', idx, 'speaker'],
+        `The speaker "${speaker}" is not listed under speakers`,
+      );
     }
     const phraseSpans = phrases
-      .flatMap((phrase) => findPhraseSpans(text, phrase).flatMap((spans) => spans.map((span) => ({ ...span, phrase }))))
+      .flatMap((phrase) =>
+        findPhraseSpans(text, phrase).flatMap((spans) => spans.map((span) => ({ ...span, phrase }))),
+      )
       .sort((first, second) => first.start - second.start);
     return { idx, text, speaker, tokens, phraseSpans };
   });
 
-  const foundPhrases = new Set(sentences.flatMap(({ phraseSpans }) => phraseSpans.map((span) => span.phrase)));
+  const foundPhrases = new Set(
+    sentences.flatMap(({ phraseSpans }) => phraseSpans.map((span) => span.phrase)),
+  );
   for (const [index, phrase] of phrases.entries()) {
     const fieldPath = [phraseList.field, index];
-    if (!foundPhrases.has(phrase)) file.reportProblem(fieldPath, `The phrase "${phrase}" does not occur in the text`);
+    if (!foundPhrases.has(phrase))
+      file.reportProblem(fieldPath, `The phrase "${phrase}" does not occur in the text`);
     if (findHeadword(headwordIndex, phrase).length === 0) {
       file.reportProblem(fieldPath, `The phrase "${phrase}" has no core dictionary entry`);
     }

@@ -92,12 +92,16 @@ describe('a problem in a lesson', () => {
     [SENTENCE, 'I picked my son.', '8: The phrase "pick up" does not occur in the text'],
     ['pick up]', 'my son]', '8: The phrase "my son" has no core dictionary entry'],
     [' when ___', '', '11: frames: Must contain a blank (___)'],
-['Finish this', 'Write two sentences', '12: writingPrompt: Must ask for one sentence'],
+    ['Finish this', 'Write two sentences', '12: writingPrompt: Must ask for one sentence'],
     [SENTENCE, 'Mina: I picked my son up.', '7: sentences: Must be a sentence, or have the field "text"'],
     ['A slow morning', 'Room #4', '1: Quote a value that contains " #"'],
     [SENTENCE, 'I picked # up.', '7: Quote a value that contains " #"'],
     [SENTENCE, `{ text: ${SENTENCE}, speaker: Omar }`, '7: The speaker "Omar" is not listed under speakers'],
-    [SENTENCE, `{ text: ${SENTENCE}, lemmas: { sun: son } }`, '7: lemmas: "sun" is not a word of this sentence'],
+    [
+      SENTENCE,
+      `{ text: ${SENTENCE}, lemmas: { sun: son } }`,
+      '7: lemmas: "sun" is not a word of this sentence',
+    ],
     ['free: true', 'free: true\nfree: false', '4: Invalid YAML at "free: false": Map keys must be unique'],
   ])('is located when "%s" becomes "%s"', async (original, replacement, expectedProblem) => {
     const problems = await listContentProblems({ [LESSON_PATH]: LESSON_YAML.replace(original, replacement) });
@@ -106,7 +110,9 @@ describe('a problem in a lesson', () => {
   });
 
   it('names an empty file', async () => {
-    expect(await listContentProblems({ [LESSON_PATH]: '' })).toEqual(['a-slow-morning.yaml:1: The file is empty']);
+    expect(await listContentProblems({ [LESSON_PATH]: '' })).toEqual([
+      'a-slow-morning.yaml:1: The file is empty',
+    ]);
   });
 
   it('names an encoding other than UTF-8', async () => {
@@ -119,7 +125,9 @@ describe('a problem in a lesson', () => {
 it('reports every problem at once, within and across files', async () => {
   const problems = await listContentProblems({
     [COURSE_PATH]: COURSE_YAML.replace('A2', 'D1'),
-    [LESSON_PATH]: LESSON_YAML.replace('true', 'maybe').replace('son', 'zorblat').replace(': morning', ': night'),
+    [LESSON_PATH]: LESSON_YAML.replace('true', 'maybe')
+      .replace('son', 'zorblat')
+      .replace(': morning', ': night'),
   });
 
   expect(problems.map((problem) => problem.split(': ')[0]).sort()).toEqual([

@@ -23,7 +23,9 @@ export async function loadContent(contentDirectory: string): Promise<Content> {
   if (!existsSync(contentDirectory)) {
     throw new OperatorError(`The content directory ${path.resolve(contentDirectory)} does not exist`);
   }
-  const { entries: coreEntries, problems } = await loadCoreDictionary(path.join(contentDirectory, 'dictionary'));
+  const { entries: coreEntries, problems } = await loadCoreDictionary(
+    path.join(contentDirectory, 'dictionary'),
+  );
   const context: LoadContext = {
     contentDirectory,
     problems,

@@ -28,7 +28,9 @@ async function loadLesson(lessonPath: string, context: LoadContext): Promise<Les
   const lesson = validateYamlFile(file, lessonFileSchema);
   const coverFile = await loadCover(file, context);
   const source = lessonBodySchema.safeParse(file.data).data;
-  const body = source && (await loadBody(source, { field: 'targetPhrases', phrases: source.targetPhrases }, file, context));
+  const body =
+    source &&
+    (await loadBody(source, { field: 'targetPhrases', phrases: source.targetPhrases }, file, context));
   if (!lesson || !coverFile || !body) return null;
 
   const { title, free, note = null, speakingPrompt, writingPrompt, frames } = lesson;
@@ -42,8 +44,10 @@ function readLessonIds(courseFile: YamlFile, lessonPaths: string[]): string[] {
   if (!lessonIds) return [];
   const fileIds = lessonPaths.map((lessonPath) => path.parse(lessonPath).name);
   for (const [index, id] of lessonIds.entries()) {
-    if (!fileIds.includes(id)) courseFile.reportProblem(['lessons', index], `The file ${id}.yaml does not exist`);
-    if (lessonIds.indexOf(id) < index) courseFile.reportProblem(['lessons', index], `lessons: Lists "${id}" twice`);
+    if (!fileIds.includes(id))
+      courseFile.reportProblem(['lessons', index], `The file ${id}.yaml does not exist`);
+    if (lessonIds.indexOf(id) < index)
+      courseFile.reportProblem(['lessons', index], `lessons: Lists "${id}" twice`);
   }
   for (const id of fileIds.filter((fileId) => !lessonIds.includes(fileId))) {
     courseFile.reportProblem(['lessons'], `lessons: Must list "${id}", whose file is in this directory`);

@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 import { createStreamedWav } from '../../../test/testAudio';
-import { LESSON_PATH, LESSON_YAML, listContentProblems, writeTestContent } from '../../../test/writeTestContent';
+import {
+  LESSON_PATH,
+  LESSON_YAML,
+  listContentProblems,
+  writeTestContent,
+} from '../../../test/writeTestContent';
 import { loadContent } from './loadContent';
 
 const WAV = await createStreamedWav(4);
@@ -32,7 +37,10 @@ function buildFiles(cues: string | null, audio: Buffer | string = WAV) {
 
 it.each([
   ['WebVTT', WEBVTT],
-  ['WebVTT with notes, cue settings and voices', `${WEBVTT.replace('500\n', '500 align:start\n<v Ana>')}\nNOTE done`],
+  [
+    'WebVTT with notes, cue settings and voices',
+    `${WEBVTT.replace('500\n', '500 align:start\n<v Ana>')}\nNOTE done`,
+  ],
   ['SRT', SRT],
   ['SRT with a BOM, CRLF and trailing spaces', `\uFEFF${SRT.replaceAll('\n', '  \r\n')}`],
 ])('reads the timings of %s', async (_name, cues) => {

@@ -50,16 +50,26 @@ function findTextProblems(cues: Cue[], sentences: SentenceSource[]): CueProblem[
     const cue = cues[index];
     const expectedTexts = [text, `${speaker}: ${text}`].map(removePunctuation);
     if (!cue || expectedTexts.includes(removePunctuation(cue.text))) return [];
-    return [{ line: cue.line, message: `cue ${index + 1} says "${cue.text}", but its sentence is "${text}"` }];
+    return [
+      { line: cue.line, message: `cue ${index + 1} says "${cue.text}", but its sentence is "${text}"` },
+    ];
   });
 }
 
-function loadCues(file: string, sentences: SentenceSource[], durationMs: number | null, problems: ContentProblem[]): Cue[] {
+function loadCues(
+  file: string,
+  sentences: SentenceSource[],
+  durationMs: number | null,
+  problems: ContentProblem[],
+): Cue[] {
   const source = readTextFile(file, problems);
   if (source === null) return [];
   const { cues, malformedLines } = parseCues(source);
   const cueProblems = [
-    ...malformedLines.map((line) => ({ line, message: 'Timings must look like 00:00:01.000 --> 00:00:03.500' })),
+    ...malformedLines.map((line) => ({
+      line,
+      message: 'Timings must look like 00:00:01.000 --> 00:00:03.500',
+    })),
     ...(malformedLines.length === 0 ? findTextProblems(cues, sentences) : []),
     ...findTimingProblems(cues, durationMs),
   ];

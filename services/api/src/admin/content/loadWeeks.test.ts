@@ -20,7 +20,9 @@ it('names the day whose text lacks a key phrase', async () => {
 });
 
 it('names the day of a key phrase that does not repeat', async () => {
-  const weekYaml = buildWeekYaml().replace('time]', 'time, pick up]').replace('time.]', 'time., I picked up.]');
+  const weekYaml = buildWeekYaml()
+    .replace('time]', 'time, pick up]')
+    .replace('time.]', 'time., I picked up.]');
 
   expect(await listContentProblems({ [WEEK_PATH]: weekYaml })).toEqual([
     '01-rest.yaml:7: Day 1: The key phrase "pick up" does not repeat on another day',

@@ -23,7 +23,8 @@ interface LoadedWeeks {
 function selectDay(file: YamlFile, index: number, day: number): YamlFile {
   return {
     ...file,
-    reportProblem: (fieldPath, message) => file.reportProblem(['days', index, ...fieldPath], `Day ${day}: ${message}`),
+    reportProblem: (fieldPath, message) =>
+      file.reportProblem(['days', index, ...fieldPath], `Day ${day}: ${message}`),
   };
 }
 
@@ -41,9 +42,14 @@ function checkOutline(file: YamlFile): void {
     const { reportProblem } = selectDay(file, index, day);
     if (dayNumbers.indexOf(day) < index) reportProblem(['day'], 'Listed twice');
     for (const [phraseIndex, phrase] of keyPhrases.entries()) {
-      const dayCount = listedPhrases.filter((listedPhrase) => listedPhrase === normalizeHeadword(phrase)).length;
+      const dayCount = listedPhrases.filter(
+        (listedPhrase) => listedPhrase === normalizeHeadword(phrase),
+      ).length;
       if (dayCount === 1) {
-        reportProblem(['keyPhrases', phraseIndex], `The key phrase "${phrase}" does not repeat on another day`);
+        reportProblem(
+          ['keyPhrases', phraseIndex],
+          `The key phrase "${phrase}" does not repeat on another day`,
+        );
       }
     }
   }

@@ -19,7 +19,9 @@ function parseTimestamp(text: string): number | null {
   const match = TIMESTAMP_PATTERN.exec(text);
   if (!match) return null;
   const [, hours = '0', minutes, seconds, fraction = ''] = match;
-  return (Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds)) * 1000 + Number(fraction.padEnd(3, '0'));
+  return (
+    (Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds)) * 1000 + Number(fraction.padEnd(3, '0'))
+  );
 }
 
 /** Reads the cues of a WebVTT or SRT file, with their line numbers. Cue settings and markup are dropped. */
@@ -31,7 +33,8 @@ export function parseCues(source: string): ParsedCues {
     if (text.includes(ARROW)) {
       const [audioStartMs = null, audioEndMs = null] = text.split(ARROW).map(parseTimestamp);
       const line = index + 1;
-      openCue = audioStartMs === null || audioEndMs === null ? null : { line, audioStartMs, audioEndMs, text: '' };
+      openCue =
+        audioStartMs === null || audioEndMs === null ? null : { line, audioStartMs, audioEndMs, text: '' };
       if (openCue) cues.push(openCue);
       else malformedLines.push(line);
     } else if (text.trim() === '') {

@@ -1,5 +1,15 @@
 import { normalizeQuotes } from '@mynah/shared';
-import { type Document, isMap, isNode, isPair, isScalar, LineCounter, parseDocument, type Scalar, visit } from 'yaml';
+import {
+  type Document,
+  isMap,
+  isNode,
+  isPair,
+  isScalar,
+  LineCounter,
+  parseDocument,
+  type Scalar,
+  visit,
+} from 'yaml';
 import type { z } from 'zod';
 import type { ContentProblem } from '../contentProblem';
 import { readTextFile } from './readTextFile';
@@ -49,7 +59,12 @@ export function readYamlFile(file: string, problems: ContentProblem[]): YamlFile
   if (text === null) return null;
   const lineCounter = new LineCounter();
   const source = text.split('\n').map(straightenLine).join('\n');
-  const document = parseDocument(source, { schema: 'failsafe', stringKeys: true, prettyErrors: false, lineCounter });
+  const document = parseDocument(source, {
+    schema: 'failsafe',
+    stringKeys: true,
+    prettyErrors: false,
+    lineCounter,
+  });
   const reportAt = (offset: number, message: string): void => {
     problems.push({ file, line: lineCounter.linePos(offset).line, message });
   };
@@ -65,7 +80,8 @@ export function readYamlFile(file: string, problems: ContentProblem[]): YamlFile
   visit(document, {
     Alias: (_key, { range }) => reportAt(range?.[0] ?? 0, 'Quote a value that starts with "*"'),
     Scalar(_key, scalar, ancestors) {
-      if (isCutByComment(scalar, ancestors)) reportAt(scalar.range?.[0] ?? 0, 'Quote a value that contains " #"');
+      if (isCutByComment(scalar, ancestors))
+        reportAt(scalar.range?.[0] ?? 0, 'Quote a value that contains " #"');
     },
   });
   if (problems.length > initialProblemCount) return null;
