@@ -5,12 +5,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import express from 'express';
 import getPort from 'get-port';
-import waitOn from 'wait-on';
+import { startApiProcess } from '../../services/api/dev/startApiProcess';
 import { createTemporaryStorage } from '../../services/api/dev/temporaryStorage';
 import type { StackUrls } from './openApp';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
-const API_START_TIMEOUT_MS = 600_000;
 
 interface RunningServer {
   url: string;
@@ -20,27 +19,11 @@ interface RunningServer {
 /** Starts the dev API, with all of `content/`, on a temporary database. */
 async function startApi(): Promise<RunningServer> {
   const storage = await createTemporaryStorage();
-  const port = await getPort();
-  const apiProcess = spawn(process.execPath, ['--import', 'tsx', 'services/api/dev/main.ts'], {
-    cwd: ROOT_DIRECTORY,
-    env: { PATH: process.env.PATH, ...storage.config, PORT: String(port) },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-  const exit = once(apiProcess, 'exit');
-  await Promise.race([
-    waitOn({
-      resources: [`http-get://127.0.0.1:${port}/health`],
-      timeout: API_START_TIMEOUT_MS,
-      proxy: false,
-    }),
-    exit,
-  ]);
-  if (apiProcess.exitCode !== null) throw new Error(`The dev API exited with code ${apiProcess.exitCode}`);
+  const { baseUrl, kill } = await startApiProcess('dev/main.ts', storage.config);
   return {
-    url: `http://127.0.0.1:${port}`,
+    url: baseUrl,
     async stop() {
-      apiProcess.kill('SIGKILL');
-      await exit;
+      await kill();
       await storage.remove();
     },
   };

@@ -7,7 +7,7 @@ import { publishContent } from '../src/admin/publication/publishContent';
 import { MissingProgramError } from '../src/audio/runProgram';
 import { createApp } from '../src/createApp';
 import { createCachingSpeechService } from '../src/modules/speech/createCachingSpeechService';
-import { setUpTestAdmin } from '../test/setUpTestAdmin';
+import { EMPTY_BASE_DICTIONARY, setUpTestAdmin } from '../test/setUpTestAdmin';
 import { toneSynthesizer } from '../test/testAudio';
 import { LESSON_PATH, LESSON_YAML, writeTestContent } from '../test/writeTestContent';
 import { createDeferredNarration } from './deferredNarration';
@@ -27,7 +27,7 @@ async function startWithoutNarration(synthesizeSpeech = toneSynthesizer.synthesi
     ...api.dependencies,
     speech,
     lowPrioritySpeech: speech,
-    baseDictionary: { version: 'empty', loadEntries: () => [] },
+    baseDictionary: EMPTY_BASE_DICTIONARY,
     print: (line: string) => lines.push(line),
   };
   const content = await loadContent(writeTestContent());

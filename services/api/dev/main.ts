@@ -2,7 +2,6 @@ import { pino } from 'pino';
 import { createLanguageAdapters } from '../src/adapters/createLanguageAdapters';
 import { createSmtpMailer } from '../src/adapters/mail/createSmtpMailer';
 import { createSpeechService } from '../src/adapters/speech/createSpeechService';
-import { loadContent } from '../src/admin/content/loadContent';
 import { publishContent } from '../src/admin/publication/publishContent';
 import { parseServerConfig } from '../src/config/config';
 import { parseModelEndpoint } from '../src/config/parseEnvironment';
@@ -19,6 +18,7 @@ import { devEnvironment } from './environment';
 import { createFakeMailer } from './fakes/fakeMailer';
 import { createFakeReceiptValidator } from './fakes/fakeReceiptValidator';
 import { createFakeTranscriber } from './fakes/fakeTranscriber';
+import { loadCachedContent } from './loadCachedContent';
 
 await runEntryPoint(async () => {
   const print = console.log;
@@ -44,7 +44,7 @@ await runEntryPoint(async () => {
     print,
   };
 
-  const content = await loadContent(CONTENT_DIRECTORY);
+  const content = await loadCachedContent(CONTENT_DIRECTORY, config.MEDIA_DIRECTORY);
   const narration = await createDeferredNarration(content, dependencies);
   const firstMonday = getDevFirstMonday(clock.getNow());
   await publishContent(dependencies, content, { firstMonday, isNarrationSkipped: true });

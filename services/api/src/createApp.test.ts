@@ -1,5 +1,5 @@
-import { pino } from 'pino';
 import { expect, it } from 'vitest';
+import { createRecordingLogger } from '../test/createRecordingLogger';
 import { setUpTestApi } from '../test/setUpTestApi';
 
 const { client, createClient } = await setUpTestApi();
@@ -29,10 +29,9 @@ it('answers an oversized body with payload_too_large', async () => {
 });
 
 it('logs a request without its query string', async () => {
-  const logLines: string[] = [];
-  const logger = pino({}, { write: (line) => logLines.push(line) });
+  const { logger, getLog } = createRecordingLogger();
 
   await createClient({ logger }).get('/health?q=private');
 
-  expect(JSON.parse(logLines[0]!).req).toEqual({ method: 'GET', path: '/health' });
+  expect(JSON.parse(getLog()).req).toEqual({ method: 'GET', path: '/health' });
 });

@@ -1,21 +1,17 @@
 import { spawnSync } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { afterAll, expect, it } from 'vitest';
-import { createTemporaryStorage } from '../dev/temporaryStorage';
+import { expect, it } from 'vitest';
+import { getNodeArguments } from '../dev/startApiProcess';
 
-const ENTRY_PATH = fileURLToPath(new URL('main.ts', import.meta.url));
-
-const storage = await createTemporaryStorage();
-afterAll(() => storage.remove());
+/** The entry point checks its secrets before it uses these. */
+const STORAGE_CONFIG = { DATABASE_URL: 'postgres://database.invalid/mynah', MEDIA_DIRECTORY: 'unused' };
 
 it.each([
   ['SERVER_SECRET', {}],
   ['SMTP_URL', { SERVER_SECRET: 's'.repeat(32) }],
 ])('refuses to start without %s', (variableName, secrets) => {
-  const { status, stderr } = spawnSync(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
-    env: { ...storage.config, ...secrets, PORT: '0' },
+  const { status, stderr } = spawnSync(process.execPath, getNodeArguments('src/main.ts'), {
+    env: { ...STORAGE_CONFIG, ...secrets },
     encoding: 'utf8',
-    timeout: 50_000,
   });
 
   expect(status).toBe(1);

@@ -4,6 +4,7 @@ import closeWithGrace from 'close-with-grace';
 import type { Express } from 'express';
 import type { CoreDependencies } from './dependencies';
 import { OperatorError } from './errors';
+import { prepareSpellingIndex } from './language/spelling/spellingIndex';
 
 /** Longer than the slowest request: two model calls of 15 s. */
 const SHUTDOWN_TIMEOUT_MS = 35_000;
@@ -23,6 +24,8 @@ export async function startServer(
     );
   });
   logger.info({ address: server.address() }, 'API listening');
+  // Started now, so that the first request with a misspelled word need not wait for it.
+  void prepareSpellingIndex();
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.fatal({ stack: err.stack }, 'Uncaught error');

@@ -9,7 +9,7 @@ import { setUpTestApi } from './setUpTestApi';
 import { toneSynthesizer } from './testAudio';
 import { type ContentFiles, writeTestContent } from './writeTestContent';
 
-const EMPTY_BASE_DICTIONARY = { version: 'empty', loadEntries: () => [] };
+export const EMPTY_BASE_DICTIONARY = { version: 'empty', loadEntries: () => [] };
 
 /** Starts the API, and an admin tool on its storage. The catalogue is empty at the start of each test. */
 export async function setUpTestAdmin() {
@@ -22,11 +22,12 @@ export async function setUpTestAdmin() {
       synthesizer = toneSynthesizer,
       baseDictionary = EMPTY_BASE_DICTIONARY,
       databaseUrl = api.environment.DATABASE_URL,
+      mediaDirectory = api.environment.MEDIA_DIRECTORY,
     } = {},
   ) {
     const lines: string[] = [];
     const program = createAdminProgram({
-      environment: { ...api.environment, DATABASE_URL: databaseUrl },
+      environment: { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },
       clock: api.clock,
       baseDictionary,
       print: (line) => lines.push(line),

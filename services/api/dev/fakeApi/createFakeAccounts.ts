@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
   type Card,
   codeRequestSchema,
@@ -9,7 +9,6 @@ import {
   type PurchaseRequest,
   purchaseRequestSchema,
   selectNewest,
-  SIGN_IN_CODE_LENGTH,
   syncRequestSchema,
   type SyncResponse,
   verifyRequestSchema,
@@ -18,6 +17,7 @@ import {
 import { type Request, Router } from 'express';
 import { ApiError } from '../../src/errors';
 import { parseRequest } from '../../src/middleware/parseRequest';
+import { CODE_LIFETIME_MINUTES, generateCode } from '../../src/modules/auth/signInCodes';
 import { grantsAccess } from '../../src/modules/billing/entitlementRules';
 import { parseRecords } from '../../src/modules/sync/parseRecords';
 import { createFakeReceiptValidator } from '../fakes/fakeReceiptValidator';
@@ -93,11 +93,10 @@ export function createFakeAccounts({ clock, fakeMailer }: FakeApiDependencies): 
       response.json({ token: issueToken({}) } satisfies InstallationResponse);
     })
     .post('/auth/request', async (request, response) => {
-      const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
       await fakeMailer.sendSignInCode({
         ...parseRequest(codeRequestSchema, request.body),
-        code,
-        lifetimeMinutes: 10,
+        code: generateCode(),
+        lifetimeMinutes: CODE_LIFETIME_MINUTES,
       });
       response.sendStatus(204);
     })

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import {
   coursesResponseSchema,
@@ -21,6 +20,7 @@ import { createCachingSpeechService } from '../../src/modules/speech/createCachi
 import { BEARER, createSubscriberToken } from '../../test/createTestTokens';
 import { toneSynthesizer } from '../../test/testAudio';
 import { COURSE_PATH, COURSE_YAML, LESSON_YAML, writeTestContent } from '../../test/writeTestContent';
+import { buildCard } from '../buildSyncRecords';
 import { createDevSettingsStore, createOffsetClock } from '../devSettings';
 import { devEnvironment } from '../environment';
 import { createFakeMailer } from '../fakes/fakeMailer';
@@ -103,17 +103,7 @@ it('unlocks a paid lesson after a fake purchase', async () => {
 });
 
 it('syncs a card between two devices of one account', async () => {
-  const now = new Date().toISOString();
-  const schedule = { ease: 2.5, intervalDays: 0, reps: 0, lapses: 0, state: 'learning', due: now };
-  const card = {
-    ...schedule,
-    id: randomUUID(),
-    type: 'word',
-    headword: 'son',
-    createdAt: now,
-    updatedAt: now,
-    deleted: false,
-  };
+  const card = buildCard();
   const phoneToken = await createAccountToken('mina@example.com');
   const tabletToken = await createAccountToken('mina@example.com');
   await client

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { pino } from 'pino';
 import { createSpeechService } from '../../src/adapters/speech/createSpeechService';
-import { loadContent } from '../../src/admin/content/loadContent';
 import { storeCovers } from '../../src/admin/publication/prepareMedia';
 import { parseServerConfig } from '../../src/config/config';
 import { OperatorError } from '../../src/errors';
@@ -10,12 +9,13 @@ import { CONTENT_DIRECTORY } from '../devContent';
 import { createDevSettingsStore, createOffsetClock } from '../devSettings';
 import { devEnvironment } from '../environment';
 import { createFakeMailer } from '../fakes/fakeMailer';
+import { loadCachedContent } from '../loadCachedContent';
 import { createFakeApi } from './createFakeApi';
 
 await runEntryPoint(async () => {
   const print = console.log;
   const config = parseServerConfig(devEnvironment);
-  const content = await loadContent(CONTENT_DIRECTORY);
+  const content = await loadCachedContent(CONTENT_DIRECTORY, config.MEDIA_DIRECTORY);
   await storeCovers(content.coverSources, config.MEDIA_DIRECTORY, print);
 
   const settingsStore = createDevSettingsStore({ hasRealTranscriber: false });

@@ -140,6 +140,15 @@ describe('publish', () => {
     });
   });
 
+  it('names MEDIA_DIRECTORY when it cannot be written', async () => {
+    const directory = writeTestContent();
+    const mediaDirectory = path.join(directory, LESSON_PATH);
+
+    const publication = runAdmin(['publish', '--content', directory], { mediaDirectory });
+
+    await expect(publication).rejects.toThrow('Cannot write to MEDIA_DIRECTORY (ENOTDIR');
+  });
+
   it('refuses a --first-monday that is not a Monday', async () => {
     await expect(publishFiles({}, '--first-monday', '2027-01-13')).rejects.toThrow('such as 2027-01-11');
   });

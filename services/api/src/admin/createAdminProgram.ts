@@ -91,6 +91,6 @@ export function createAdminProgram(dependencies: AdminDependencies): Command {
     });
 
   return program
-    .addCommand(createDictionaryCommand(withDatabase))
+    .addCommand(createDictionaryCommand(withDatabase, print))
     .addCommand(createReportsCommand(withDatabase, print));
 }

@@ -10,11 +10,12 @@ import { OperatorError } from '../errors';
 export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 
+export const ADVISORY_LOCK_IDS = { migration: 1, publication: 3 };
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Frees a connection whose server vanished without closing it. */
 const QUERY_TIMEOUT_MS = 60_000;
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
-const MIGRATION_LOCK_ID = 1;
 const PACKAGE_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('@mynah/api/package.json'));
 
 export function createConnectionError(databaseUrl: string, cause: unknown): OperatorError {
@@ -28,7 +29,7 @@ export function createConnectionError(databaseUrl: string, cause: unknown): Oper
 async function applyMigrations(client: pg.Client): Promise<void> {
   try {
     // Instances that start together migrate one at a time. Ending the connection releases the lock.
-    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    await client.query('SELECT pg_advisory_lock($1)', [ADVISORY_LOCK_IDS.migration]);
     await migrate(drizzle(client), { migrationsFolder: path.join(PACKAGE_DIRECTORY, 'migrations') });
   } finally {
     await client.end();

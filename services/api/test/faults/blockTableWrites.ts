@@ -1,5 +1,5 @@
 import { getTableName, type Table } from 'drizzle-orm';
-import { vi } from 'vitest';
+import { expect } from 'vitest';
 import type { Database } from '../../src/db/database';
 
 const BLOCKED_WRITES_QUERY = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'`;
@@ -9,8 +9,9 @@ export async function blockTableWrites({ $client: pool }: Database, table: Table
   const client = await pool.connect();
   await client.query(`BEGIN; LOCK TABLE ${getTableName(table)} IN SHARE MODE`);
   return {
-    waitUntilBlocked: () =>
-      vi.waitUntil(async () => (await pool.query(BLOCKED_WRITES_QUERY)).rowCount, { timeout: 50_000 }),
+    async waitUntilBlocked() {
+      await expect.poll(async () => (await pool.query(BLOCKED_WRITES_QUERY)).rowCount).toBeGreaterThan(0);
+    },
     release: () => client.release(true),
   };
 }

@@ -47,7 +47,7 @@ it('finishes an open sync after SIGTERM', async () => {
   const { apiProcess, client, lock, pendingResponse } = await startBlockedSync();
 
   apiProcess.child.kill('SIGTERM');
-  await expect.poll(() => client.get('/health').catch(() => null), { timeout: 10_000 }).toBeNull();
+  await expect.poll(() => client.get('/health').catch(() => null)).toBeNull();
   lock.release();
 
   expect((await pendingResponse)?.body.cards).toEqual([syncedCard, pendingCard]);

@@ -1,4 +1,5 @@
 import type { ServerResponse } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { buildTask } from '../../../test/feedbackBuilders';
 import {
@@ -8,6 +9,7 @@ import {
   setUpMockEndpoint,
 } from '../../../test/setUpMockEndpoint';
 import { runFeedbackPipeline } from '../../modules/feedback/runFeedbackPipeline';
+import { CALL_TIMEOUT_MS } from '../../modules/generation/runWithTimeout';
 import { createFeedbackEngine } from './createFeedbackEngine';
 
 const endpoint = await setUpMockEndpoint();
@@ -55,9 +57,9 @@ function runWithVerification(overrides = {}) {
   return runFeedbackPipeline(engine, TASK);
 }
 
-async function runAndRecordFailure(timeoutMs?: number) {
+async function runAndRecordFailure() {
   const onFailure = vi.fn();
-  const feedback = await runFeedbackPipeline(engine, TASK, { timeoutMs, onFailure });
+  const feedback = await runFeedbackPipeline(engine, TASK, { onFailure });
   return { feedback, reason: onFailure.mock.calls[0]?.[0] };
 }
 
@@ -206,11 +208,18 @@ describe.each([
       (response: ServerResponse) => response.setHeader('Content-Type', 'application/json').write('{'),
     ],
   ])('fails closed on %s, and closes the connection', async (_description, reply) => {
-    endpoint.queueReplies(...earlierReplies, reply);
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    endpoint.queueReplies(...earlierReplies, async (response) => {
+      reply(response);
+      // Two turns of the event loop let the client read what the endpoint wrote.
+      await setImmediate();
+      await setImmediate();
+      vi.advanceTimersByTime(CALL_TIMEOUT_MS);
+    });
 
-    const result = await runAndRecordFailure(1000);
+    const result = await runAndRecordFailure();
 
-    expect(result).toEqual({ feedback: null, reason: 'The call exceeded its timeout of 1000 ms' });
+    expect(result).toEqual({ feedback: null, reason: 'The call exceeded its timeout of 15000 ms' });
     await expect.poll(() => endpoint.requests[earlierReplies.length]?.response.closed).toBe(true);
   });
 });

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { replyWithJson, setUpMockEndpoint } from '../../../test/setUpMockEndpoint';
 import { createStreamedWav, findAudibleRanges } from '../../../test/testAudio';
 import { decodeAudioFile } from '../../audio/codec';
@@ -88,7 +88,6 @@ describe('Flite', () => {
 
   it('names the program and the fix when it is not installed', async () => {
     vi.stubEnv('PATH', config.MEDIA_DIRECTORY);
-    onTestFinished(() => void vi.unstubAllEnvs());
 
     await expect(countSamples('Hello.')).rejects.toThrow(
       'flite is not on PATH. Install the "flite" system package.',

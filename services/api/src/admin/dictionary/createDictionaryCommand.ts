@@ -1,11 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import { Command } from 'commander';
 import { OperatorError } from '../../errors';
+import type { Print } from '../print';
 import type { WithDatabase } from '../withDatabase';
 import { exportDictionary } from './exportDictionary';
 import { importDictionary } from './importDictionary';
 
-export function createDictionaryCommand(withDatabase: WithDatabase): Command {
+export function createDictionaryCommand(withDatabase: WithDatabase, print: Print): Command {
   const command = new Command('dictionary').description('Import or export core dictionary entries');
   command
     .command('import')
@@ -15,8 +16,8 @@ export function createDictionaryCommand(withDatabase: WithDatabase): Command {
       const { addedCount, changedCount, unchangedCount, warnings } = await withDatabase((database) =>
         importDictionary(database, file),
       );
-      for (const { line, message } of warnings) console.warn(`${file}:${line}: ${message}`);
-      console.log(`Entries: ${addedCount} added, ${changedCount} changed, ${unchangedCount} unchanged.`);
+      for (const { line, message } of warnings) print(`${file}:${line}: ${message}`);
+      print(`Entries: ${addedCount} added, ${changedCount} changed, ${unchangedCount} unchanged.`);
     });
   command
     .command('export')
@@ -24,14 +25,11 @@ export function createDictionaryCommand(withDatabase: WithDatabase): Command {
     .argument('[file.csv]', 'a new file (default: standard output)')
     .action(async (file: string | undefined) => {
       const csv = await withDatabase(exportDictionary);
-      if (file === undefined) {
-        process.stdout.write(csv);
-        return;
-      }
+      if (file === undefined) return print(csv.trimEnd());
       await writeFile(file, csv, { flag: 'wx' }).catch((error: Error) => {
         throw new OperatorError(`Cannot write ${file} (${error.message})`);
       });
-      console.log(`Exported the core dictionary to ${file}.`);
+      print(`Exported the core dictionary to ${file}.`);
     });
   return command;
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { setUpTestDictionary } from '../../../test/setUpTestDictionary';
 import { createDictionaryCommand } from './createDictionaryCommand';
 import { exportDictionary } from './exportDictionary';
@@ -115,8 +115,10 @@ it('imports no row of a file that has a problem', async () => {
 });
 
 describe('export', () => {
-  const runCommand = (args: string[]) =>
-    createDictionaryCommand((action) => action(database)).parseAsync(args, { from: 'user' });
+  const runCommand = (commandArguments: string[], print = vi.fn()) =>
+    createDictionaryCommand((action) => action(database), print).parseAsync(commandArguments, {
+      from: 'user',
+    });
 
   it('changes nothing when it is imported', async () => {
     const csv = await exportDictionary(database);
@@ -138,6 +140,14 @@ describe('export', () => {
     expect(readFileSync(file, 'utf8')).toMatch(
       /^\uFEFFheadword,pos,ipa,definition,example,collocations,vi,es,pt,zh,ja,ko\nbook,/,
     );
+  });
+
+  it('prints the CSV when no file is named', async () => {
+    const print = vi.fn();
+
+    await runCommand(['export'], print);
+
+    expect(`${print.mock.lastCall![0]}\n`).toBe(await exportDictionary(database));
   });
 
   it('does not overwrite a file', async () => {

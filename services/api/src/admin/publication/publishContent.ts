@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { StorageConfig } from '../../config/config';
-import { type Database, runTransaction } from '../../db/database';
+import { ADVISORY_LOCK_IDS, type Database, runTransaction } from '../../db/database';
 import { getCalendarDate } from '../../modules/dailyRead/calendar';
 import type { SpeechService } from '../../modules/speech/types';
 import type { Content } from '../content/loadContent';
@@ -12,7 +12,6 @@ import { buildNarratedRows, listUnnarratedDrafts, narrateDrafts, storeCovers } f
 import { scheduleWeeks } from './scheduleWeeks';
 import { listIdsWithoutFile, selectCatalogRows, writeCatalog } from './writeCatalog';
 
-const PUBLICATION_LOCK_ID = 3;
 const MAX_LISTED_HEADWORD_COUNT = 10;
 
 export interface PublishDependencies {
@@ -65,7 +64,7 @@ async function commitContent(
   const today = getCalendarDate(clock.getNow());
 
   return runTransaction(database, async (transaction) => {
-    await transaction.execute(sql`SELECT pg_advisory_xact_lock(${PUBLICATION_LOCK_ID})`);
+    await transaction.execute(sql`SELECT pg_advisory_xact_lock(${ADVISORY_LOCK_IDS.publication})`);
     const publishedRows = await selectCatalogRows(transaction);
     const weeks = scheduleWeeks(content.weeks, publishedRows.weeks, { today, firstMonday });
     const rows = { courses: content.courses, lessons, weeks, articles };

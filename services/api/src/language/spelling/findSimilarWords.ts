@@ -1,62 +1,10 @@
 import { doubleMetaphone } from 'double-metaphone';
-import { isOffensiveTerm } from './isOffensiveTerm';
-import { LEXICON } from './lexicon';
+import { getSpellingIndex, listBigrams, type SpellingIndex } from './spellingIndex';
 
-const MIN_SUGGESTED_ZIPF = 0.8;
-const MIN_PHONETIC_ZIPF = 2.4;
 const MAX_BIGRAM_MATCH_COUNT = 150;
 const MAX_PHONETIC_MATCH_COUNT = 20;
 /** One edit changes at most four bigrams, counting those of both words. */
 const MAX_BIGRAM_DISTANCE = 12;
-
-interface SpellingIndex {
-  /** Most frequent first. */
-  words: string[];
-  bigramCounts: Uint8Array;
-  wordIndexesByBigram: Map<string, Uint32Array>;
-  wordsByPhoneticKey: Map<string, string[]>;
-}
-
-/** Returns the distinct letter pairs of `word`, each sorted so that a transposition keeps its pair. */
-function listBigrams(word: string): Set<string> {
-  const bigrams = new Set<string>();
-  let previousLetter = '^';
-  for (const letter of `${word}$`) {
-    bigrams.add(previousLetter < letter ? previousLetter + letter : letter + previousLetter);
-    previousLetter = letter;
-  }
-  return bigrams;
-}
-
-function appendValue<T>(valuesByKey: Map<string, T[]>, key: string, value: T): void {
-  const values = valuesByKey.get(key);
-  if (values) values.push(value);
-  else valuesByKey.set(key, [value]);
-}
-
-function buildIndex(): SpellingIndex {
-  const entries = [...LEXICON]
-    .filter(([word, zipf]) => zipf >= MIN_SUGGESTED_ZIPF && !isOffensiveTerm(word))
-    .sort((first, second) => second[1] - first[1]);
-  const bigramCounts = new Uint8Array(entries.length);
-  const postings = new Map<string, number[]>();
-  const wordsByPhoneticKey = new Map<string, string[]>();
-  entries.forEach(([word, zipf], wordIndex) => {
-    const bigrams = listBigrams(word);
-    bigramCounts[wordIndex] = bigrams.size;
-    for (const bigram of bigrams) appendValue(postings, bigram, wordIndex);
-    if (zipf < MIN_PHONETIC_ZIPF) return;
-    for (const key of new Set(doubleMetaphone(word))) appendValue(wordsByPhoneticKey, key, word);
-  });
-  return {
-    words: entries.map(([word]) => word),
-    bigramCounts,
-    wordIndexesByBigram: new Map(
-      [...postings].map(([bigram, indexes]) => [bigram, new Uint32Array(indexes)]),
-    ),
-    wordsByPhoneticKey,
-  };
-}
 
 function findBigramMatches(index: SpellingIndex, misspelling: string): string[] {
   const bigrams = listBigrams(misspelling);
@@ -82,11 +30,9 @@ function findBigramMatches(index: SpellingIndex, misspelling: string): string[] 
   return matches;
 }
 
-let cachedIndex: SpellingIndex | undefined;
-
-/** Returns inoffensive words that are spelled or pronounced like `misspelling`. The first call builds the index. */
+/** Returns inoffensive words that are spelled or pronounced like `misspelling`. */
 export function findSimilarWords(misspelling: string): { bySpelling: string[]; bySound: string[] } {
-  const index = (cachedIndex ??= buildIndex());
+  const index = getSpellingIndex();
   return {
     bySpelling: findBigramMatches(index, misspelling),
     bySound: doubleMetaphone(misspelling).flatMap(

@@ -14,7 +14,7 @@ import type { ApiDependencies, CoreDependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { consumeRateLimit, refundRateLimit } from '../../middleware/rateLimit';
 
-const CODE_LIFETIME_MINUTES = 10;
+export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 const MAX_FAILURES_PER_ADDRESS = 10;
 const FAILURE_WINDOW_HOURS = 24;

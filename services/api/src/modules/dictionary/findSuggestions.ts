@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database';
 import { isKnownWord } from '../../language/spelling/isKnownWord';
+import { prepareSpellingIndex } from '../../language/spelling/spellingIndex';
 import { suggestSpellings } from '../../language/spelling/suggestSpellings';
 import { normalizeQuery, trimPunctuation } from './listCandidateKeys';
 import { searchEntries } from './queries';
@@ -32,6 +33,7 @@ function listCorrections(phrase: string): string[] {
  * phrase. Each suggestion leads to an inoffensive entry.
  */
 export async function findSuggestions(database: Database, query: string): Promise<string[]> {
+  await prepareSpellingIndex();
   const corrections = listCorrections(trimPunctuation(normalizeQuery(query)));
   const results = await searchEntries(database, corrections);
   const suggestions = corrections.flatMap((correction, index) => {

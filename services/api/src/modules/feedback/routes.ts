@@ -1,6 +1,7 @@
 import { feedbackRequestSchema } from '@mynah/shared';
 import { Router } from 'express';
 import type { ApiDependencies } from '../../dependencies';
+import { prepareSpellingIndex } from '../../language/spelling/spellingIndex';
 import { parseRequest } from '../../middleware/parseRequest';
 import { requireLessonAccess } from '../billing/access';
 import { getLessonPractice } from '../catalog/queries';
@@ -17,6 +18,7 @@ export function createFeedbackRouter(dependencies: ApiDependencies): Router {
     const { lessonId, ...answer } = parseRequest(feedbackRequestSchema, request.body);
     const lesson = await getLessonPractice(database, lessonId);
     await requireLessonAccess(dependencies, request, lesson);
+    await prepareSpellingIndex();
 
     const prompt = answer.mode === 'speak' ? lesson.speakingPrompt : lesson.writingPrompt;
     const task = { ...answer, prompt, targetPhrases: lesson.targetPhrases };

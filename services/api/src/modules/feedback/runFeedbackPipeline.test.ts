@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { buildError, buildTask, createStubEngine } from '../../../test/feedbackBuilders';
 import { runFeedbackPipeline } from './runFeedbackPipeline';
 
@@ -8,10 +8,6 @@ const WHOLE_INPUT = { start: 0, end: INPUT.length };
 const VERB_ERROR = buildError(INPUT, 'have', 'has');
 const PLURAL_ERROR = buildError(INPUT, 'brother', 'brothers');
 const ERRORS = [VERB_ERROR, PLURAL_ERROR];
-
-afterEach(() => {
-  vi.useRealTimers();
-});
 
 describe('verdicts', () => {
   it('sets isCorrect for a correct verdict', async () => {

@@ -6,8 +6,6 @@ import { sanitizeDraft } from './sanitizeDraft';
 import type { FeedbackEngine, FeedbackTask } from './types';
 
 interface PipelineOptions {
-  /** The timeout of each of the two calls. Defaults to 15 s. */
-  timeoutMs?: number;
   /** Called when the generator or verifier fails. `reason` holds no learner text. */
   onFailure?: (reason: string) => void;
 }
@@ -19,17 +17,14 @@ interface PipelineOptions {
 export async function runFeedbackPipeline(
   { generator, verifier }: FeedbackEngine,
   task: FeedbackTask,
-  { timeoutMs, onFailure }: PipelineOptions = {},
+  { onFailure }: PipelineOptions = {},
 ): Promise<VerifiedFeedback | null> {
   const hasLatinLetter = /[a-z]/i.test(task.input);
   if (!hasLatinLetter) return null;
   try {
-    const rawDraft = await runWithTimeout((signal) => generator.generateFeedback(task, signal), timeoutMs);
+    const rawDraft = await runWithTimeout((signal) => generator.generateFeedback(task, signal));
     const draft = sanitizeDraft(task, rawDraft);
-    const verification = await runWithTimeout(
-      (signal) => verifier.verifyFeedback(task, draft, signal),
-      timeoutMs,
-    );
+    const verification = await runWithTimeout((signal) => verifier.verifyFeedback(task, draft, signal));
     return applyVerification(task, draft, verification);
   } catch (error) {
     if (error instanceof ApiError) throw error;

@@ -1,11 +1,12 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { OperatorError } from '../../errors';
 
 type MediaKind = 'covers' | 'narration' | 'speech';
 
 export function computeHash(content: string | Uint8Array): string {
-  return createHash('sha256').update(content).digest('hex').slice(0, 32);
+  return hash('sha256', content).slice(0, 32);
 }
 
 export function getMediaSubdirectory(mediaDirectory: string, kind: MediaKind): string {
@@ -19,7 +20,11 @@ export function getMediaPath(mediaDirectory: string, kind: MediaKind, fileName: 
 /** Writes by renaming a temporary file, so that no API instance reads a partial one. */
 export async function writeMediaFile(filePath: string, content: string | Uint8Array): Promise<void> {
   const temporaryPath = path.join(path.dirname(filePath), `.${randomUUID()}`);
-  await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, filePath);
+  try {
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(temporaryPath, content);
+    await rename(temporaryPath, filePath);
+  } catch (error) {
+    throw new OperatorError(`Cannot write to MEDIA_DIRECTORY (${(error as Error).message})`);
+  }
 }

@@ -1,6 +1,6 @@
 import { type Card, MAX_SYNC_BATCH_SIZE, selectNewest, syncResponseSchema } from '@mynah/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildCard, buildProfile } from '../../../dev/buildSyncRecords';
+import { buildCard, buildCards, buildProfile } from '../../../dev/buildSyncRecords';
 import {
   BEARER,
   createAccountToken,
@@ -15,7 +15,6 @@ const LATER = '2027-01-13T09:30:00.000Z';
 const api = await setUpTestApi();
 
 const postSync = (token: string, body: object) => api.client.post('/sync').auth(token, BEARER).send(body);
-const buildCards = (cardCount: number) => Array.from({ length: cardCount }, () => buildCard());
 
 /** Returns a signed-in client that tracks its cursor and the last version of each card that it pulled. */
 async function createDevice(email = createUniqueEmail()) {

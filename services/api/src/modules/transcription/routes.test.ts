@@ -1,7 +1,7 @@
 import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createFakeTranscriber } from '../../../dev/fakes/fakeTranscriber';
 import { BEARER, createSubscriberToken } from '../../../test/createTestTokens';
 import { insertTestLesson } from '../../../test/insertTestLesson';
@@ -49,10 +49,6 @@ async function createTestDirectory() {
   onTestFinished(() => rm(directory, { recursive: true }));
   return directory;
 }
-
-afterEach(() => {
-  vi.unstubAllEnvs();
-});
 
 describe('recordings', () => {
   it.each([

@@ -1,3 +1,5 @@
+import { upperFirst } from 'es-toolkit';
+
 interface Gloss {
   definition: string;
   examples: string[];
@@ -15,8 +17,7 @@ export function parseGloss(gloss: string): Gloss {
   const examplesStart = EXAMPLES_START_PATTERN.exec(gloss)?.index ?? gloss.length;
   const definition = cleanText(gloss.slice(0, examplesStart)).replace(/[;:, ]+$/, '');
   return {
-    definition:
-      definition.charAt(0).toUpperCase() + definition.slice(1) + (/[.?!]$/.test(definition) ? '' : '.'),
+    definition: upperFirst(definition) + (/[.?!]$/.test(definition) ? '' : '.'),
     examples: (gloss.slice(examplesStart).match(/"[^";][^"]*"/g) ?? []).map((example) =>
       cleanText(example.slice(1, -1)),
     ),

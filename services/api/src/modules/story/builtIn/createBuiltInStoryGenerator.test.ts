@@ -1,7 +1,8 @@
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 import { MAX_STORY_WORD_COUNT, sliceSpan } from '@mynah/shared';
 import { chunk } from 'es-toolkit';
 import { expect, it } from 'vitest';
+import { CONTENT_DIRECTORY } from '../../../../dev/devContent';
 import { buildStoryWord } from '../../../../test/buildStoryWord';
 import { buildCoreEntry } from '../../../admin/dictionary/buildCoreEntry';
 import { loadCoreDictionary } from '../../../admin/dictionary/loadCoreDictionary';
@@ -10,8 +11,6 @@ import type { StoryTask } from '../types';
 import { createBuiltInStoryGenerator } from './createBuiltInStoryGenerator';
 import { EASY_OUTLINES } from './easyOutlines';
 import { RICH_OUTLINES } from './richOutlines';
-
-const DICTIONARY_DIRECTORY = fileURLToPath(new URL('../../../../../../content/dictionary', import.meta.url));
 
 function buildWords(...headwords: string[]) {
   return headwords.map((headword) => buildStoryWord(headword, { example: `Spell ${headword} aloud.` }));
@@ -89,7 +88,7 @@ it('writes different stories for identical requests', async () => {
 });
 
 it('gives every core dictionary entry exactly one blank', async () => {
-  const { entries } = await loadCoreDictionary(DICTIONARY_DIRECTORY);
+  const { entries } = await loadCoreDictionary(path.join(CONTENT_DIRECTORY, 'dictionary'));
   const allWords = entries.map((entry) => buildDictEntry(buildCoreEntry(entry), 'secret'));
 
   const stories = await Promise.all(

@@ -23,9 +23,8 @@ function addBlanks(clue: Passage, words: readonly StoryWord[]): Passage {
 export function selectClues(words: readonly StoryWord[]): Passage[] {
   const countRevealedWords = ({ text, blanks }: Passage): number =>
     findRevealedWords(words, text, blanks).length;
-  const [independentWords, dependentWords] = partition(words, (word) =>
-    listClues(word).some((clue) => countRevealedWords(clue) === 0),
-  );
+  const revealsNoWord = (clue: Passage): boolean => countRevealedWords(clue) === 0;
+  const [independentWords, dependentWords] = partition(words, (word) => listClues(word).some(revealsNoWord));
 
   const selectedClues: Passage[] = [];
   const needsBlank = (word: StoryWord): boolean =>
@@ -35,8 +34,9 @@ export function selectClues(words: readonly StoryWord[]): Passage[] {
     if (!needsBlank(word)) continue;
     const otherWords = words.filter((otherWord) => otherWord !== word && needsBlank(otherWord));
     const ownClues = listClues(word);
-    const sharedClues = ownClues.map((clue) => addBlanks(clue, otherWords));
-    const bestClue = minBy([...ownClues, ...sharedClues], countRevealedWords);
+    const bestClue =
+      ownClues.find(revealsNoWord) ??
+      minBy([...ownClues, ...ownClues.map((clue) => addBlanks(clue, otherWords))], countRevealedWords);
     if (bestClue) selectedClues.push(bestClue);
   }
   return selectedClues;
