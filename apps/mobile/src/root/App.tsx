@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { recordTouchStart } from '@/interaction/doubleTap';
 import type { AppServices } from '@/services/AppServices';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 import { LaunchErrorScreen } from './LaunchErrorScreen';
@@ -23,7 +24,7 @@ export function App({ services }: { services: AppServices }): ReactNode {
 
   if (isLoading) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={recordTouchStart}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           {launch.status === 'ready' ? (

@@ -59,7 +59,7 @@ function MiniPlayerBar({ reading }: { reading: Reading }): ReactNode {
       </Touchable>
       <PlayButton reading={reading} variant="plain" size={BUTTON_SIZE} />
       {isPlaybackActive(status) ? (
-        <IconButton icon="skip-next" size={BUTTON_SIZE} {...next} />
+        <IconButton icon="skip-next" size={BUTTON_SIZE} isRepeatable {...next} />
       ) : (
         <IconButton
           icon="close"

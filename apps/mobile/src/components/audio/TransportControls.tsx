@@ -26,9 +26,9 @@ export function TransportControls({
       <View style={styles.leadingSide}>
         <RateButton />
       </View>
-      <IconButton icon="skip-previous" size={BUTTON_HEIGHT} {...previous} />
+      <IconButton icon="skip-previous" size={BUTTON_HEIGHT} isRepeatable {...previous} />
       <PlayButton reading={reading} size={playButtonSize} />
-      <IconButton icon="skip-next" size={BUTTON_HEIGHT} {...next} />
+      <IconButton icon="skip-next" size={BUTTON_HEIGHT} isRepeatable {...next} />
       <View style={styles.trailingSide}>{repeatButton}</View>
     </View>
   );

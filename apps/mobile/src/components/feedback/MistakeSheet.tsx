@@ -34,6 +34,7 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
       label={t(step < 0 ? 'feedback.mistake.previous' : 'feedback.mistake.next')}
       variant="tonal"
       size={BUTTON_HEIGHT}
+      isRepeatable
       disabled={!errors[index + step]}
       onPress={() => setIndex(index + step)}
     />

@@ -1,13 +1,14 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { SheetContext, type SheetControls } from '@/hooks/useSheet';
-import { DURATIONS_MS } from '@/theme';
+import { createStylesHook, DURATIONS_MS } from '@/theme';
+import { Touchable } from '../common';
 import { SheetFrame } from './SheetFrame';
 import { ToastHost } from './ToastHost';
 
@@ -25,6 +26,7 @@ interface SheetState {
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? 1 : DURATIONS_MS.normal;
   const [sheet, setSheet] = useState<SheetState>({ content: null, openCount: 0, isOpen: false });
@@ -49,6 +51,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       <Modal
         isVisible={sheet.isOpen}
         coverScreen={false}
+        // The default backdrop is a control without a name, which a screen reader stops on.
+        customBackdrop={<View style={styles.backdrop} />}
         backdropOpacity={0.45}
         animationInTiming={durationMs}
         animationOutTiming={durationMs}
@@ -64,8 +68,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           aria-hidden={!sheet.isOpen}
           style={[styles.fill, !sheet.isOpen && styles.closing]}
         >
-          <Pressable
-            role="button"
+          <Touchable
             aria-label={t('common.close')}
             onPress={controls.closeSheet}
             style={[styles.fill, { minHeight: insets.top + 44 }]}
@@ -80,8 +83,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   modal: { margin: 0 },
   fill: { flex: 1 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   closing: { pointerEvents: 'none' },
-});
+}));

@@ -24,6 +24,7 @@ export function TextSizeSheet(): ReactNode {
       label={t(`reader.textSize.${direction}`)}
       variant="tonal"
       size={BUTTON_HEIGHT}
+      isRepeatable
       disabled={scale === undefined}
       onPress={() => runAction(() => preferenceStore.setPreferences({ readingTextScale: scale }))}
     />

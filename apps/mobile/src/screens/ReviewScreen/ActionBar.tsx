@@ -5,8 +5,8 @@ import { DURATIONS_MS } from '@/theme';
 import { useStyles } from './styles';
 
 /**
- * The buttons of one side of a card. They ignore touches while the card enters or turns, so that the second
- * tap of a double tap does not press the button that replaced the first. Each side needs its own `key`.
+ * The buttons of one side of a card. They ignore touches while the card enters or turns, so that no card is
+ * answered before it is visible. Each side needs its own `key`.
  */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();

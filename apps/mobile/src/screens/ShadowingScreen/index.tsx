@@ -76,6 +76,7 @@ function LessonShadowing({ lesson, onContinue }: { lesson: Lesson; onContinue():
               variant="neutral"
               size={BUTTON_HEIGHT}
               disabled={sentenceIndex === 0 || recorder.isRecording}
+              isRepeatable
               onPress={goBack}
             />
           }
@@ -86,6 +87,7 @@ function LessonShadowing({ lesson, onContinue }: { lesson: Lesson; onContinue():
               variant={shadowing.recording ? 'tonal' : 'neutral'}
               size={BUTTON_HEIGHT}
               disabled={recorder.isRecording}
+              isRepeatable={!isLastSentence}
               onPress={goForward}
             />
           }
