@@ -52,6 +52,15 @@ it('opens a skipped step', async () => {
   expect(await screen.findByText('Write one sentence about your morning.')).toBeOnTheScreen();
 });
 
+it('returns to the same summary after a reopened step', async () => {
+  await renderSummary(['read']);
+  await pressControl(/Write one sentence/);
+
+  await pressControl('Skip');
+
+  expect(listRouteNames()).toEqual(['Tabs', 'LessonSummary']);
+});
+
 it('quotes the learner’s answer with the outcome of its check', async () => {
   await renderSummary(['speak'], { attempt: CHECKED_ATTEMPT });
 

@@ -63,7 +63,7 @@ export function WritingScreen({ navigation, route }: ScreenProps<'Writing'>): Re
   return (
     <LessonGate lessonId={lessonId} title={t('writing.title')} dismissal="close" skeleton={<StepSkeleton />}>
       {(lesson) => (
-        <LessonWriting lesson={lesson} onContinue={() => navigation.replace('LessonSummary', { lessonId })} />
+        <LessonWriting lesson={lesson} onContinue={() => navigation.popTo('LessonSummary', { lessonId })} />
       )}
     </LessonGate>
   );
