@@ -6,7 +6,7 @@ import { API_FAULTS, type ApiSettings, apiSettings, syncApiSettings } from '../a
 import { ChoiceRow } from './ChoiceRow';
 import type { SectionProps } from './SectionProps';
 
-const CLOCK_OFFSET_DAYS = [0, 1, 2, 3, 4, 8, 14, 21];
+const CLOCK_OFFSET_DAYS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 21, 30, 60];
 
 export function ApiSection({ services, onRelaunch }: SectionProps): ReactNode {
   const settings = useStore(apiSettings);

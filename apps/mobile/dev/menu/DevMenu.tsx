@@ -12,9 +12,15 @@ import type { SectionProps } from './SectionProps';
 import { StoreSection } from './StoreSection';
 
 /** A handle on the right edge that opens the development switches. */
-export function DevMenu(props: SectionProps): ReactNode {
+export function DevMenu({ services, onRelaunch }: SectionProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const isHidden = useStore(devSettings, (settings) => settings.isMenuHidden);
+
+  /** Closes the menu too, which would hide the result. */
+  function relaunchApp(): void {
+    setIsOpen(false);
+    onRelaunch();
+  }
 
   if (isHidden) return null;
   if (!isOpen) {
@@ -30,9 +36,9 @@ export function DevMenu(props: SectionProps): ReactNode {
         <IconButton icon="close" label="Close dev menu" variant="neutral" onPress={() => setIsOpen(false)} />
       </TabHeader>
       <ScrollView contentContainerStyle={styles.sections}>
-        <PhoneSection {...props} />
-        <StoreSection {...props} />
-        <ApiSection {...props} />
+        <PhoneSection services={services} onRelaunch={relaunchApp} />
+        <StoreSection services={services} onRelaunch={relaunchApp} />
+        <ApiSection services={services} onRelaunch={relaunchApp} />
       </ScrollView>
     </View>
   );
