@@ -17,6 +17,7 @@ type Role = Parameters<Page['getByRole']>[0];
 /** The app in one browser context, which stands for one phone. */
 export interface AppSession extends StackUrls {
   page: Page;
+  language: Device['language'];
   /** Translates an interface key into the device's language. */
   t(key: string, values?: Record<string, unknown>): string;
   /** Launches the app at a deep link's path. */
@@ -74,6 +75,7 @@ export async function openApp(
   return {
     ...urls,
     page,
+    language: device.language,
     t: (key, values) => String(translate(key, values ?? {})),
     openPath: async (path) =>
       void (await page.goto(urls.previewUrl + path, { timeout: PAGE_LOAD_TIMEOUT_MS })),

@@ -61,6 +61,9 @@ export const SCENARIOS: Scenario[] = [
       await captureScreen('mini-player');
       await app.page.getByRole('button', { name: app.t('player.open', { title: '' }) }).click();
       await captureScreen('player');
+      await app.openPath(`/daily-read/weeks/${LAST_WEEK_START}/recap`);
+      await app.waitForText(app.t('daily.recap.upcomingTitle'));
+      await captureScreen('recap-not-open-yet');
     },
   },
   {
@@ -144,6 +147,10 @@ export const SCENARIOS: Scenario[] = [
       await app.pressControl(app.t('daily.readToday'));
       await app.waitForText(app.t('daily.unpublished.title'));
       await captureScreen('nothing-published');
+      await stubRefusal(app, WEEK_PATH, 'invalid_request');
+      await app.openPath('/daily-read');
+      await app.waitForText(app.t('daily.wrongDate.title'));
+      await captureScreen('wrong-date');
     },
   },
 ];

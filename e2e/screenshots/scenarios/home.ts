@@ -48,12 +48,26 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'faults',
+    async run(app, captureScreen) {
+      await stubRefusal(app, '/courses', 'service_unavailable');
+      await stubRefusal(app, '/daily-read/current', 'invalid_request');
+      await app.openPath('/');
+      await app.waitForText(app.t('home.dailyRead.wrongDate'));
+      await app.waitForText(app.t('home.shelf.failed'));
+      await captureScreen('wrong-date-and-shelf-error');
+    },
+  },
+  {
     name: 'offline',
     state: { devSettings: { isOffline: true } },
     async run(app, captureScreen) {
       await app.openPath('/');
       await app.waitForText(app.t('home.shelf.offline'));
       await captureScreen('offline-without-cache');
+      await app.pressControl(app.t('common.tabs.Library'), 'tab');
+      await app.waitForText(app.t('library.offline'));
+      await captureScreen('library-offline-without-cache');
     },
   },
 ];

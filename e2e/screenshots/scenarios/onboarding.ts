@@ -1,3 +1,4 @@
+import { ENDONYMS } from '../../../apps/mobile/src/domain/languages';
 import type { Scenario } from '../Scenario';
 
 export const SCENARIOS: Scenario[] = [
@@ -11,10 +12,14 @@ export const SCENARIOS: Scenario[] = [
       await app.pressControl(app.t('common.continue'));
       await captureScreen('level');
       await app.pressControl(app.t('common.back'));
-      await app.pressText('Tiếng Việt');
-      await app.pressControl(app.t('common.continue', { lng: 'vi' }));
-      await app.pressControl(app.t('common.continue', { lng: 'vi' }));
+      // English has no translations step.
+      const language = app.language === 'en' ? 'vi' : app.language;
+      await app.pressText(ENDONYMS[language]);
+      await app.pressControl(app.t('common.continue', { lng: language }));
+      await app.pressControl(app.t('common.continue', { lng: language }));
       await captureScreen('translations');
+      await app.page.getByRole('switch').click();
+      await captureScreen('english-only');
     },
   },
   {

@@ -30,6 +30,9 @@ export const SCENARIOS: Scenario[] = [
       await captureScreen('long-sentences');
       await app.page.getByText(app.t('playlists.row.skipped.locked')).scrollIntoViewIfNeeded();
       await captureScreen('skipped');
+      await app.pressControl(app.t('player.nextLesson'));
+      await app.waitForText(app.t('player.upNext.last'));
+      await captureScreen('last-lesson');
     },
   },
   {

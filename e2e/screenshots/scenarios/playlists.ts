@@ -52,6 +52,10 @@ export const SCENARIOS: Scenario[] = [
       await app.pressControl(app.t('common.done'));
       await app.pressControl(app.t('playlists.options'));
       await captureScreen('menu');
+      await app.pressControl(app.t('playlists.rename'));
+      await captureScreen('rename');
+      await app.pressControl(app.t('playlists.saveName'));
+      await app.pressControl(app.t('playlists.options'));
       await app.pressControl(app.t('playlists.delete'));
       await captureScreen('confirm-deletion');
       await app.pressControl(app.t('common.delete'));

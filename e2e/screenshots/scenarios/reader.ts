@@ -20,6 +20,8 @@ export const SCENARIOS: Scenario[] = [
     state: { cards: createSampleCards(new Date()) },
     async run(app, captureScreen) {
       await app.openPath('/lessons/a-slow-morning');
+      await app.waitForText(app.t('reader.steps.shadow'));
+      await captureScreen('opened');
       await repeatThirdSentence(app);
       await captureScreen('playing');
       await scrollScreen(app);

@@ -35,4 +35,12 @@ export const SCENARIOS: Scenario[] = [
       await captureScreen('nothing-saved');
     },
   },
+  {
+    name: 'not-started',
+    async run(app, captureScreen) {
+      await app.openPath(`${LESSON_PATH}/summary`);
+      await app.waitForText(app.t('summary.headings.notStarted'));
+      await captureScreen('not-started');
+    },
+  },
 ];

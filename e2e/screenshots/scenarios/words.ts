@@ -47,6 +47,9 @@ export const SCENARIOS: Scenario[] = [
       await typeQuery(app, '習慣');
       await app.waitForText(app.t('dictionary.search.noResultsMessage'));
       await captureScreen('no-results');
+      await typeQuery(app, 'I used to check my phone before I got out of bed. '.repeat(5));
+      await app.waitForText(app.t('dictionary.search.tooLong'));
+      await captureScreen('query-too-long');
 
       for (const headword of ['habit', 'serendipity']) await captureEntry(app, headword, captureScreen);
       await openEntry(app, 'run');

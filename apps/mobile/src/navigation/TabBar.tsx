@@ -63,5 +63,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   container: { backgroundColor: colors.background },
   tabs: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, height: 54 },
-  selectedLabel: { fontFamily: FONTS.semiBold },
+  selectedLabel: { fontFamily: FONTS.semiBold, letterSpacing: -0.2 },
 }));

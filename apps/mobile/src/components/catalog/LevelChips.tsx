@@ -39,6 +39,7 @@ export function LevelChips({ value, onChange }: LevelChipsProps): ReactNode {
           aria-checked={option === value}
           variant={option === value ? 'selected' : 'neutral'}
           onPress={() => onChange(option)}
+          style={styles.chip}
         >
           {option === 'all' ? t('library.allLevels') : option}
         </Chip>
@@ -50,4 +51,5 @@ export function LevelChips({ value, onChange }: LevelChipsProps): ReactNode {
 const styles = StyleSheet.create({
   viewport: { marginHorizontal: -GUTTER },
   chips: { flexGrow: 1, justifyContent: 'space-between', gap: 4, paddingHorizontal: GUTTER },
+  chip: { paddingHorizontal: 8 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/RequestError';
 import { useIsOnline } from '@/hooks/useDevice';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { ButtonProps } from './Button';
 import { StateView } from './StateView';
 
 interface ErrorStateProps {
@@ -10,11 +11,19 @@ interface ErrorStateProps {
   onRetry(): void;
   /** Says what the learner can still do offline, instead of the general sentence. */
   offlineMessage?: string;
+  /** Leads to what `offlineMessage` suggests. */
+  offlineAction?: ButtonProps;
   isInline?: boolean;
 }
 
 /** The state of content that failed to load. */
-export function ErrorState({ error, onRetry, offlineMessage, isInline }: ErrorStateProps): ReactNode {
+export function ErrorState({
+  error,
+  onRetry,
+  offlineMessage,
+  offlineAction,
+  isInline,
+}: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
@@ -28,6 +37,7 @@ export function ErrorState({ error, onRetry, offlineMessage, isInline }: ErrorSt
         illustration="offline"
         title={t('errors.offlineTitle')}
         message={offlineMessage ?? message}
+        secondaryAction={offlineAction}
       />
     );
   }

@@ -10,6 +10,8 @@ const DISMISS_ICONS = { back: 'arrow-back', close: 'close', collapse: 'keyboard-
 
 interface HeaderProps {
   title?: string;
+  /** `start` leaves room for several trailing actions. */
+  titleAlign?: 'center' | 'start';
   dismissal?: keyof typeof DISMISS_ICONS;
   /** Replaces going back. */
   onDismiss?(): void;
@@ -18,12 +20,19 @@ interface HeaderProps {
 }
 
 /** The top bar of a stack screen. */
-export function Header({ title, dismissal = 'back', onDismiss, children }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  titleAlign = 'center',
+  dismissal = 'back',
+  onDismiss,
+  children,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const sideStyle = [styles.side, titleAlign === 'center' && styles.equalSide];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={DISMISS_ICONS[dismissal]}
           label={t(dismissal === 'back' ? 'common.back' : 'common.close')}
@@ -35,14 +44,15 @@ export function Header({ title, dismissal = 'back', onDismiss, children }: Heade
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailing]}>{children}</View>
+      <View style={[sideStyle, styles.trailing]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 52, paddingHorizontal: 10 },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: MIN_TARGET_SIZE },
-  trailing: { justifyContent: 'flex-end' },
+  side: { flexDirection: 'row', alignItems: 'center', minWidth: MIN_TARGET_SIZE },
+  equalSide: { flex: 1 },
+  trailing: { justifyContent: 'flex-end', marginLeft: 'auto' },
   title: { flexShrink: 1 },
 });

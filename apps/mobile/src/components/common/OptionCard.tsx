@@ -23,7 +23,7 @@ export function OptionCard({ title, subtitle, isSelected, onPress, style }: Opti
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard, style]}
     >
-      <View style={styles.texts}>
+      <View style={[styles.texts, subtitle !== undefined && styles.topAlignedTexts]}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary">
@@ -51,4 +51,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   texts: { flexGrow: 1, flexShrink: 1 },
+  // Aligns the titles of a row of cards when one subtitle wraps.
+  topAlignedTexts: { alignSelf: 'flex-start' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GUTTER } from '@/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { GUTTER, RADII } from '@/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './Illustration';
@@ -25,9 +26,10 @@ export function StateView({
   secondaryAction,
   isInline = false,
 }: StateViewProps): ReactNode {
+  const inlinePictureStyle = useIsShortWindow() ? styles.compactPicture : styles.smallPicture;
   const content = (
     <View style={styles.content}>
-      <Illustration name={illustration} style={isInline ? styles.smallPicture : styles.picture} />
+      <Illustration name={illustration} style={isInline ? inlinePictureStyle : styles.picture} />
       <View style={styles.texts}>
         <AppText role="heading" variant="section" align="center">
           {title}
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
   },
   picture: { width: 240 },
   smallPicture: { width: 180 },
+  compactPicture: { width: 108, borderRadius: RADII.button },
   texts: { alignSelf: 'stretch', gap: 6 },
   actions: { minWidth: 240, maxWidth: '100%', gap: 4 },
 });

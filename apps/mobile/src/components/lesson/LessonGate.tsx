@@ -31,7 +31,14 @@ export function LessonGate({ lessonId, skeleton, children, ...headerProps }: Les
   function renderState(): ReactNode {
     if (access === 'needsConnection') return <NeedsConnectionState />;
     if (access === 'locked' || !error) return skeleton;
-    return <ErrorState error={error} onRetry={refetch} offlineMessage={t('lesson.offline')} />;
+    return (
+      <ErrorState
+        error={error}
+        onRetry={refetch}
+        offlineMessage={t('lesson.offline')}
+        offlineAction={{ label: t('downloads.title'), onPress: () => navigation.navigate('Downloads') }}
+      />
+    );
   }
 
   if (lesson) return children(lesson);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, createStylesHook, RADII } from '@/theme';
 import { Cover, Icon, type IconName } from '../common';
-import { THUMBNAIL_SIZE } from './MediaRow';
+import { useThumbnailSize } from './useThumbnailSize';
 
 export interface ThumbnailBadge {
   name: IconName;
@@ -11,9 +11,10 @@ export interface ThumbnailBadge {
 
 export function LessonThumbnail({ url, badge }: { url: string; badge?: ThumbnailBadge }): ReactNode {
   const styles = useStyles();
+  const thumbnailSize = useThumbnailSize();
   return (
     <View>
-      <Cover url={url} style={THUMBNAIL_SIZE} />
+      <Cover url={url} style={thumbnailSize} />
       {badge && (
         <View style={styles.badge}>
           <Icon {...badge} size={badge.name === 'check-circle' ? 22 : 16} />

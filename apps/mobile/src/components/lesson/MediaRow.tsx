@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme';
 import { AppText, Touchable, type TouchableProps } from '../common';
 
-export const THUMBNAIL_SIZE = { width: 76, height: 64 };
-
 export interface MediaRowProps extends TouchableProps {
   picture: ReactNode;
   title: string;

@@ -1,8 +1,8 @@
 import type { LessonSummary } from '@mynah/shared';
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { createStylesHook, RADII } from '@/theme';
-import { Cover, Icon } from '../common';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { RADII } from '@/theme';
+import { Cover, Illustration } from '../common';
 
 /** The cover indexes in each column, for one, two, three and four covers. */
 const COLUMN_LAYOUTS = [
@@ -23,12 +23,11 @@ interface CoverMosaicProps {
 
 /** A playlist's picture, made of the covers of its first lessons. */
 export function CoverMosaic({ lessons, style }: CoverMosaicProps): ReactNode {
-  const styles = useStyles();
   const columns = COLUMN_LAYOUTS[Math.min(lessons.length, COLUMN_LAYOUTS.length) - 1];
   if (!columns) {
     return (
-      <View style={[styles.mosaic, styles.placeholder, style]}>
-        <Icon name="queue-music" size={28} color="primary" />
+      <View style={[styles.mosaic, style]}>
+        <Illustration name="emptyPlaylist" style={styles.illustration} />
       </View>
     );
   }
@@ -47,9 +46,9 @@ export function CoverMosaic({ lessons, style }: CoverMosaicProps): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   mosaic: { flexDirection: 'row', gap: 2, borderRadius: RADII.tile, overflow: 'hidden' },
-  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryContainer },
+  illustration: { height: '100%', aspectRatio: undefined, borderRadius: 0 },
   column: { flex: 1, gap: 2 },
   cover: { flex: 1, borderRadius: 0 },
-}));
+});

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import type { Playlist } from '@/domain/playlists/Playlist';
 import { usePlaylistLessons } from '@/hooks/usePlaylistLessons';
 import { AppText } from '../common';
-import { MediaRow, type MediaRowProps, THUMBNAIL_SIZE } from '../lesson/MediaRow';
+import { MediaRow, type MediaRowProps } from '../lesson/MediaRow';
+import { useThumbnailSize } from '../lesson/useThumbnailSize';
 import { CoverMosaic } from './CoverMosaic';
 
 interface PlaylistRowProps extends Omit<MediaRowProps, 'picture' | 'title' | 'children'> {
@@ -11,9 +12,10 @@ interface PlaylistRowProps extends Omit<MediaRowProps, 'picture' | 'title' | 'ch
 
 export function PlaylistRow({ playlist, ...props }: PlaylistRowProps): ReactNode {
   const { lessons, description } = usePlaylistLessons(playlist.lessonIds);
+  const thumbnailSize = useThumbnailSize();
   return (
     <MediaRow
-      picture={<CoverMosaic lessons={lessons} style={THUMBNAIL_SIZE} />}
+      picture={<CoverMosaic lessons={lessons} style={thumbnailSize} />}
       title={playlist.name}
       {...props}
     >

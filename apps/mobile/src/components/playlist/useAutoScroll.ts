@@ -13,7 +13,7 @@ export interface AutoScroll {
 }
 
 /** Lets a row be dragged beyond the visible part of a long list. */
-export function useAutoScroll(): AutoScroll {
+export function useAutoScroll(onScrollOffsetChange?: (offset: number) => void): AutoScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const metricsRef = useRef({ offset: 0, viewportHeight: 0, contentHeight: 0 });
 
@@ -23,6 +23,7 @@ export function useAutoScroll(): AutoScroll {
       scrollEventThrottle: 16,
       onScroll({ nativeEvent }) {
         metricsRef.current.offset = nativeEvent.contentOffset.y;
+        onScrollOffsetChange?.(nativeEvent.contentOffset.y);
       },
       onLayout({ nativeEvent }) {
         metricsRef.current.viewportHeight = nativeEvent.layout.height;

@@ -1,6 +1,7 @@
 import type { Sense } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useTranslationLanguage } from '@/hooks/useProfile';
 import { AppText } from '../common';
 
@@ -20,10 +21,10 @@ export function SenseBody({ sense, isMain = false }: SenseBodyProps): ReactNode 
           {sense.translations[language]}
         </AppText>
       ) : null}
-      <AppText accessibilityLanguage="en">{sense.def}</AppText>
+      <AppText accessibilityLanguage="en">{curlQuotes(sense.def)}</AppText>
       {sense.example !== null && (
         <AppText variant="example" color="textSecondary" accessibilityLanguage="en">
-          {sense.example}
+          {curlQuotes(sense.example)}
         </AppText>
       )}
     </View>

@@ -4,7 +4,7 @@ import { type ScrollViewProps, View } from 'react-native';
 import { selectSense } from '@/domain/dictionary/selectSense';
 import type { WordDraft } from '@/domain/review/createCard';
 import { createStylesHook, GUTTER, RADII } from '@/theme';
-import { BottomBar, ErrorState, ScrollBody, StateView } from '../common';
+import { BottomBar, type ButtonProps, ErrorState, ScrollBody, StateView } from '../common';
 import { EntryHeading } from './EntryHeading';
 import { EntrySections } from './EntrySections';
 import { EntrySkeleton } from './EntrySkeleton';
@@ -16,6 +16,8 @@ import { useWordDetail } from './useWordDetail';
 interface WordDetailProps extends WordDraft, Pick<ScrollViewProps, 'onScroll'> {
   /** Sets the first sense on a tinted card, for which a sheet has no room. */
   isFullScreen?: boolean;
+  /** Offered when the dictionary has no entry for `headword`. */
+  notFoundAction?: ButtonProps;
   /** Shown below the entry. */
   children?: ReactNode;
 }
@@ -23,6 +25,7 @@ interface WordDetailProps extends WordDraft, Pick<ScrollViewProps, 'onScroll'> {
 /** A dictionary entry that scrolls above a pinned Save button. It fills a sheet or a screen. */
 export function WordDetail({
   isFullScreen = false,
+  notFoundAction,
   onScroll,
   children,
   ...word
@@ -61,6 +64,7 @@ export function WordDetail({
             illustration="notFound"
             title={t('dictionary.entry.notFoundTitle')}
             message={t('dictionary.entry.notFoundMessage', { headword })}
+            action={notFoundAction}
             isInline
           />
         )}

@@ -2,6 +2,7 @@ import type { Sense } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useTranslationLanguage } from '@/hooks/useProfile';
 import { createStylesHook, FONTS } from '@/theme';
 import { AppText } from '../common';
@@ -33,7 +34,7 @@ export function WordSummary({ headword, sense }: WordSummaryProps): ReactNode {
       {sense && (
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {translation ? <Text style={styles.translation}>{`${translation} · `}</Text> : null}
-          {sense.def}
+          {curlQuotes(sense.def)}
         </AppText>
       )}
     </>

@@ -38,7 +38,6 @@ export function SearchResults({ result, onSubmit, onRetry }: SearchResultsProps)
         <View style={styles.notice}>
           <Notice
             icon="cloud-off"
-            tone="info"
             message={t(isOnline ? 'dictionary.search.unreachable' : 'dictionary.search.offline')}
           />
         </View>

@@ -16,7 +16,7 @@ export function StartPage(): ReactNode {
   const recentHeadwords = useStore(useRuntime().dictionaryStore.recentLookupStore);
   return (
     <View style={styles.startPage}>
-      {!isOnline && <Notice icon="cloud-off" tone="info" message={t('dictionary.search.offline')} />}
+      {!isOnline && <Notice icon="cloud-off" message={t('dictionary.search.offline')} />}
       {recentHeadwords.length > 0 ? (
         <RecentLookups headwords={recentHeadwords} />
       ) : (

@@ -37,7 +37,7 @@ function ArticleHero({ week, article, isRead }: ArticleHeroProps): ReactNode {
   const date = getPublicationDate(article);
   // An earlier article carries its real date, so that it is not taken for today's.
   const dayText =
-    date === today ? t('daily.day', { day: article.dayIdx }) : formatDate(parseISO(date), 'day');
+    date === today ? t('daily.day', { day: article.dayIdx }) : formatDate(parseISO(date), 'shortDay');
   const readingTime = t('common.minutes', { count: estimateReadingMinutes(article.wordCount) });
   const badgeText = [t('daily.title'), dayText, readingTime].join(' · ');
   const labelParts = [badgeText, week.question, article.title, isRead && t('daily.dayStatus.read')];

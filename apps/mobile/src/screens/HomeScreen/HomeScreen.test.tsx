@@ -39,7 +39,7 @@ describe('the Daily Read', () => {
   it('gives an article of a past week its real date', async () => {
     await renderApp({ services: createDailyReadServices([NEW_YEAR_WEEK]) });
 
-    expect(await screen.findByText('Daily Read · December 28 · 2 min')).toBeOnTheScreen();
+    expect(await screen.findByText('Daily Read · Dec 28 · 2 min')).toBeOnTheScreen();
   });
 
   it('says so when nothing is published', async () => {
@@ -183,7 +183,7 @@ describe('without the API', () => {
 
     await renderApp({ services });
 
-    expect(await screen.findByText('Daily Read · January 11 · 2 min')).toBeOnTheScreen();
+    expect(await screen.findByText('Daily Read · Jan 11 · 2 min')).toBeOnTheScreen();
   });
 
   it('asks for a connection when nothing is cached', async () => {

@@ -35,7 +35,6 @@ export function LevelShelf({ data: lessons, error, refetch }: QueryState<LessonS
     return (
       <Notice
         icon="cloud-off"
-        tone="info"
         message={t(isOnline ? 'home.shelf.failed' : 'home.shelf.offline')}
         action={{ label: t('common.retry'), onPress: refetch }}
       />

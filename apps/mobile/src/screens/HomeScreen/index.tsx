@@ -1,4 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit/string';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
@@ -32,7 +33,7 @@ export function HomeScreen(): ReactNode {
         <View style={styles.header}>
           <TabHeader
             title={t(`home.greetings.${getDayPeriod(now.getHours())}`)}
-            subtitle={formatDate(now, 'weekdayAndDay')}
+            subtitle={upperFirst(formatDate(now, 'weekdayAndDay'))}
           >
             <IconButton
               icon="settings"

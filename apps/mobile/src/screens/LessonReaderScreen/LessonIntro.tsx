@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Cover, Icon, Panel } from '@/components/common';
 import { estimateReadingMinutes } from '@/domain/duration';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { styles } from './styles';
 
 interface LessonIntroProps {
@@ -24,7 +25,7 @@ export function LessonIntro({ lesson, subtitle, hasLookUpHint }: LessonIntroProp
             {subtitle}
           </AppText>
           <AppText role="heading" variant="studyTitle">
-            {lesson.title}
+            {curlQuotes(lesson.title)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {`${readingTime} · ${t('lesson.phraseCount', { count: lesson.phraseCount })}`}
@@ -40,7 +41,7 @@ export function LessonIntro({ lesson, subtitle, hasLookUpHint }: LessonIntroProp
             </AppText>
           </View>
           <AppText variant="study" accessibilityLanguage="en">
-            {lesson.note}
+            {curlQuotes(lesson.note)}
           </AppText>
         </Panel>
       )}

@@ -8,6 +8,7 @@ import { LessonGate } from '@/components/lesson/LessonGate';
 import { AddToPlaylistSheet } from '@/components/playlist/AddToPlaylistSheet';
 import { Reader } from '@/components/reader/Reader';
 import { TextSizeSheet } from '@/components/reader/TextSizeSheet';
+import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/routes';
 import { useTheme } from '@/theme';
@@ -16,7 +17,7 @@ import { LessonSkeleton } from './LessonSkeleton';
 import { PhraseList } from './PhraseList';
 import { PlaybackControls } from './PlaybackControls';
 import { StepButtons } from './StepButtons';
-import { styles } from './styles';
+import { COVER_SIZE, styles } from './styles';
 import { useLessonReader } from './useLessonReader';
 
 export function LessonReaderScreen({ route }: ScreenProps<'LessonReader'>): ReactNode {
@@ -32,11 +33,17 @@ function LessonReader({ lesson }: { lesson: Lesson }): ReactNode {
   const { colors } = useTheme();
   const { openSheet } = useSheet();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isIntroTitleHidden, setIsIntroTitleHidden] = useState(false);
   const { reading, completedSteps, hasLookUpHint, recordRead, openStep } = useLessonReader(lesson);
+
+  function handleScroll(offset: number): void {
+    setIsScrolled(offset > 0);
+    setIsIntroTitleHidden(offset > COVER_SIZE / 2);
+  }
 
   return (
     <Screen>
-      <Header>
+      <Header title={isIntroTitleHidden ? curlQuotes(lesson.title) : undefined} titleAlign="start">
         <IconButton
           icon="text-fields"
           label={t('reader.textSize.title')}
@@ -55,7 +62,7 @@ function LessonReader({ lesson }: { lesson: Lesson }): ReactNode {
         header={<LessonIntro lesson={lesson} subtitle={reading.subtitle} hasLookUpHint={hasLookUpHint} />}
         footer={<PhraseList lesson={lesson} />}
         onReachEnd={recordRead}
-        onScrollOffsetChange={(offset) => setIsScrolled(offset > 0)}
+        onScrollOffsetChange={handleScroll}
       />
       <BottomBar isRaised style={styles.bottomBar}>
         <PlaybackControls reading={reading} />

@@ -11,6 +11,7 @@ import {
   ScrollBody,
   StepBar,
 } from '@/components/common';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { BUTTON_HEIGHT } from '@/theme';
 import { LanguageStep } from './LanguageStep';
 import { LevelStep } from './LevelStep';
@@ -23,13 +24,14 @@ const STEP_ILLUSTRATIONS = { language: 'welcome', level: 'level', translations: 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const { steps, step, answers, setAnswers, goBack, goForward } = useOnboarding();
+  const isShortWindow = useIsShortWindow();
   const stepIndex = steps.indexOf(step);
   const isLastStep = stepIndex === steps.length - 1;
 
   return (
     <Screen>
       <ScrollBody key={step} contentContainerStyle={styles.body}>
-        <Illustration name={STEP_ILLUSTRATIONS[step]} style={styles.illustration} />
+        {!isShortWindow && <Illustration name={STEP_ILLUSTRATIONS[step]} style={styles.illustration} />}
         <StepBar
           steps={steps.map((_, index) => index <= stepIndex)}
           label={t('common.position', { current: stepIndex + 1, total: steps.length })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, IconButton } from '@/components/common';
 import { MediaRow } from '@/components/lesson/MediaRow';
+import { useThumbnailSize } from '@/components/lesson/useThumbnailSize';
 import { useStyles } from './styles';
 
 interface MissingLessonRowProps {
@@ -15,12 +16,13 @@ interface MissingLessonRowProps {
 export function MissingLessonRow({ reason, dragHandle, onRemove }: MissingLessonRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const thumbnailSize = useThumbnailSize();
   return (
     <MediaRow
       title={t(`playlists.row.${reason}.title`)}
       titleColor="textSecondary"
       picture={
-        <View style={styles.missingPicture}>
+        <View style={[styles.missingPicture, thumbnailSize]}>
           <Icon name={reason === 'unpublished' ? 'headset-off' : 'cloud-off'} color="textSecondary" />
         </View>
       }

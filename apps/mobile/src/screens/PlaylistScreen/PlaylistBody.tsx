@@ -18,13 +18,14 @@ import { PlaylistLessonRow } from './PlaylistLessonRow';
 interface PlaylistBodyProps {
   playlist: Playlist;
   onAddLessons(): void;
+  onScrollOffsetChange(offset: number): void;
 }
 
-export function PlaylistBody({ playlist, onAddLessons }: PlaylistBodyProps): ReactNode {
+export function PlaylistBody({ playlist, onAddLessons, onScrollOffsetChange }: PlaylistBodyProps): ReactNode {
   const { t } = useTranslation();
   const { playlistStore } = useRuntime();
   const runAction = useRunAction();
-  const autoScroll = useAutoScroll();
+  const autoScroll = useAutoScroll(onScrollOffsetChange);
   const { data: courses, error, refetch } = useCourses();
   const lessonsById = useLessonLookup();
 

@@ -67,7 +67,11 @@ export function PlaylistHero({ playlist, onAddLessons }: PlaylistHeroProps): Rea
       {!isOnline && offlineLessonCount < lessons.length && (
         <Notice
           icon="cloud-off"
-          message={t('playlists.offlineNotice', { playable: offlineLessonCount, total: lessons.length })}
+          message={
+            offlineLessonCount === 0
+              ? t('playlists.unplayableOffline')
+              : t('playlists.offlineNotice', { playable: offlineLessonCount, total: lessons.length })
+          }
         />
       )}
     </View>

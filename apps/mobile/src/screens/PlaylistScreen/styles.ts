@@ -1,4 +1,3 @@
-import { THUMBNAIL_SIZE } from '@/components/lesson/MediaRow';
 import { createStylesHook, RADII } from '@/theme';
 
 export const useStyles = createStylesHook(({ colors }) => ({
@@ -7,7 +6,6 @@ export const useStyles = createStylesHook(({ colors }) => ({
   actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   playButton: { flex: 1 },
   missingPicture: {
-    ...THUMBNAIL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.tile,

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '@/components/common';
 import { WordDetail } from '@/components/word/WordDetail';
 import type { ScreenProps } from '@/navigation/routes';
@@ -7,9 +8,11 @@ import { NearbyWords } from './NearbyWords';
 /** The scroll offset at which the headword has left the screen, and moves into the header. */
 const TITLE_SCROLL_OFFSET = 60;
 
-export function WordDetailScreen({ route }: ScreenProps<'WordDetail'>): ReactNode {
+export function WordDetailScreen({ navigation, route }: ScreenProps<'WordDetail'>): ReactNode {
+  const { t } = useTranslation();
   const { headword } = route.params;
   const [hasTitle, setHasTitle] = useState(false);
+  const openDictionary = (): void => navigation.popTo('Tabs', { screen: 'Dictionary' });
   return (
     <Screen>
       <Header title={hasTitle ? headword : undefined} />
@@ -17,6 +20,7 @@ export function WordDetailScreen({ route }: ScreenProps<'WordDetail'>): ReactNod
         key={headword}
         headword={headword}
         isFullScreen
+        notFoundAction={{ label: t('dictionary.search.label'), onPress: openDictionary }}
         onScroll={({ nativeEvent }) => setHasTitle(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)}
       >
         <NearbyWords headword={headword} />
