@@ -93,6 +93,7 @@ describe('target phrases', () => {
   it.each([
     ['I picked my son up.', 'pick up'],
     ['She takes her time.', 'take my time'],
+    ['Oh, just a moment.', 'just a moment'],
   ])('finds that "%s" uses "%s" well', async (input, phrase) => {
     expect((await checkAnswer(input, { targetPhrases: [phrase] }))?.phrasesUsed).toEqual([phrase]);
   });

@@ -46,9 +46,10 @@ function isOccurrenceCorrect(runs: Span[], analysis: Analysis, correctedSpans: S
       (word) =>
         findDependent(word, 'subject') ?? analysis.phrases.some(({ category }) => category === 'Imperative'),
     );
+  const isUtterance = words.some(({ wordClass }) => wordClass === 'Interjection') && analysis.isComplete;
   return (
     !hasViolation &&
-    isInClause &&
+    (isInClause || isUtterance) &&
     complements.every((complement) => isVerifiedComplement(analysis, complement))
   );
 }

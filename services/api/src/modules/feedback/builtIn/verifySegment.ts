@@ -67,6 +67,13 @@ function hasReliableParse(
   if (wordFormFindings.some((finding) => overlapsSpan(finding, correction))) return true;
   const analysis = analyze(applyCorrections(text, corrections));
   if (analysis.words.length <= MAX_SHORT_SENTENCE_WORD_COUNT) return true;
+  // Whether a noun is definite depends on the rest of the sentence.
+  if (
+    analyze(text)
+      .findingsByStage.flat()
+      .some((finding) => finding.kind === 'definiteArticle' && overlapsSpan(finding, correction))
+  )
+    return isVerifiedSentence(analysis);
   const correctedSpan = mapToCorrected(correction, corrections);
   return analysis.phrases.some(
     (phrase) =>

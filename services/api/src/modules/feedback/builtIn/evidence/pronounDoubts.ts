@@ -30,7 +30,10 @@ function weighPluralPronoun(pronoun: Word, { words }: ParsedSentence): number {
   if (!/^(?:them|their|themselves)$/.test(pronoun.text)) return 0;
   const earlierWords = words.filter(({ end }) => end < pronoun.start);
   const hasAntecedent = earlierWords.some(
-    (word) => word.form === 'plural' || /^(?:they|and)$/.test(word.text),
+    (word) =>
+      word.form === 'plural' ||
+      hasTrait(word, 'indefinite', 'collective') ||
+      /^(?:they|and|of)$/.test(word.text),
   );
   return hasAntecedent ? 0 : 0.5;
 }

@@ -62,7 +62,7 @@ const SUSPECT_PATTERNS = parseSearchPatterns(`
   <NounGroup.duration> before $
   @know|@learn more|much of
   @know about <Object> very? well
-  @take a rest
+  @eat a|the|my? pill|pills
   good|bad in it|that|this
   by it|that $
   @think so too much
@@ -70,6 +70,64 @@ const SUSPECT_PATTERNS = parseSearchPatterns(`
   @put <Object> at
   in the bus|train|plane|subway
   car|phone|computer|bike|it @be broke
+  @go|@come <PrepositionalPhrase>|there|here for <VerbPhrase.gerund>
+  how long are|is|do|does <Subject> living|working|studying|learning|live|know
+  nobody|nothing can|could|will|do|does|did n't|not
+  @find|@pick|@give|@put|@turn|@throw out|up|away it|them $
+  @feel energy|stress|relax
+  food|buy|wear|new|my and? cloths
+  @be <Adverb>? matter
+  one people
+  <Noun.plural> , who has|is|does
+  ^ there @be <Adverb>? the <Nominal> in|on|at|near
+  @be not|n't so good $
+  i|we @be <Adverb>? <Verb.gerund> <Object>? since|for <Number> years|months
+  @have the same <Noun> with
+  @have not|n't <Adjective> <Noun>
+  @work like a|an <Nominal.person>
+  many|of|some|much works $|today|to|at
+  @grow my|our|their|his|her <Noun.person>
+  late|early to|for the work|school $
+  @ride a|my|the|his|her car|taxi
+  @win the|my|our|their other? team|opponent|brother|sister|friend
+  o'clock|<Number.clock> in the night
+  @sleep at <Number.clock>
+  married|graduated|retired|started with <Number> years|$
+  before <Number>|some|many|few years|months|weeks|days $
+  we|they @be <Number> at|on
+  natures|vocabularies|sceneries|grammars|staffs|foods|moneys|travels|spendings
+  @be not|n't <Adjective.base> as <Object>
+  @be not|n't so <Adjective> than
+  i|we @cut my|our hair at|in
+  @hear to|at
+  @feel myself|himself|herself|ourselves|themselves
+  @make|@do <Determiner>? <Adjective>? experience|experiences
+  @have <Determiner>? <Adjective>? possibility|ability to
+  @study|@learn very? much $
+  @stay with a|the? cold|fever|headache|flu
+  @enter|@join to
+  @become a cold|fever|present|gift|letter
+  @look|@seem like very? <Adjective> $
+  @go|@come to <Verb.gerund>
+  @be <Adverb.degree>? busy|tired|happy|sad for my|the work|job|study|studies
+  @become to
+  @start|@begin from <Noun>|<Name.weekday>|<Number.clock>
+  ^ at first ,? <Subject> should|must|can|need|do|is|are
+  ^ at the end ,
+  the question about
+  @reason|@solution of <Object>
+  @way for <VerbPhrase.gerund>
+  in our days
+  they|we <Verb> <Object>? only? by itself
+  a|an <Adjective> air? travel|health|behavior|behaviour|weather|progress|advice|information|knowledge $|<Auxiliary>|<Preposition>|because
+  amount of <Noun.plural>
+  sport equipment|club|clubs|car|cars|shoes|center|centre
+  than it|they|we|you will|would|should
+  @bring <Determiner>? <Adjective>? harm|damage|effect|influence
+  @make more? good|harm $|than|to|for
+  @have a good|bad mood
+  @rise the|a|my|our|their
+  @decide the|this|that|my|our|these @problem
 `);
 
 export function findSuspectPhrases(sentence: ParsedSentence): Span[] {

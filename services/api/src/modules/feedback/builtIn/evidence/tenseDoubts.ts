@@ -1,3 +1,4 @@
+import { DEMAND_PATTERN } from '../grammar/agreement';
 import { hasTrait } from '../lexicon/types';
 import { parseWordSet } from '../lexicon/wordList';
 import {
@@ -9,7 +10,7 @@ import {
   listDependents,
   listVerbChain,
 } from '../parser/dependencies';
-import { hasEarlierToken } from '../parser/tokenContext';
+import { hasEarlierToken, matchesText } from '../parser/tokenContext';
 import type { Word } from '../parser/types';
 import type { SentenceInContext } from '../rules/defineRule';
 import { findTimeUntilNow } from '../rules/verbs/presentPerfect';
@@ -29,6 +30,9 @@ import {
 const ONE_TIME_VERBS = parseWordSet(
   'become begin choose decide die finish graduate join lose marry move receive start',
 );
+
+/** Something that is still owned after the event: "I got a new job, and I like it". */
+const ACQUISITION_PATTERN = /^(?:job|car|bike|phone|laptop|house|flat|apartment|dog|cat|puppy)$/;
 
 function isPresentOrFuture(verb: Word): boolean {
   return isPresentTense(verb) || /^(?:will|can)$/.test(verb.lemma);
@@ -58,6 +62,7 @@ function weighTimeExpression(verb: Word): number {
   const conflicts = [
     isPresentOrFuture(verb) && findPastTime(verb),
     verb.form === 'past' && findFutureTime(verb),
+    isPastTense(verb) && hasAdverb(verb, /^(?:nowadays|these days|so far)$/),
     timeUntilNow && (isPresentTense(verb) || timeUntilNow.text === 'since'),
     !isPerfect(verb) && hasAdverb(verb, isPresentTense(verb) ? /^(?:recently|lately)$/ : /^lately$/),
     isStatement && hasAdverb(verb, /^ever$/) && verb.relation !== 'relative' && verb.relation !== 'clause',
@@ -80,12 +85,13 @@ function weighSimplePresent(verb: Word): number {
     (findFutureTime(verb) && !isScheduled) ||
     listAdjuncts(verb).some(namesParticularOccasion) ||
     (hasAdverb(verb, /^never$/) && /^(?:try|hear|see)$/.test(verb.lemma));
-  if (isSingleEvent) return 1;
+  if (isSingleEvent && !matchesText(verb.parent, /^(?:if|unless|until|before|by the time|as soon as)$/))
+    return 1;
 
   const hasSetting =
     verb.parent || listAdjuncts(verb).some(({ text }) => /^(?:when|if|after|before|at|on)$/.test(text));
   if (hasSetting || !isUnmarkedPresent(verb) || !hasTrait(findSubject(verb), 'subjectOnly')) return 0;
-  return ONE_TIME_VERBS.has(verb.lemma) ? 1 : 0.25;
+  return ONE_TIME_VERBS.has(verb.lemma) ? 1 : 0.15;
 }
 
 /** "I am watching TV every day". */
@@ -97,22 +103,44 @@ function weighContinuous(verb: Word): number {
   return verb.lemma === 'be' && isContinuous && isHabit ? 1 : 0;
 }
 
+/** "He suggested that we leave". */
+function isSubjunctive(verb: Word): boolean {
+  return verb.form === 'base' && verb.relation === 'clause' && matchesText(verb.parent, DEMAND_PATTERN);
+}
+
+/** Returns true if `verb` says what is true today, after an event: "I was born in Lima, but I live in Madrid". */
+function isContrastOfTimes(verb: Word, mainVerb: Word): boolean {
+  const event = listVerbChain(mainVerb).at(-1);
+  return (
+    verb.relation === 'conjunct' &&
+    /^(?:live|work|study|speak|like|love)$/.test(verb.lemma) &&
+    matchesText(event, /^(?:born|grew|moved|graduated|joined|started)$/)
+  );
+}
+
 /** "When I was young, I like candy", "she said that she is tired". */
 function weighTenseSequence(verb: Word): number {
   const subordinator = verb.parent?.wordClass === 'Subordinator' ? verb.parent : undefined;
   const mainVerb = subordinator ? subordinator.parent : verb.parent;
   if (!mainVerb || !isTensedVerb(verb) || !isTensedVerb(mainVerb)) return 0;
   if (mainVerb.lemma === 'wish') return isPresentOrFuture(verb) ? 1 : 0;
+  if (isSubjunctive(verb) || isContrastOfTimes(verb, mainVerb)) return 0;
   if (isPastTense(mainVerb) && isPresentOrFuture(verb)) {
     const isLastingOpinion =
       /^(?:like|love|enjoy)$/.test(verb.lemma) &&
-      (hasAdverb(verb, /^here$/) || subordinator?.text === 'because');
+      (hasAdverb(verb, /^(?:here|so far)$/) ||
+        matchesText(findDependent(mainVerb, 'object'), ACQUISITION_PATTERN) ||
+        subordinator?.text === 'because');
     return isLastingOpinion || hasPresentTime(verb) || findFutureTime(verb) ? 0 : 1;
   }
   const isSimultaneous = /^(?:when|while|after|before|until|as soon as)$/.test(subordinator?.text ?? '');
   if (!isPresentOrFuture(mainVerb) || !isPastTense(verb)) return 0;
   if (isSimultaneous || isUnmarkedPresent(mainVerb)) return 1;
-  return verb.relation === 'conjunct' && !findPastTime(verb) ? 0.6 : 0.1;
+  // "Mum hates flying, so we took the ferry".
+  const isConsequence =
+    findFirstWord(verb).previous?.text === 'so' &&
+    /^(?:like|love|hate)$/.test(listVerbChain(mainVerb).at(-1)?.lemma ?? '');
+  return verb.relation === 'conjunct' && !isConsequence && !findPastTime(verb) ? 0.6 : 0.1;
 }
 
 /** A real condition goes with "will", and an unreal one with "would". */
@@ -126,7 +154,7 @@ function weighCondition(verb: Word): number {
     const isPolite =
       /^(?:like|love|prefer|say|recommend)$/.test(listVerbChain(verb).at(-1)?.lemma ?? '') ||
       !hasEarlierToken(verb.first, /^(?!wh|how)/);
-    return verb.lemma === 'would' && !isPolite ? 0.4 : 0;
+    return verb.lemma === 'would' && !isPolite ? 0.1 : 0;
   }
   if (/^(?:would|will)$/.test(condition.lemma)) return 1;
   if (!isPastTense(condition) && condition.text !== 'could')

@@ -6,7 +6,7 @@ import { DOUBT_CHECKS } from './doubtChecks';
 
 const DOUBT_LIMIT = 1;
 /** Any word can be a wrong choice that no check sees, so a longer sentence needs better evidence. */
-const DOUBT_PER_WORD = 0.012;
+const DOUBT_PER_WORD = 0.018;
 
 function computeOwnDoubt(analysis: Analysis, { category, parts, head, outcome }: Phrase): number {
   // Clauses with no conjunction between them lack only punctuation, which speech does not have.

@@ -1,7 +1,7 @@
 import { isKnownWord } from '../../../../language/spelling/isKnownWord';
 import { LEXICON } from '../../../../language/spelling/lexicon';
 import { isAttestedWordPair } from '../../../../language/wordPairs';
-import { hasTrait, type Trait } from '../lexicon/types';
+import { CONCRETE_TRAITS, hasTrait, type Trait } from '../lexicon/types';
 import { FEELING_ADJECTIVES } from '../lexicon/data/adjectives';
 import { LIGHT_VERB_OBJECTS } from '../lexicon/data/lightVerbs';
 import { indexWordLists, parseWordMap } from '../lexicon/wordList';
@@ -11,15 +11,13 @@ import type { Word } from '../parser/types';
 
 const LIGHT_VERBS_BY_OBJECT: ReadonlyMap<string, string[]> = indexWordLists(LIGHT_VERB_OBJECTS);
 const FEELINGS = new Set([...parseWordMap(FEELING_ADJECTIVES).values(), 'impressed', 'moved', 'touched']);
+const SET_PHRASES = parseWordSet('good_idea my_opinion no_idea of_view point_of this_case this_essay');
 const MIN_COMMON_ZIPF = 2.7;
+const MAX_CONFUSABLE_LENGTH = 6;
 const EVERYDAY_NOUN_TRAITS: Trait[] = [
+  ...CONCRETE_TRAITS,
   'person',
-  'animal',
-  'artifact',
-  'body',
-  'food',
   'place',
-  'substance',
   'period',
   'duration',
   'event',
@@ -31,7 +29,11 @@ const EVERYDAY_NOUN_TRAITS: Trait[] = [
 function weighRarity(word: Word): number {
   if (word.wordClass === 'Name') {
     const mayBeMisspelled =
-      hasTrait(word, 'unknown') && !word.previous && word.text.length > 6 && !isKnownWord(word.text);
+      hasTrait(word, 'unknown') &&
+      !word.previous &&
+      word.next?.wordClass !== 'Possessive' &&
+      (word.text.length > 6 || word.next?.text === 'of') &&
+      !isKnownWord(word.text);
     return mayBeMisspelled ? 1 : 0;
   }
   if (hasTrait(word, 'unknown')) return 1;
@@ -40,7 +42,9 @@ function weighRarity(word: Word): number {
     isContentWord && (LEXICON.get(word.lemma) ?? 0) < MIN_COMMON_ZIPF && !hasTrait(word, 'modifier');
   const isWrongPlural = word.form === 'plural' && hasTrait(word, 'uncountable');
   if (isWrongPlural || (isContentWord && !hasTrait(word, 'modifier') && !isKnownWord(word.text))) return 1;
-  return (isRare ? 0.5 : 0) + Math.max(0, 0.5 * (word.cost - 1.5));
+  // A slip seldom turns one long word into another.
+  const rarityDoubt = word.text.length > MAX_CONFUSABLE_LENGTH ? 0.2 : 0.5;
+  return (isRare ? rarityDoubt : 0) + Math.max(0, 0.5 * (word.cost - 1.5));
 }
 
 function weighWordPair({ first, previous, wordClass }: Word): number {
@@ -50,12 +54,17 @@ function weighWordPair({ first, previous, wordClass }: Word): number {
     previous?.wordClass === 'Name' ||
     previous?.wordClass === 'Number';
   if (!previous || isOpenClass || !/^[a-z]+$/.test(previous.last.text + first.text)) return 0;
-  return isAttestedWordPair(previous.last.text, first.text) ? 0 : 0.12;
+  return isAttestedWordPair(previous.last.text, first.text) ? 0 : 0.06;
+}
+
+function isInSetPhrase({ previous, text, next }: Word): boolean {
+  return SET_PHRASES.has(`${previous?.text} ${text}`) || SET_PHRASES.has(`${text} ${next?.text}`);
 }
 
 /** The lexicon cannot tell whether an abstract noun suits the words around it, and many mistakes are there. */
 function weighAbstractNoun(noun: Word): number {
-  return noun.wordClass === 'Noun' && !hasTrait(noun, ...EVERYDAY_NOUN_TRAITS) ? 0.15 : 0;
+  if (noun.wordClass !== 'Noun' || hasTrait(noun, ...EVERYDAY_NOUN_TRAITS)) return 0;
+  return isInSetPhrase(noun) ? 0 : 0.15;
 }
 
 /** "Make", "do" and the like go with particular nouns. */
@@ -68,6 +77,7 @@ function weighCollocation(verb: Word): number {
   )
     return 0;
   if (findDependent(verb, 'complement') || findDependent(verb, 'particle')) return 0;
+  if (verb.next?.text === 'into') return 0;
   if (verb.lemma === 'tell' && findDependent(verb, 'recipient')) return 0;
   const isListed = [object.lemma, object.lemma.replace(/.* /, '')].some((noun) =>
     LIGHT_VERBS_BY_OBJECT.get(noun)?.includes(verb.lemma),
@@ -86,7 +96,7 @@ function weighPredicateNoun(noun: Word): number {
   const subject = findSubject(noun);
   const isPerson = hasTrait(subject, 'person') || matchesText(subject, /^(?:i|you|he|she|we)$/);
   if (noun.wordClass === 'Name') return isPerson && hasTrait(noun, 'place') ? 1 : 0;
-  if (noun.wordClass !== 'Noun' || subject?.text === 'there') return 0;
+  if (noun.wordClass !== 'Noun' || noun.text === 'one' || subject?.text === 'there') return 0;
   if (
     noun.form === 'plural' &&
     noun.parent.form === 'thirdPerson' &&

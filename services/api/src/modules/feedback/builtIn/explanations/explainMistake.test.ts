@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { checkAnswer } from '../../../../../test/checkAnswer';
 import { EXAMPLES, type MistakeKind } from './examples';
 import { explainMistake } from './explainMistake';
+import { STRUCTURE_EXAMPLES } from './structureExamples';
 
 const KINDS = Object.keys(EXAMPLES) as MistakeKind[];
 const WORDS = { wrong: '<wrong>', right: '<right>', cue: '<cue>' };
@@ -52,4 +53,21 @@ it('explains each of two fixes to the same words', async () => {
 
 it.each(Object.entries(EXAMPLES))('has a verified example for %s', async (_kind, example) => {
   expect((await checkAnswer(example))?.isCorrect).toBe(true);
+});
+
+it.each(Object.values(STRUCTURE_EXAMPLES).flatMap((examples) => Object.values(examples)))(
+  'verifies the example "%s"',
+  async (example) => {
+    expect((await checkAnswer(example))?.isCorrect).toBe(true);
+  },
+);
+
+it.each([
+  ["I'm used to wake up early.", 'used to getting'],
+  ['She is interested on art.', 'interested in'],
+  ['He doesn’t likes fish.', "doesn't eat"],
+  ['I was born on June.', 'in May'],
+  ['We lost the train.', 'missed the bus'],
+])('gives "%s" an example with "%s"', async (input, expectedStructure) => {
+  expect((await checkAnswer(input))?.errors[0]?.example).toContain(expectedStructure);
 });

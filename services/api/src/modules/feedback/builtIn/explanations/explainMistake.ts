@@ -5,9 +5,9 @@ import { ENGLISH_TEMPLATES } from './english';
 import { JAPANESE_TEMPLATES } from './japanese';
 import { KOREAN_TEMPLATES } from './korean';
 import { PORTUGUESE_TEMPLATES } from './portuguese';
+import { selectExample } from './selectExample';
 import { SPANISH_TEMPLATES } from './spanish';
 import { VIETNAMESE_TEMPLATES } from './vietnamese';
-import { EXAMPLES } from './examples';
 import type { Diagnosis, Templates } from './types';
 
 const TEMPLATES: Record<NativeLanguage, Templates> = {
@@ -39,6 +39,6 @@ export function explainMistake(
       .map((diagnosis) => fillTemplate(templates[diagnosis.kind].explanation, diagnosis))
       .join(' '),
     tip: fillTemplate(templates[lastDiagnosis.kind].tip, lastDiagnosis),
-    example: EXAMPLES[lastDiagnosis.kind],
+    example: selectExample(lastDiagnosis),
   };
 }

@@ -34,7 +34,7 @@ function checkPurpose({ head: host }: Phrase, { head: verb, first }: Phrase): Ou
   // "I suggested him to go" is a complement that the verb does not take.
   const isDeliberate =
     (host.wordClass === 'Verb' && !hasTrait(host, 'clause', 'objectBase')) ||
-    /^(?:here|there|write|need)$/.test(host.lemma);
+    /^(?:here|there|write|read|watch|need|enough)$/.test(host.lemma);
   return addDoubt(isDeliberate ? 0.25 : 1, 1);
 }
 

@@ -43,5 +43,6 @@ export function checkExistentialAgreement(verb: Word, noun: Word): Outcome | boo
   if (noun === verb) return verb.wordClass === 'Auxiliary';
   if (!['Noun', 'Pronoun', 'Number', 'Determiner'].includes(noun.wordClass)) return addDoubt(1, 4);
   if (noun.wordClass !== 'Noun' || agreesWith(verb, getWordAgreement(noun))) return true;
+
   return flagViolation('agreement', verb, noun);
 }

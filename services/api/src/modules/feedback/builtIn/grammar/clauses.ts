@@ -18,7 +18,7 @@ function checkClause(subject: Phrase, { head: verb, content }: Phrase): Outcome 
   const result = checkAgreement(subject, verb);
   // After a noun, "'s" is far more often a possessive.
   return result === true && verb.text === "'s" && subject.head.wordClass === 'Noun'
-    ? addDoubt(0.6, 2)
+    ? addDoubt(0.3, 2)
     : result;
 }
 
@@ -61,8 +61,14 @@ export const CLAUSE_PRODUCTIONS = [
   defineProduction('Subject = *NounPhrase , adjunct:Opener ,', () => addDoubt(0.5, 1.5)),
   defineProduction('Subject = not *NounPhrase', ({ first }) => /^(?:all|every|many|much)/.test(first.text)),
   defineProduction('Subject = *there'),
+  defineProduction(
+    'Subject = *now',
+    ({ last }) =>
+      hasLaterToken(last, /^(?:time|moment)$/) &&
+      matchesText(last.next?.next, /^(?:a|the|not)$/) && { cost: 1, agreement: 'singular' },
+  ),
   defineProduction('Subject = *Gerund', ({ parts }) => ({
-    ...addDoubt(0.1, 0.8),
+    ...addCost(0.8),
     agreement: (parts[0]?.parts.length ?? 0) > 2 ? 'any' : 'singular',
   })),
   defineProduction('Subject = *Infinitive', () => ({ ...addDoubt(0.7, 2.5), agreement: 'singular' })),
@@ -93,6 +99,10 @@ export const CLAUSE_PRODUCTIONS = [
   ),
   defineProduction('Clause = so|neither|nor *Inversion', () => addCost(1)),
   defineProduction('Clause = adjunct:Opener [,] *Clause'),
+  // "The more I practise, the easier it gets".
+  defineProduction('Proportion = the adjunct:Adverb *Clause', ({ head }) => hasTrait(head, 'comparative')),
+  defineProduction('Proportion = the modifier:Adjective *Clause/', ({ head }) => head.form === 'comparative'),
+  defineProduction('Clause = adjunct:Proportion [,] *Proportion', () => addCost(0.5)),
   defineProduction('Clause = *Clause~ [,] adjunct:Subordinate', () => addCost(0.2)),
   defineProduction('Clause = *Clause , adjunct:Afterthought'),
   defineProduction('Clause = *Clause [,] Conjunction conjunct:Clause', () => addDoubt(0.05, 0.3)),
@@ -108,7 +118,7 @@ export const CLAUSE_PRODUCTIONS = [
   ),
   defineProduction('Subordinate = [just|only|even|especially] *Subordinator clause:Clause', ({ head }) => {
     if (head.text === 'than') return followsComparative(head) || addDoubt();
-    return /^(?:like|as|where|once)$/.test(head.text) ? addDoubt(0.4, 1.2) : addDoubt(0.05, 0);
+    return /^(?:like|as|where|once)$/.test(head.text) ? addDoubt(0.4, 1.2) : true;
   }),
   defineProduction('Subordinate = *as|than clause:Clause/', () => addDoubt(0.3, 1.5)),
   defineProduction(
@@ -123,6 +133,7 @@ export const CLAUSE_PRODUCTIONS = [
       ),
   ),
   defineProduction('Subordinate = no *matter clause:WhClause'),
+  defineProduction('Subordinate = *whether clause:Clause or not', () => addCost(0.5)),
 
   defineProduction('Opener = *AdverbPhrase', checkOpeningAdverb),
   defineProduction('Opener = *TimePhrase', () => addCost(0.2)),
@@ -140,8 +151,8 @@ export const CLAUSE_PRODUCTIONS = [
     'Afterthought = *Adverb',
     ({ head }) => hasTrait(head, 'initial', 'final') && addCost(0.5),
   ),
-  defineProduction('Afterthought = *PrepositionalPhrase|Participial|TimePhrase|Infinitive', () =>
-    addDoubt(0.6, 2),
+  defineProduction('Afterthought = *PrepositionalPhrase|Participial|TimePhrase|Infinitive', ({ first }) =>
+    addDoubt(/^(?:such|including|especially)$/.test(first.text) ? 0.1 : 0.6, 2),
   ),
   defineProduction(
     'Afterthought = which *VerbPhrase',

@@ -1,4 +1,5 @@
 import { hasTrait } from '../lexicon/types';
+import { parseWordSet } from '../lexicon/wordList';
 import { defineProduction } from '../parser/defineProduction';
 import { matchesText } from '../parser/tokenContext';
 import type { Outcome, Phrase, Word } from '../parser/types';
@@ -7,8 +8,21 @@ import { addCost, addDoubt, flagViolation } from './outcomes';
 const DEFINITE_START_PATTERN = /^(?:the|my|your|his|her|its|our|their|this|that|these|those|them|us|you|it)$/;
 const SELECTIVE_START_PATTERN = /^(?:same|first|second|third|whole|main|only|best|worst|\w{3,}[^r]est)$/;
 
+const USUALLY_UNCOUNTED = parseWordSet(
+  'baseball basketball food football hair help sleep staff television tv volleyball',
+);
+const COUNTED_WHEN_MODIFIED =
+  parseWordSet(`activity adventure age agreement belief business chance change character childhood choice cinema
+  class climate college color colour comedy company competition conversation culture debate desire discussion
+  disease economy effort email error experience family fire guitar history illness income industry
+  influence injury interest lack language law life marriage meaning memory opportunity part passion performance
+  personality piano risk school sense skill society style taste tradition university variety war waste`);
+/** These are used as names: "Dad burnt the toast". */
+const FAMILY_TITLE_PATTERN = /^(?:mom|mum|dad|grandma|grandpa|granny)$/;
+
 function fitsNoun(determiner: Word, noun: Word): boolean {
   if (hasTrait(noun, 'unknown')) return true;
+  if (noun.text === 'room' && /^(?:some|much|little|enough|more)$/.test(determiner.text)) return true;
   if (noun.form === 'plural') return hasTrait(determiner, 'takesPlural');
   if (hasTrait(noun, 'mass') && hasTrait(determiner, 'takesMass')) return true;
   return hasTrait(noun, 'count') && hasTrait(determiner, 'takesSingular');
@@ -32,16 +46,18 @@ function checkBareNominal(nominal: Phrase): Outcome | boolean {
   const { head: noun, first } = nominal;
   if (matchesText(first.previous, /^(?:an?|the|my|your|our|their)$/)) return false;
   if (isSelective(nominal)) return flagViolation('missingArticle', noun);
+  if (noun.text === 'room' && noun.last.next?.text === 'for') return addCost(0.5);
+  if (first === noun.first && FAMILY_TITLE_PATTERN.test(noun.text)) return addCost(0.5);
   if (noun.form !== 'plural' && !hasTrait(noun, 'mass')) {
     return hasTrait(noun, 'countOnly', 'person') ? flagViolation('missingArticle', noun) : addDoubt(1, 2.6);
   }
   const isMaterial =
-    noun.text === 'food' ||
+    USUALLY_UNCOUNTED.has(noun.text) ||
     (first.text === 'hard' && noun.text === 'work') ||
     hasTrait(noun, 'food', 'substance');
   if (noun.form === 'plural' || !hasTrait(noun, 'count') || isMaterial) return true;
-  // With an adjective, a noun that can be counted usually is: "a good experience", "a big family".
-  return addDoubt(first === noun.first ? 0.15 : 0.7, 0.3);
+  // With an adjective, some nouns are usually counted: "a good experience", "a big family".
+  return addDoubt(first !== noun.first && COUNTED_WHEN_MODIFIED.has(noun.lemma) ? 0.8 : 0.4, 0.3);
 }
 
 /** "Some of my friends", "one of them". */
@@ -50,7 +66,9 @@ function checkPartitive({ head: quantifier }: Phrase, whole: Phrase): Outcome | 
   const isOne = /^(?:one|each|another)$/.test(quantifier.text);
   const needsPlural = isOne || /^(?:both|few|a few|many|several)$/.test(quantifier.text);
   const isPlural = whole.agreement === 'plural' || whole.head.wordClass === 'Pronoun';
-  const isRegular = DEFINITE_START_PATTERN.test(whole.first.text) && (isPlural || !needsPlural);
+  // "Not much of a cook".
+  const isDegree = quantifier.text === 'much' && /^an?$/.test(whole.first.text);
+  const isRegular = isDegree || (DEFINITE_START_PATTERN.test(whole.first.text) && (isPlural || !needsPlural));
   const followsWhole = whole.head.wordClass === 'Noun' && /^(?:all|most|some)$/.test(quantifier.text);
   const agreement = followsWhole ? whole.agreement : 'any';
   return { ...addDoubt(isRegular ? 0 : 1), agreement: isOne ? 'singular' : agreement };

@@ -1,7 +1,7 @@
 import { pluralizeNoun } from '../../../../language/inflection/pluralizeNoun';
 import { isAttestedWordPair } from '../../../../language/wordPairs';
 import { findReading } from '../lexicon/getReadings';
-import { hasTrait } from '../lexicon/types';
+import { CONCRETE_TRAITS, hasTrait } from '../lexicon/types';
 import { defineProduction } from '../parser/defineProduction';
 import type { Outcome, Phrase, Word } from '../parser/types';
 import { addCost, addDoubt, flagViolation } from './outcomes';
@@ -22,14 +22,15 @@ function checkNounModifier({ head: modifier }: Phrase, { head: noun }: Phrase): 
   const isOwner = hasTrait(modifier, 'person') && !hasTrait(modifier, 'modifier');
   if (isAttestedModifier(modifier, noun)) {
     if (hasTrait(modifier, 'modifier') && modifier.form === 'base') return addCost(0.5);
-    const isUnusual = isOwner || (modifier.form === 'plural' && modifier.text !== 'sports');
-    return isUnusual ? addDoubt(1, 3) : addDoubt(0.2, 0.8);
+    const isUnusual =
+      isOwner || (modifier.form === 'plural' && !/^(?:sports|sales|savings|arts)$/.test(modifier.text));
+    return isUnusual ? addDoubt(1, 3) : addDoubt(0.05, 0.8);
   }
   if (isOwner) return flagViolation('missingPossessive', modifier, noun);
   if (modifier.form === 'plural') return addDoubt(1, 4.5);
   const isProductive =
     hasTrait(modifier, 'modifier') || (hasTrait(modifier, 'food') && hasTrait(noun, 'food'));
-  return isProductive ? addDoubt(0.5, 1.5) : addDoubt(1, 3);
+  return isProductive ? addDoubt(0.2, 1.5) : addDoubt(1, 3);
 }
 
 function checkAdjectiveModifier({ head: adjective }: Phrase, nominal: Phrase): Outcome | boolean {
@@ -41,7 +42,9 @@ function checkAdjectiveModifier({ head: adjective }: Phrase, nominal: Phrase): O
   const precedesAdjective = nominal.first.tag === 'ADJ' && nominal.first !== nominal.head.first;
   if (hasTrait(adjective, 'colour', 'nationality') && precedesAdjective) return addDoubt();
   if (isAttestedModifier(adjective, nominal.head) || nominal.head.lemma === 'one') return true;
-  return addDoubt(hasTrait(adjective, 'general', 'colour') ? 0.2 : 0.6);
+  if (hasTrait(adjective, 'general', 'colour')) return addDoubt(0.05, 0.3);
+  // An abstract noun combines with fewer adjectives.
+  return addDoubt(hasTrait(nominal.head, ...CONCRETE_TRAITS, 'person') ? 0.3 : 0.6, 0.9);
 }
 
 /** "Boiled eggs", "a growing city". */

@@ -89,6 +89,7 @@ export const NOUN_PHRASE_PRODUCTIONS = [
   })),
 
   defineProduction('NounPhrase = *NounGroup'),
+  defineProduction('NounPhrase = *NounGroup or so', ({ head }) => hasTrait(head, 'duration', 'unit')),
   defineProduction(
     'NounPhrase = modifier:Adverb *NounGroup',
     ({ head }) => hasTrait(head, 'focus') && addDoubt(0.2, 1),

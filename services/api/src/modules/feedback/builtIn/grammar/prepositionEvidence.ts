@@ -22,7 +22,7 @@ const SELECTED_PREPOSITIONS: Partial<Record<WordClass, ReadonlyMap<string, strin
 const PREPOSITIONS_BY_OBJECT: ReadonlyMap<string, string[]> = indexWordLists(PREPOSITION_OBJECTS);
 const PREPOSITIONS_BY_BARE_NOUN: ReadonlyMap<string, string[]> = indexWordLists(BARE_NOUN_PHRASES);
 const PARTICLE_PAIRS =
-  parseWordSet(`along_with away_from away_with back_from back_to close_to down_on down_to far_from
+  parseWordSet(`along_with in_on off_for short_of well_with away_from away_with back_from back_to close_to down_on down_to far_from
   forward_to on_with out_about out_for out_on out_to out_with over_to up_for up_on up_to up_with`);
 const COMPARATIVE_PATTERN = /^(?:more|less|fewer|better|worse|rather|other|sooner|later|further|farther)$/;
 
@@ -145,6 +145,8 @@ export function checkAttachment(
   const isAdjacent = host.last.next === preposition.first;
   const isNominalHost = host.wordClass !== 'Verb' && host.wordClass !== 'Adjective' && host !== preposition;
   if (selectsPreposition(host, preposition.text)) return true;
+  if (isAdjacent && host.text === 'used' && preposition.text === 'to' && host.form === 'participle')
+    return true;
   if (!isNominalHost && PARTICLE_PAIRS.has(`${previousText} ${preposition.text}`)) return addCost(0.1);
   const isAttested = isAdjacent && isAttestedWordPair(previousText, preposition.first.text);
   if (preposition.text === 'of') {
@@ -156,5 +158,5 @@ export function checkAttachment(
   // The noun is known to take another preposition: "in the floor".
   const isContradicted =
     /^(?:in|on|at|from)$/.test(preposition.text) && listPrepositionsBefore(object).length > 0;
-  return isAttested ? addDoubt(isContradicted ? 1 : 0.7, 0.9) : addDoubt(1, isNominalHost ? 1.8 : 1.5);
+  return isAttested ? addDoubt(isContradicted ? 1 : 0.85, 0.9) : addDoubt(1, isNominalHost ? 1.8 : 1.5);
 }

@@ -7,7 +7,7 @@ import { isBareNounPhrase } from './prepositionEvidence';
 
 /** The words after which "to" is a preposition, and so takes a gerund: "look forward to seeing". */
 const BEFORE_PREPOSITIONAL_TO_PATTERN =
-  /^(?:forward|used|accustomed|addicted|committed|dedicated|devoted|opposed|close|key|back|alternatives?|approach|attention|way|(?:admit|amount|contribute|lead|object|adjust|switch|resort)\w*|led)$/;
+  /^(?:forward|used|accustomed|addicted|committed|dedicated|devoted|opposed|close|key|back|alternatives?|approach|attention|tantamount|down|way|(?:admit|amount|contribute|lead|object|adjust|switch|resort)\w*|led)$/;
 
 function takesGerund(preposition: Token): boolean {
   if (preposition.text !== 'to') return true;

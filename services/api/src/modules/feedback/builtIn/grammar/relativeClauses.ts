@@ -22,7 +22,7 @@ function checkRelativePronoun({ head, last }: Phrase): Outcome | false {
     : pronoun?.text === 'which' && hasTrait(head, 'person');
   if (!canHeadRelativeClause(head)) return false;
   if (isMismatch || (hasComma && pronoun?.text === 'that')) return addDoubt(1, 2.5);
-  return addDoubt(hasComma ? 0.4 : 0.1, head.last === last ? 0.3 : 0.8);
+  return addDoubt(hasComma ? 0.4 : 0, head.last === last ? 0.3 : 0.8);
 }
 
 function checkSubjectRelative(antecedent: Phrase, verbPhrase: Phrase): Outcome | boolean {
@@ -41,7 +41,7 @@ function checkContactRelative({ head }: Phrase, clause: Phrase): Outcome | false
 export const RELATIVE_CLAUSE_PRODUCTIONS = [
   defineProduction('SubjectRelative = who|which|that *VerbPhrase', ({ head }) => isFinite(head)),
   defineProduction('ObjectRelative = who|whom|which|that *Clause/'),
-  defineProduction('ObjectRelative = Preposition which|whom *Clause', () => addDoubt(0.5)),
+  defineProduction('ObjectRelative = Preposition which|whom *Clause', () => addDoubt(0.25, 0.75)),
   defineProduction('ObjectRelative = whose subject:Nominal *VerbPhrase', (subject, { head }) =>
     checkAgreement(subject, head),
   ),

@@ -30,7 +30,7 @@ function checkStatementEnd({ last }: Phrase): Outcome | boolean {
 export const SENTENCE_PRODUCTIONS = [
   defineProduction('Imperative = *VerbPhrase', checkImperative),
   defineProduction("Imperative = let 's [not] *VerbPhrase", ({ head }) => head.form === 'base'),
-  defineProduction('Imperative = adjunct:Opener [,] *Imperative', (opener) =>
+  defineProduction('Imperative = adjunct:Opener [,] [please] *Imperative', (opener) =>
     opener.head.wordClass === 'Subordinator' || opener.head.wordClass === 'Adverb'
       ? addDoubt(0.2, 1)
       : addDoubt(1, 2),
@@ -70,7 +70,7 @@ export const SENTENCE_PRODUCTIONS = [
   defineProduction('Utterance = because *Clause', () => addDoubt(0.6, 2)),
   defineProduction(
     'Utterance = Conjunction [,] *Utterance',
-    ({ first }) => isBoundary(first.previous) && addDoubt(0.1, 0.5),
+    ({ first }) => isBoundary(first.previous) && addCost(0.5),
   ),
   defineProduction('Utterance = Interjection , *Utterance'),
   defineProduction(

@@ -42,6 +42,7 @@ export const TIME_PRODUCTIONS = [
   defineProduction('TimePhrase = *Name', ({ head }) => hasTrait(head, 'weekday') && addDoubt(0.6, 2)),
   defineProduction('TimePhrase = modifier:NounGroup *ago|later|earlier', isDuration),
   defineProduction('TimePhrase = [not] long *ago'),
+  defineProduction('TimePhrase = at about|around *midnight|noon|lunchtime'),
   defineProduction('TimePhrase = *NounGroup', ({ head, first }) => {
     if (first === head.first || !hasTrait(head, 'duration')) return false;
     const isExpected =

@@ -173,6 +173,37 @@ export const VERB_COMPLEMENT_PRODUCTIONS = [
       hasTrait(verb.head, 'ditransitive', 'objectNoun') &&
       (isRecipient(recipient) ? addCost(0.5) : addDoubt(1, 3)),
   ),
+  // "I was offered a job".
+  defineProduction(
+    'VerbCore = *Verb Gap object:Object',
+    ({ head }) =>
+      head.form === 'participle' &&
+      /^(?:give|offer|teach|show|promise)$/.test(head.lemma) &&
+      addDoubt(0.1, 1),
+  ),
+  defineProduction('VerbCore = *Verb in mind clause:ThatClause', ({ head }) =>
+    /^(?:keep|bear)$/.test(head.lemma),
+  ),
+  defineProduction(
+    'VerbCore = *Verb into account|consideration object:Object',
+    ({ head }) => head.lemma === 'take',
+  ),
+  // "It seems to me that", "it never crossed my mind that".
+  defineProduction('VerbCore = *Verb to|on recipient:Object that clause:Clause', ({ head }) =>
+    /^(?:(?:seem|occur|explain|say|mention) to|dawn on)$/.test(`${head.lemma} ${head.last.next?.text}`),
+  ),
+  defineProduction(
+    'VerbCore = *Verb Determiner mind that clause:Clause',
+    (verb, { head }) => verb.head.lemma === 'cross' && hasTrait(head, 'possessive'),
+  ),
+  defineProduction(
+    'VerbCore = *Verb turns|trouble|difficulty|fun complement:Gerund',
+    ({ head }) => head.lemma === (head.last.next?.text === 'turns' ? 'take' : 'have'),
+  ),
+  defineProduction(
+    'VerbCore = *Verb why|how|where|when',
+    ({ head, last }) => hasTrait(head, 'whClause') && isBoundary(last.next?.next) && addCost(1),
+  ),
   defineObjectFrame(
     'complement:Object',
     (verb, complement) =>

@@ -8,7 +8,8 @@ import { addCost, addDoubt, flagViolation, setContent } from './outcomes';
 import { checkAttachment } from './prepositionEvidence';
 
 /** "It is said that". */
-const IMPERSONAL_PASSIVE_PATTERN = /^(?:agree|argue|believe|claim|decide|estimate|expect|report|say|think)$/;
+const IMPERSONAL_PASSIVE_PATTERN =
+  /^(?:agree|argue|believe|claim|consider|decide|estimate|expect|know|note|report|say|see|think)$/;
 
 /** Checks the form of the verb that follows `auxiliary`. What rightly follows "be" is a `Predicate`. */
 export function checkAuxiliaryComplement(
@@ -39,9 +40,12 @@ function checkMedialAdverb({ head: adverb }: Phrase, { head: verb }: Phrase): Ou
   if (!hasTrait(adverb, 'medial'))
     return adverb.text === 'very' && hasTrait(verb, 'stative') && addDoubt(1, 4);
   const precedesAuxiliary =
-    verb.wordClass === 'Auxiliary' && isFinite(verb) && !matchesText(verb.last.next, /^n[o']t$/);
+    verb.wordClass === 'Auxiliary' &&
+    isFinite(verb) &&
+    !matchesText(verb.last.next, /^n[o']t$/) &&
+    !matchesText(adverb.first.previous, /^(?:would|could|should|might|'d)$/);
   if (precedesAuxiliary && !/^(?:really|probably|certainly)$/.test(adverb.text)) return addDoubt(1, 1);
-  return hasTrait(adverb, 'manner') ? addDoubt(0.2) : addCost(0.1);
+  return hasTrait(adverb, 'manner') ? addDoubt(0.05, 0.3) : addCost(0.1);
 }
 
 function isPresent(verb: Word): boolean {
@@ -152,6 +156,12 @@ export const VERB_PHRASE_PRODUCTIONS = [
   defineProduction('Attribute = *up|down|on|off|in', () => addDoubt(0.3, 2)),
   defineProduction('Predicate = *Attribute~'),
   defineProduction('Predicate = *Gerund~'),
+  // "It is against the law to park here", "it is up to you to decide".
+  defineProduction(
+    'Predicate = *PrepositionalPhrase complement:Infinitive',
+    ({ head, first }) =>
+      /^(?:against|up to)$/.test(head.text) && hasEarlierToken(first, /^it$/) && addCost(0.5),
+  ),
   defineProduction('Predicate = *gonna complement:VerbPhrase~', (_gonna, { head }) => head.form === 'base'),
   defineProduction('VerbPhrase = *wanna complement:VerbPhrase~', (_wanna, { head }) => head.form === 'base'),
   defineProduction(
@@ -161,12 +171,21 @@ export const VERB_PHRASE_PRODUCTIONS = [
       IMPERSONAL_PASSIVE_PATTERN.test(head.lemma) &&
       hasEarlierToken(head.first, /^it$/),
   ),
+  // "She is said to be rich".
+  defineProduction(
+    'Predicate = *Verb complement:Infinitive',
+    ({ head }, infinitive) =>
+      head.form === 'participle' &&
+      /^(?:know|say|think)$/.test(head.lemma) &&
+      infinitive.head.wordClass === 'Auxiliary',
+  ),
   defineProduction('Predicate = about *Infinitive~'),
   defineProduction(
     'Predicate = *Participial',
     ({ head }) => head.form === 'participle' && addDoubt(0.1, 0.3),
   ),
-  defineProduction('Predicate = *Infinitive|WhClause', () => addDoubt(0.3, 1.5)),
+  defineProduction('Predicate = *Infinitive', () => addDoubt(0.2, 1.5)),
+  defineProduction('Predicate = *WhClause', () => addDoubt(0.1, 1.5)),
   defineProduction('Predicate = that|because *Clause', () => addDoubt(0.2, 0.7)),
   defineProduction(
     'Predicate = adjunct:Adverb *Predicate~',

@@ -7,6 +7,8 @@ import { parseWordSet } from './wordList';
 const AMBIGUOUS_WORDS = parseWordSet(`${ALSO_CONTENT_WORDS} do does did have has had having`);
 
 const MAX_FREQUENT_READING_COST = 1;
+/** WordNet lists these without their hyphen: "co-operate", "non-smoking". */
+const OPTIONAL_HYPHEN_PATTERN = /^(?:co-|non-|second-hand$|home-made$)/;
 
 /** Holds known words only, so the lexicon bounds its size. */
 const readingsByWord = new Map<string, Reading[]>();
@@ -26,10 +28,21 @@ function listNumeralReadings(numeral: string): Reading[] {
 /** Reads an unlisted hyphenated word by its parts: "twenty-five" is a number, "two-hour" an adjective. */
 function listHyphenatedReadings(word: string): Reading[] {
   const parts = word.split('-');
-  if (parts.length === 1 || parts.some((part) => getReadings(part).length === 0)) return [];
+  if (parts.length === 1) return [];
+  if (OPTIONAL_HYPHEN_PATTERN.test(word)) return getReadings(parts.join(''));
+  if (parts.some((part) => getReadings(part).length === 0)) return [];
   const [isNumberFirst, ...otherFlags] = parts.map((part) => findReading(part, 'Number') !== undefined);
-  if (isNumberFirst && otherFlags.every(Boolean)) return [createReading('Number', word, ['takesPlural'])];
-  return isNumberFirst ? [createReading('Adjective', word, ['general', 'attributive'])] : [];
+  if (isNumberFirst && otherFlags.every(Boolean))
+    return [
+      createReading(
+        'Number',
+        word,
+        /-(?:fifteen|thirty|forty-five)$/.test(word) ? ['clock'] : ['takesPlural'],
+      ),
+    ];
+  // "A five-minutes walk" is wrong.
+  const hasPlural = parts.some((part) => part.endsWith('s') && findReading(part, 'Noun', 'plural'));
+  return isNumberFirst && !hasPlural ? [createReading('Adjective', word, ['general', 'attributive'])] : [];
 }
 
 /** Returns every reading of a lower-case `word`; none if the lexicon lacks it. */

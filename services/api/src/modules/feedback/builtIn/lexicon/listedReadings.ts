@@ -106,6 +106,8 @@ const ENTRIES: Entry[] = [
   ['text', createReading('Verb', 'text', ['transitive', 'intransitive'], 'base', 1)],
   ['texted', createReading('Verb', 'text', ['transitive', 'intransitive'], 'past')],
   ['well known', createReading('Adjective', 'well known', ['general', 'clause'])],
+  ['coworker', createReading('Noun', 'coworker', ['count', 'person'])],
+  ['coworkers', createReading('Noun', 'coworker', ['count', 'person'], 'plural')],
   ['one', createReading('Noun', 'one', ['count'], 'base', 1)],
   ['can', createReading('Noun', 'can', ['count', 'artifact'], 'base', 2.7)],
   ['will', createReading('Noun', 'will', ['count', 'mass', 'infinitive'], 'base', 2.7)],

@@ -33,6 +33,9 @@ export type WordForm = VerbForm | 'present' | 'plural' | 'comparative' | 'superl
 export type SemanticClass =
   'person' | 'animal' | 'artifact' | 'body' | 'food' | 'group' | 'place' | 'substance';
 
+/** The classes of the things that can be touched, other than people. */
+export const CONCRETE_TRAITS: readonly SemanticClass[] = ['animal', 'artifact', 'body', 'food', 'substance'];
+
 type DerivedTrait =
   | SemanticClass
   | 'count'

@@ -35,7 +35,7 @@ import { misspelling } from './spelling/misspelling';
 import { mistypedShortWord } from './spelling/mistypedShortWord';
 import { formAfterAuxiliary } from './verbs/formAfterAuxiliary';
 import { formAfterBe } from './verbs/formAfterBe';
-import { formAfterPreposition, gerundAfterTo } from './verbs/formAfterPreposition';
+import { formAfterPreposition, gerundAfterTo, infinitiveForPreposition } from './verbs/formAfterPreposition';
 import { formAfterTo, usedTo } from './verbs/formAfterTo';
 import { futureTense } from './verbs/futureTense';
 import { gerundOrInfinitive } from './verbs/gerundOrInfinitive';
@@ -79,6 +79,7 @@ const PHRASE_RULES = [
   negatorPosition,
   toAfterModal,
   gerundAfterTo,
+  infinitiveForPreposition,
   usedTo,
   fixedPhrase,
   incompletePhrase,

@@ -11,6 +11,9 @@ it('has at least 150 distinct level-tagged patterns', () => {
 it.each([
   ['A1', 'She likes music very much.', 'She really likes music.'],
   ['A1', 'I come from Peru.', "I'm from Peru."],
+  ['A1', 'I want to learn Thai.', "I'd like to learn Thai."],
+  ['A2', 'I live alone.', 'I live on my own.'],
+  ['B1', 'We finally found the hotel.', 'We finally managed to find the hotel.'],
   ['A2', 'We went to school by bus.', 'We took the bus to school.'],
   ['A2', "I don't like my sofa.", "I don't really like my sofa."],
   ['A2', 'I can cook very well.', "I'm good at cooking."],

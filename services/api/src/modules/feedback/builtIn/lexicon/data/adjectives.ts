@@ -17,21 +17,25 @@ export const ADJECTIVE_TRAITS = {
   tough: `cheap comfortable convenient dangerous difficult easy exciting expensive free fun good hard heavy important
     impossible interesting nice pleasant ready safe simple tough`,
   /** Takes an infinitive whatever the subject is: "She is ready to go." */
-  infinitive: `able afraid allowed amazed anxious ashamed bound careful certain curious delighted determined
-    disappointed due eager embarrassed excited fortunate free glad grateful happy keen likely lucky nervous
-    pleased prepared proud quick ready relieved reluctant right sad scared shocked slow sorry supposed sure
-    surprised unable unlikely unwilling welcome willing wrong`,
+  infinitive: `able afraid allowed amazed anxious ashamed astonished bound careful certain curious delighted
+    determined disappointed due eager embarrassed excited fortunate free glad grateful happy keen likely
+    lucky motivated nervous pleased prepared proud quick ready relieved reluctant right sad scared shocked
+    slow sorry supposed sure surprised thrilled unable unlikely unwilling welcome willing wrong`,
   colour: `black blue brown gray green grey orange pink purple red white yellow`,
   /** Combines with almost any noun, so a pair needs no corpus evidence. */
-  general: `amazing ancient awful bad beautiful big boring bright broken busy certain cheap classic clean
-    cold comfortable common complete cool cozy crowded cute dangerous dark delicious different difficult
-    dirty easy empty enormous entire excellent exciting expensive extra famous fantastic favorite favourite
-    first foreign free fresh friendly funny good great happy healthy heavy hot huge important interesting
-    kind large last lazy little local long lovely main major modern new next nice noisy normal old online
-    only ordinary other own peaceful perfect poor popular pretty previous quick quiet real recent relaxing
-    sad same second serious short similar simple slight small smart special spicy strange stressful strict
-    sweet tall tasty terrible third tiny tiring traditional typical unusual useful useless usual various
-    warm whole wonderful wooden wrong young`,
+  general: `additional alternative amazing ancient angry awful bad basic beautiful big boring bright broken
+    busy certain cheap classic clean cold comfortable common complete cool cozy creative crowded cute daily
+    dangerous dark delicious different difficult dirty easy effective efficient electric empty enormous
+    entire excellent exciting expensive extra famous fantastic favorite favourite first foreign free fresh
+    friendly funny global good great happy harmful healthy heavy high hot huge illegal important individual
+    interesting international kind large last lazy little local long lovely low main major modern national
+    natural necessary negative new next nice noisy normal obvious old online only opposite ordinary other
+    own peaceful perfect permanent personal physical pleasant poor popular positive possible pretty previous
+    private professional public quick quiet real recent regular relaxing retired sad same second serious
+    short significant similar simple slight small smart social special specific spicy strange stressful
+    strict strong successful sweet tall tasty technical temporary terrible third tiny tiring traditional
+    typical unique unnecessary unpleasant unusual useful useless usual various warm whole wonderful wooden
+    wrong young`,
 };
 
 /** Adjectives whose "-ing" form describes a cause and whose "-ed" form describes a feeling. */

@@ -16,32 +16,35 @@ export const NOUN_TRAITS = {
     transportation trash underwear unemployment violence warming warmth wealth weather wheat wifi wi-fi wildlife
     wisdom wool yoga`,
   /** Can be counted, and can also stand without a determiner. */
-  mass: `ability action activity addiction adventure advertising age agreement aid air alcohol ambition
-    analysis anxiety appearance approval architecture art authority autumn bacon balance ballet bamboo
-    baseball basketball beauty beer behavior behaviour belief birth blood breakfast breath brick broccoli
-    brunch business butter cabbage cake cancer candy capacity capital care cereal chance change character
-    charity cheese chicken childhood chocolate choice cinema class climate cloth coal coffee cold college
-    color colour comedy comfort common_sense communication company competition concentration concern
-    conflict construction consumption contact content control conversation cooking corn corruption cotton
-    cream creativity credit crime criticism cuisine culture curiosity curry damage dance danger data death
-    debate debt dedication delivery demand democracy depression design desire dessert detail development
-    difficulty dinner discipline discussion disease doubt drama economy education effort email emotion
-    energy error exercise experience exploration expression failure faith fame family fashion fat fear fire
-    fish flavor flavour flu fog food football force freedom friendship fruit fuel gas gender glass grammar
-    grass green ground growth guitar hair ham heat help history honor honour hope ice ice_cream illness
-    imagination improvement income industry inflation influence injury ink innovation inspiration interest
-    investment iron jam joy judgement judgment juice justice kindness labor labour land language law leather
-    life light litter logic loss love lunch makeup management marriage material meaning meat medicine memory
-    metal motivation movement nature noise oil opportunity pain paint paper part passion pasta pay payment
-    pepper performance perfume personality philosophy piano pie pizza plastic pleasure popcorn potential
-    power practice preparation pressure pride prison privacy production profit proof property protection
-    public_opinion punishment quality rain reading reality recognition religion rent respect responsibility
-    rest risk rock romance salad salmon salt sand sauce school science security sense service sex shade
-    shampoo shelter shrimp silence silk silver skill skin sleep smoke smoking snow soap society soda soil
-    soup space speech speed sport spring staff status steak steel stone strength stress study style success
-    sugar summer support talent taste tax tea technology television theater theatre thought time toast trade
-    tradition travel treatment trouble trust truth tuna tv understanding university use value variety
-    vocabulary volleyball war waste water weight wind wine winter wood work writing yogurt youth`,
+  mass: `ability accountability action activity addiction adventure advertising age agreement aid air
+    alcohol ambition analysis anxiety appearance approval architecture art authority autumn bacon balance
+    ballet bamboo baseball basketball beauty beer behavior behaviour belief birth blood breakfast breath
+    brick broccoli brunch business butter cabbage cake cancer candy capacity capital care caution cereal
+    chance change character charity cheese chicken childhood chocolate choice cinema class climate cloth
+    coal coffee cold college color colour comedy comfort common_sense communication company competition
+    concentration concern conflict construction consumption contact content control convenience conversation
+    cooking corn corruption cotton cream creativity credit crime criticism cuisine culture curiosity curry
+    damage dance danger data death debate debt dedication delivery demand democracy density depression
+    design desire dessert detail development difficulty dinner discipline discussion disease doubt drama
+    duck economy education effort email emotion energy entertainment error exercise experience exploration
+    expression extinction failure faith fall fame family fashion fat fear fire fish flavor flavour flu fog
+    food football force fraud freedom friendship fruit fuel gas gender glass grammar grass green ground
+    growth guitar hair ham heat help hindsight history honor honour hope ice ice_cream illness imagination
+    improvement income industry inflation influence injury ink innovation inspiration interest investment
+    iron jam joy judgement judgment juice justice kindness labor labour lack lamb land language law leather
+    leave life light litter logic loss love lunch makeup management maneuver manoeuvre marriage material
+    meaning measurement meat medicine memory metal motivation movement nature noise nursery oil opportunity
+    pain paint paper part passion pasta pay payment pepper performance perfume personality philosophy piano
+    pie piracy pizza plastic pleasure politeness popcorn porridge potential power practice preparation
+    pressure pride prison privacy production profit prohibition proof property protection public_opinion
+    punishment quality rain reading reality recognition regulation religion rent respect responsibility rest
+    risk rock romance rudeness salad salmon salt sand satisfaction sauce school science scrutiny security
+    sense service sex shade shampoo shelter shrimp silence silk silver skill skin sleep smoke smoking snow
+    soap society soda soil soup space speech speed sport spring staff status steak steel stone strength
+    stress study style success sugar summer support takeaway takeout talent taste tax tea technology
+    television theater theatre thought time toast trade tradition travel treatment trouble trust truth tuna
+    turkey tv understanding university use value variety vocabulary volleyball war waste water weight wind
+    wine winter wood work writing yogurt youth`,
   /** Plural without a singular, or without a plural ending. */
   pluralOnly: `belongings cattle clothes congratulations earnings goods groceries headphones jeans outskirts
     pajamas pants police pyjamas savings scissors shorts sunglasses surroundings thanks trousers`,
@@ -62,31 +65,34 @@ export const NOUN_TRAITS = {
   unit: `block cent centimeter centimetre degree dollar euro foot inch kilo kilogram kilometer kilometre km meter
     metre mile percent pound size step yen`,
   /** An occasion that "during", "before" and "after" can refer to. */
-  event: `birthday breakfast class college concert conference dinner exam film game lesson lunch meal
-    meeting movie party rain school storm test trip university vacation wedding work`,
+  event: `appointment barbecue birthday break breakfast class college concert conference dessert dinner exam
+    film funeral game interview lesson lunch match meal meeting movie party practice rain school shift storm
+    test trip university vacation wedding work`,
   relative: `aunt boss boyfriend brother cousin dad daughter family father girlfriend grandfather grandma
     grandmother grandpa hometown husband mom mother mum sister son uncle wife`,
   /** There is one of it, so it takes "the". */
-  unique: `air atmosphere beginning countryside earth end environment future government internet middle moon
-    ocean past planet sea sky sun truth weather world`,
+  unique: `air atmosphere beginning cinema coast countryside earth economy end environment flu future
+    government internet law light media middle moon news ocean past planet police population public radio
+    rest sea sky summer sun truth weather winter world`,
   infinitive: `ability age attempt chance choice courage decision desire dream duty effort energy excuse
-    failure freedom goal idea intention job money motivation need obligation offer opportunity option
-    patience permission place plan pleasure power pressure privilege promise reason responsibility right
-    strength tendency time turn urge way wish`,
-  clause: `argument belief chance claim conclusion doubt evidence fact fear feeling hope idea impression
-    message news opinion pity possibility proof reason risk rumor rumour shame sign statement theory thought
-    view`,
+    failure freedom goal idea intention job measure method money motivation need obligation offer
+    opportunity option patience permission place plan pleasure possibility power pressure privilege promise
+    reason responsibility right strength suggestion tendency time turn urge way wish`,
+  clause: `argument assumption belief chance claim conclusion doubt evidence fact fear feeling hope idea
+    impression message news opinion pity possibility proof reason risk rumor rumour shame sign statement
+    theory thought view`,
   /** Heads a relative clause that has no gap: "the day we met". */
   circumstance: `day minute moment morning night place reason summer time way week year`,
   /** Modifies other nouns freely: "a school trip". */
-  modifier: `action airport art baby bank baseball basketball bathroom beach bedroom birthday book bus
-    business car chess childhood city class coffee college comedy company computer cooking country customer
-    dance dream evening family fantasy fashion film food football garden government guitar gym health
-    high_school history holiday home horror hospital hotel internet job kitchen language leather library
-    math maths metal morning mountain movie music neighborhood night office paper pet phone piano plastic
-    police pop restaurant rock safety sales school science soccer space sport sports spring street student
-    summer tennis tourist traffic train travel tv university video village water wedding weekend winter work
-    yoga`,
+  modifier: `action airport art baby bank baseball basketball bathroom beach bedroom birthday book breakfast
+    bus business car care career celebration charity chess childhood city class coffee college comedy
+    company computer cooking country customer dance data dentist dinner dream energy entrance evening exam
+    family fantasy farm fashion film fishing food football fruit garden government grocery guitar gym health
+    high_school history holiday home horror hospital hotel household internet job kitchen language leather
+    library lunch math maths meat metal morning mountain movie music neighborhood news night oat office
+    paper pet phone piano plastic police pop restaurant rock safety sales school science shopping soccer
+    space sport sports spring street student summer team tennis test tourist town traffic train travel tv
+    university video village water weather wedding weekend winter work yoga`,
 };
 
 /** Words from learners' languages and recent coinages that English dictionaries lack. All may be uncounted. */

@@ -1,25 +1,26 @@
 /** The prepositions that a verb selects, directly or after its object. */
 export const VERB_PREPOSITIONS = {
-  about: `agree argue ask be call care chat complain do dream enjoy feel find forget hate hear joke know laugh
+  about: `agree argue inform strike ask be call care chat complain do dream enjoy feel find forget hate hear joke know laugh
     learn lie like love read remind say speak talk teach tell think warn wonder worry write`,
+  against: `advise argue decide fight go play protect protest vote warn`,
   at: `aim arrive glance knock laugh look point shout smile stare throw wave yell`,
-  for: `account aim apologise apologize apply ask beg blame call care charge compete fight forgive go head hope
+  for: `account aim arrange qualify shop train use apologise apologize apply ask beg blame call care charge compete fight forgive go head hope
     leave look pay praise pray prepare punish register save search sign stand study thank vote wait wish work`,
-  from: `benefit borrow choose come differ escape expect get graduate hear hide keep learn prevent protect
+  from: `benefit borrow distract download fall remove choose come differ escape expect get graduate hear hide keep learn prevent protect
     receive recover resign result retire save separate steal stop suffer take`,
   in: `believe engage fail include interest invest involve join lie major participate result specialise
     specialize succeed`,
-  into: `break bump change cut divide look run translate turn`,
+  into: `break bump fit group put change cut divide look run translate turn`,
   like: `feel look seem smell sound taste`,
   of: `accuse approve consist convince die dream hear inform make remind rid speak suspect think`,
-  on: `act agree base comment concentrate congratulate count decide depend focus get go have hinge impose insist
+  on: `act agree base dawn reflect comment concentrate congratulate count decide depend focus get go have hinge impose insist
     keep knock live plan put rely rest spend try turn waste work`,
-  to: `adapt add adjust admit agree apologise apologize appeal apply attach belong change compare complain connect
+  to: `adapt add lead seem whisper adjust admit agree apologise apologize appeal apply attach belong change compare complain connect
     contribute dance dedicate describe devote do donate explain expose give hand happen introduce lend lie limit
     link listen marry matter mean mention object occur offer owe pass pay point prefer present react read
     recommend reduce refer relate reply report respond rise say sell show sing speak stick suggest switch talk
     teach tell turn wave write`,
-  with: `agree argue associate begin break chat combine communicate compare compete connect cope cover deal
+  with: `agree argue associate cooperate dispense begin break chat combine communicate compare compete connect cope cover deal
     disagree do end fight fill help interact interfere mix provide replace share speak start struggle talk`,
 };
 
@@ -37,7 +38,7 @@ export const ADJECTIVE_PREPOSITIONS = {
   of: `afraid ashamed aware capable certain conscious envious fond free frightened full guilty independent
     jealous kind nice proud scared short sick sure terrified tired true typical unaware`,
   on: `based dependent focused hard keen`,
-  to: `accustomed addicted allergic attached attractive available close committed connected cruel dangerous
+  to: `accustomed applicable beneficial exposed equivalent tantamount addicted allergic attached attractive available close committed connected cruel dangerous
     devoted engaged equal essential fair familiar friendly good grateful harmful helpful important interesting
     kind loyal married mean new nice open opposed polite related relevant rude sensitive similar special strange
     superior unfair used useful`,
@@ -48,26 +49,29 @@ export const ADJECTIVE_PREPOSITIONS = {
 
 /** "Of" is not listed: it can follow any noun. */
 export const NOUN_PREPOSITIONS = {
-  about: `advice anything argument article book complaint concern conversation debate decision detail discussion
+  about: `advice anything knowledge argument article book complaint concern conversation debate decision detail discussion
     documentary doubt dream everything fact feeling film idea information joke lesson movie news nothing opinion
     question report show something song story thing truth`,
-  for: `application chance cure demand desire excuse explanation gift idea love market money need opportunity
+  for: `application chance law order rule standard cure demand desire excuse explanation gift idea love market money need opportunity
     passion place plan preparation present price reason recipe request reservation respect responsibility room
     space support talent thanks ticket time way`,
   in: `belief career change confidence decline decrease degree difference difficulty drop experience faith fall
     growth improvement increase interest investment mistake part progress reduction rise role skill success`,
-  on: `advice attack ban book comment effect emphasis expert eye focus impact impression influence information
+  on: `advice attack thought ban book comment effect emphasis expert eye focus impact impression influence information
     limit opinion pressure report research restriction tax view`,
-  to: `access addiction alternative answer approach attention attitude birth contribution damage danger door
+  to: `access addiction shock surprise alternative answer approach attention attitude birth contribution damage danger door
     email entrance flight goodbye guide harm hello introduction invitation journey key letter message path
     reaction reply response right rise road secret solution threat ticket train trip visit way`,
+  against: `argument fight law prejudice protest reason rule war`,
+  at: `attempt glance look try`,
+  from: `example income profit view`,
   with: `appointment argument communication connection contact conversation difficulty experience friend help
     interview love matter meeting problem relationship touch trouble`,
 };
 
 /** The nouns that each preposition takes in an adverbial of place, time or manner. */
 export const PREPOSITION_OBJECTS = {
-  at: `age airport bakery bookshop bookstore bank bar beach beginning bottom bus_stop cafe café camp center centre church cinema
+  at: `age airport harbor harbour hostel nursery reception resort salon studio bakery bookshop bookstore bank bar beach beginning bottom bus_stop cafe café camp center centre church cinema
     clinic club coffee_shop college company concert conference corner cost counter desk door end entrance event
     expense factory festival front gate gym hospital hotel house level library mall market meeting moment museum
     office pace park party place point pool price rate restaurant school shop speed stadium stage start station
@@ -79,7 +83,7 @@ export const PREPOSITION_OBJECTS = {
     plane planet plate platform radio right river road roof sand scale screen shelf ship shoulder side sidewalk
     site smartphone sofa stage stair stove street subject subway surface table team telephone topic tour train
     tram tree trip wall way website weekday weekend`,
-  in: `free_time spare_time accident afternoon age air article autumn bed book car case century childhood class condition country
+  in: `free_time bookshop cafe café chemistry corner hostel math maths phase queue section sphere traffic wood spare_time accident afternoon age air article autumn bed book car case century childhood class condition country
     countryside culture dark day decade direction dream end environment essay evening exam eye face fall family
     field film form future game garden hand head heart history hour hurry industry job lake language lesson letter
     life line market meeting middle mind minute mirror moment month mood morning mountain movie news newspaper
@@ -90,6 +94,7 @@ export const PREPOSITION_OBJECTS = {
 
 /** Prepositions and the countable nouns that follow them without an article: "by bus". */
 export const BARE_NOUN_PHRASES = {
+  around: `lunchtime midnight noon`,
   after: `class dark midnight sunset`,
   at: `church college dawn home midnight night noon lunchtime risk school sea stake sunrise sunset university war
     work breakfast lunch dinner`,
@@ -98,7 +103,7 @@ export const BARE_NOUN_PHRASES = {
   by: `accident air airplane bicycle bike boat bus car card chance credit_card email ferry hand heart law mail
     metro midnight mistake motorbike motorcycle nature noon phone plane scooter sea ship subway surprise taxi
     telephone train tram`,
-  for: `bed rent sale`,
+  for: `bed dessert rent sale`,
   from: `bed high_school home scratch`,
   in: `advance bed bloom cash charge church class college common control court danger debt detail
     elementary_school fashion front half high_school history hospital jail kindergarten life line love

@@ -6,18 +6,20 @@ export const VERB_TRAITS = {
     laugh lie listen live look matter meet_up object occur participate proceed react rely remain reply
     respond rise seem sit sit_down sleep smile sneeze stand_up stay stay_up succeed talk tend think wait
     wonder`,
-  transitiveOnly: `accept achieve admire affect afford allow appreciate attract avoid borrow bring build
-    buy carry catch cause collect consider contain create damage describe deserve destroy discuss dislike earn
-    enable encourage enjoy find fix give hate have include introduce invite involve keep lend let like love
-    make mention need own prefer prevent produce protect provide put raise reach receive recommend reduce regret
-    remind replace require respect say send solve spend suggest support take tell thank throw use want waste wear`,
+  transitiveOnly: `accept achieve admire affect afford allow appreciate attract avoid borrow bring build buy
+    carry catch cause collect consider contain create damage describe deserve destroy discuss dislike earn
+    enable encourage enjoy find fix give hand_in hate have include introduce invite involve keep lend let
+    like love make mention need own prefer prevent produce protect provide put raise reach receive recommend
+    reduce regret remind replace require respect say see_off send solve spend suggest support take tell
+    thank throw use want waste wear`,
   ambitransitive: `answer ask attend begin bite break call calm_down change check check_in choose clean
-    clean_up close continue cook cut_down dance decide decrease develop do draw drink drive eat end exercise
-    explain fail fight find_out finish fly forget get get_off get_on give_up grow guess help hurry hurry_up
-    hurt improve increase join know last learn leave lose marry meet mind move open order pack paint pass
-    pay play practice practise promise read relax remember rest return ring run search see sing slow_down
-    speak stand start stop study swim take_off teach travel try turn understand visit wake_up walk wash
-    watch win work work_out worry write`,
+    clean_up close continue cook cut_down dance decide decrease develop dispense do draw drink drive drop
+    drop_in eat end exercise explain fail fight find_out finish fly forget freeze_over get get_off get_on
+    give_up grow guess help hurry hurry_up hurt improve increase invest join know last learn leave lose
+    make_up marry meet mind miss_out move open order pack paint pass pay plan play practice practise promise
+    read relax remember rest return ring run search see set_off sing slow_down speak stand start stay_in
+    stop study swim take_off teach travel try turn understand visit wake_up walk wash watch win work
+    work_out worry write`,
   ditransitive: `allow ask bake bring build buy charge cook cost deny do find get give grant hand knit draw pour leave lend make
     offer owe pass pay promise read save sell send serve show sing take teach tell throw wish write`,
   /** "They call him Sam." */
@@ -25,7 +27,7 @@ export const VERB_TRAITS = {
   /** "She feels tired." */
   copular: `appear become feel get grow keep look prove remain seem smell sound stay taste turn`,
   /** "It makes me happy." */
-  objectAdjective: `consider drive find get keep leave like make paint prefer set turn want`,
+  objectAdjective: `consider drive find get keep leave like make paint prefer see set turn want`,
   infinitive: `afford agree aim appear apply arrange ask attempt begin bother care cease choose claim come
     continue dare decide demand deserve expect fail forget get happen hate have help hesitate hope intend learn
     like long love manage mean need offer plan prefer prepare pretend promise prove refuse regret remember seek
@@ -44,19 +46,20 @@ export const VERB_TRAITS = {
   objectGerund: `catch feel find have hear imagine keep leave mind notice remember see spend stop waste watch`,
   /** "I had my hair cut." */
   objectParticiple: `find get have hear keep leave make need see want`,
-  clause: `accept add admit agree announce answer appear argue assume believe bet claim complain conclude confirm
-    consider decide demand deny discover doubt dream ensure expect explain fear feel figure_out find find_out
-    forget guarantee guess hear hope imagine indicate insist know learn mean mention note notice point_out predict
-    pretend promise prove read realise realize recognize recommend regret remember reply report say see seem show
-    state suggest suppose suspect swear think turn_out understand wish worry write`,
+  clause: `accept add admit agree announce answer appear argue assume believe bet claim complain conclude
+    confirm consider decide demand deny discover doubt dream emphasise emphasize ensure expect explain fear
+    feel figure_out find find_out follow forget guarantee guess hear hope imagine indicate insist know learn
+    mean mention note notice point_out predict pretend promise prove read realise realize recognize
+    recommend regret remember reply report say see seem show state stress suggest suppose suspect swear
+    think turn_out underline understand wish worry write`,
   /** "He told me that it was late." */
   objectClause: `assure bet convince inform persuade promise remind show teach tell warn`,
   whClause: `ask believe care check choose consider decide depend describe discover discuss doubt explain
     figure_out find_out forget guess hear imagine know learn look matter mind notice realise realize remember say
     see show tell think understand wonder work_out`,
   /** Takes a destination with "to". */
-  motion: `bring carry climb come commute cycle deliver drive emigrate escape fall fly get go head hurry invite
-    jump lead move relocate return ride run rush sail send swim take transfer travel walk welcome`,
+  motion: `bring carry climb come commute cycle deliver drive emigrate escape fall fly get go head hurry
+    invite jump lead move pop relocate return ride run rush sail send swim take transfer travel walk welcome`,
   /** Names a state, so it is unusual in the continuous and natural in the present inside a past story. */
   stative: `agree be believe belong consist contain cost depend deserve disagree exist guess hate have hope
     know like love matter mean miss need owe own prefer recommend remember seem suppose think understand
@@ -65,8 +68,9 @@ export const VERB_TRAITS = {
 
 /** Verb and adjective pairs that are fixed: "fall asleep". */
 export const VERB_ADJECTIVE_PAIRS = `break_free come_alive come_clean come_close come_true fall_asleep
-  fall_ill fall_sick fall_silent go_bad go_bankrupt go_blank go_blind go_crazy go_dark go_mad go_quiet
-  go_wrong hold_true make_sure run_dry run_late run_short sit_still stand_still`;
+  fall_ill fall_short fall_sick fall_silent go_bad go_bankrupt go_blank go_blind go_crazy go_dark go_mad
+  go_missing go_quiet go_unnoticed go_wrong hold_true make_sure run_dry run_late run_short sit_still
+  stand_still wax_lyrical`;
 
 /** The activities that follow "go". */
 export const GO_ACTIVITIES = `bowl camp climb cycle dance dive fish hike hunt jog ride run sail shop sightsee

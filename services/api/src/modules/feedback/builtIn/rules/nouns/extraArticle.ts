@@ -19,5 +19,7 @@ export const extraArticle = definePatternRule(
   @go [the] shopping|swimming|fishing|camping $|with|on|every =>
   i|he|she @have [a] long|short|curly|straight <Adjective.colour>? hair $|and =>
   [a|an] some|any|many <Noun> =>
+  the key to [a] success|happiness $ =>
+  @be [a] good|bad|important|useful|difficult|easy for|to <Determiner>|<Pronoun>|<Noun.plural>|<Verb> =>
   `,
 );

@@ -5,9 +5,9 @@ export const extraPreposition = definePatternRule(
   'extraPreposition',
   `
   @discuss [about] !<Number>|half =>
-  @go|@come|@get|@return|@arrive|@walk|@drive back? [to] home $|<Preposition>|and|early|late|yesterday|every|last|because|when =>
+  @go|@come|@get|@return|@arrive|@walk|@drive back? [to] home $|<Preposition>|and|early|late|now|today|tonight|soon|yesterday|every|last|because|when =>
   @go|@come|@get|@travel|@move|@study|@live|@work back? [to|in|at] abroad|overseas|downstairs|upstairs !<Noun> =>
-  @go|@come|@travel|@move back? [to] there|here|outside|somewhere|anywhere|everywhere !<Noun> =>
+  @go|@come|@travel|@move|@walk|@drive|@fly|@get back? [to] there|here|outside|somewhere|anywhere|everywhere !<Noun> =>
   @go [to|for] shopping|swimming|fishing|camping|hiking|jogging|skiing|sightseeing $|<Preposition>|and|every|last|yesterday|together =>
   @enter [to|in|into] the|my|a|our room|house|classroom|building|university|kitchen|store|shop|office =>
   @call|@phone|@visit|@ask|@tell|@help|@answer|@thank [to] me|him|us|them !that =>
@@ -39,5 +39,9 @@ export const extraPreposition = definePatternRule(
   for|by|and|not preventing|allowing|reducing|improving|using|solving [of] <Object> =>
   will|can|may|it|this @cause [to] <Object> =>
   @be against [of] <Object> =>
+  a little [of] <Name.language>|money|time|water|sugar|milk =>
+  both [of] <Noun.plural> and =>
+  @surf [in] the internet|web =>
+  to|@be|i|we|they @answer [to] the|this|that|my|your @question =>
   `,
 );

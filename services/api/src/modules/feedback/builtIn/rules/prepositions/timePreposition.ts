@@ -16,6 +16,7 @@ export const timePreposition = definePatternRule(
   [in|on] weekend $|i|we|and|he|she|they|with => on the
   !interested [in] my|his|her birthday $|i|we|and|he|she|they|last => on
   [in] the age of <Number> => at
+  @get|@wake up [in|on] <Number.clock> $|every|and => at
   [in|on] the same time $|i|we|and|he|she|they|it => at
   !@look [at|on] summer|winter|spring|autumn $|i|we|and|it|because => in
   [in|at] <Name.month> !<Number.year> <Number> => on

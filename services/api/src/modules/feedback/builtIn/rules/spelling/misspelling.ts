@@ -25,7 +25,7 @@ const BEFORE_NAME_PATTERN =
 const MAX_EDIT_COST = 8;
 
 function mayBeNameOrLoanword({ first: token, previous, next }: Word, isUncapitalizedText: boolean): boolean {
-  if (token.isCapitalized) return next?.text !== ',' || token.text.length < 7;
+  if (token.isCapitalized) return next?.text !== 'of' && (next?.text !== ',' || token.text.length < 7);
   const isInForeignPhrase = [previous, next].some(
     (word) => hasTrait(word, 'unknown') && word?.wordClass !== 'Name',
   );

@@ -49,3 +49,17 @@ export const gerundAfterTo = definePatternRule(
   i|we|you|he|she|they @be|@get not|n't|already? used to [<Verb.base>|be] => $6:gerund
   `,
 );
+
+/** "I succeeded to pass", "she insisted to pay": these words take a preposition and a gerund. */
+export const infinitiveForPreposition = definePatternRule(
+  'dependentPreposition',
+  `
+  @succeed [to <Verb.base>] => in $3:gerund
+  @insist [to <Verb.base>] => on $3:gerund
+  i|we|he|she|they @be thinking [to <Verb.base>] => of $5:gerund
+  i|we|he|she|they always? @dream [to <Verb.base>] => of $5:gerund
+  capable|incapable [to <Verb.base>] => of $3:gerund
+  @prevent me|us|him|them|you|people [to <Verb.base>] => from $4:gerund
+  @have some|no? difficulty|difficulties [to <Verb.base>] => in $5:gerund
+  `,
+);

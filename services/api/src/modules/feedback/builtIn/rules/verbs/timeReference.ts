@@ -16,7 +16,7 @@ import type { SentenceInContext } from '../defineRule';
 /** Years up to this one are in the past for every reader, so no clock is needed. */
 const LATEST_PAST_YEAR = 2024;
 const PRESENT_TIME_PATTERN =
-  /^(?:now|right now|today|nowadays|these days|still|usually|always|often|sometimes|never|every|each|since)$/;
+  /^(?:now|right now|today|nowadays|these days|still|usually|always|often|sometimes|rarely|seldom|hardly ever|never|every|each|since)$/;
 /** After a longer period, the present can be meant: "Last year I moved here, and I work in a bank." */
 const OCCASION_PATTERN = /^(?:yesterday|last (?:night|week|weekend|\w+day))\b/i;
 

@@ -1,7 +1,7 @@
 import { describeRule } from '../../../../../../test/checkAnswer';
 import { formAfterAuxiliary } from './formAfterAuxiliary';
 import { formAfterBe } from './formAfterBe';
-import { formAfterPreposition, gerundAfterTo } from './formAfterPreposition';
+import { formAfterPreposition, gerundAfterTo, infinitiveForPreposition } from './formAfterPreposition';
 import { formAfterTo, usedTo } from './formAfterTo';
 import { futureTense } from './futureTense';
 import { gerundOrInfinitive } from './gerundOrInfinitive';
@@ -129,4 +129,9 @@ describeRule('willInCondition', willInCondition, {
 describeRule('wrongAuxiliary', wrongAuxiliary, {
   flagged: ['[Do>Are] you thirsty?', 'I [have>am] hungry.'],
   correct: ['I am not like my brother.'],
+});
+
+describeRule('infinitiveForPreposition', infinitiveForPreposition, {
+  flagged: ['He insisted [to pay>on paying].', 'We succeeded [to find>in finding] the house.'],
+  correct: ['It has always been my dream to travel.', 'She succeeded to the throne.'],
 });

@@ -61,6 +61,13 @@ export const fixedPhrase = definePatternRule(
   ^|and i [am|'m] born in|on => was
   ^|and he|she [is] born in|on => was
   @suggest [me to] <Verb.base> => that I
+  @suggest|@describe [me|us|him|them <Determiner> <Nominal>] $ => $3 $4 to $2
+  @say [me|us|him|them hello|goodbye|sorry] $ => $3 to $2
+  @give|@send|@show|@lend [to] me|us|him|them a|an|some <Nominal> $ =>
+  @be not|n't [<Adjective.general>] as mine|yours|ours|theirs|hers|me|him => as $3
+  @hope you [to] come|enjoy|like|feel|get|have =>
+  @feel [myself] very|so|really? tired|happy|sad|good|bad|better|comfortable|lonely|sick $ =>
+  [a] same <Noun> $|as|and|with => the
   @suggest [you to] <Verb.base> => that you
   @be [so] fun day|place|person|trip $ => such a
   `,

@@ -12,9 +12,11 @@ const WORD_FAMILIES = parseWordList(`active/activity advice/advise agree/agreeme
   lose/loss luck/lucky natural/nature noise/noisy patience/patient peace/peaceful pollute/pollution
   popular/popularity possibility/possible pride/proud proof/prove protect/protection reduce/reduction
   responsibility/responsible safe/safety silence/silent solution/solve strength/strong succeed/success/successful
-  talent/talented tradition/traditional true/truth violence/violent weigh/weight`).map((family) =>
-  family.split('/'),
-);
+  talent/talented tradition/traditional true/truth violence/violent weigh/weight able/ability aggression/aggressive create/creation depress/depression
+  effect/effective energetic/energy environment/environmental equal/equality evidence/evident
+  express/expression finance/financial friend/friendly industrial/industry medical/medicine
+  necessary/necessity politics/political poor/poverty produce/production science/scientific social/society
+  stress/stressful young/youth`).map((family) => family.split('/'));
 
 const FAMILIES_BY_WORD = new Map(WORD_FAMILIES.flatMap((family) => family.map((word) => [word, family])));
 

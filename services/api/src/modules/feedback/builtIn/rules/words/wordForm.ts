@@ -10,7 +10,7 @@ const ADJECTIVES_BY_NOUN = parseWordMap(`anger:angry beauty:beautiful comfort:co
   happiness:happy health:healthy honesty:honest hunger:hungry importance:important independence:independent
   intelligence:intelligent kindness:kind luck:lucky noise:noisy patience:patient peace:peaceful
   popularity:popular pride:proud sadness:sad safety:safe silence:silent spice:spicy success:successful
-  sun:sunny talent:talented taste:tasty thirst:thirsty wind:windy`);
+  energy:energetic  sun:sunny talent:talented taste:tasty thirst:thirsty wind:windy`);
 const NOUNS_BY_ADJECTIVE = parseWordMap(`confident:confidence creative:creativity different:difference
   economic:economy healthy:health important:importance successful:success true:truth violent:violence`);
 const VERBS_BY_NOUN = parseWordMap(`advice:advise analysis:analyze belief:believe choice:choose
