@@ -4,7 +4,7 @@ import { isAttestedWordPair } from '../../../../language/wordPairs';
 import { CONCRETE_TRAITS, hasTrait, type Trait } from '../lexicon/types';
 import { FEELING_ADJECTIVES } from '../lexicon/data/adjectives';
 import { LIGHT_VERB_OBJECTS } from '../lexicon/data/lightVerbs';
-import { indexWordLists, parseWordMap } from '../lexicon/wordList';
+import { indexWordLists, parseWordMap, parseWordSet } from '../lexicon/wordList';
 import { findDependent, findSubject } from '../parser/dependencies';
 import { matchesText } from '../parser/tokenContext';
 import type { Word } from '../parser/types';

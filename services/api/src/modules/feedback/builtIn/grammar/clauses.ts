@@ -1,6 +1,6 @@
 import { hasTrait } from '../lexicon/types';
 import { defineProduction } from '../parser/defineProduction';
-import { hasEarlierToken, isBoundary, matchesText } from '../parser/tokenContext';
+import { hasEarlierToken, hasLaterToken, isBoundary, matchesText } from '../parser/tokenContext';
 import type { Outcome, Phrase } from '../parser/types';
 import { checkAgreement, checkExistentialAgreement, isFinite } from './agreement';
 import { addCost, addDoubt, flagViolation } from './outcomes';
