@@ -30,6 +30,15 @@ it('restores a card’s history when its word is unsaved and saved again', async
   expect(cardStore.listCards()).toMatchObject([{ id: card.id, intervalDays: 8, reps: 3 }]);
 });
 
+it('takes the new meaning when an unsaved word is saved as another part of speech', async () => {
+  const card = buildWordCard({ headword: 'key', pos: 'adjective', reps: 3, deleted: true });
+  const { cardStore } = await openTestRuntime({ cards: [card] });
+
+  await cardStore.saveWord({ headword: 'key', pos: 'noun' });
+
+  expect(cardStore.listCards()).toMatchObject([{ id: card.id, pos: 'noun', reps: 3 }]);
+});
+
 it('makes one card when a mistake is saved twice', async () => {
   const { cardStore } = await openTestRuntime();
 

@@ -22,7 +22,7 @@ export interface CardStore {
   /** Returns the saved headwords whose `getFirstWordKey` is among `firstWordKeys`. */
   findHeadwords(firstWordKeys: readonly string[]): string[];
   findMistakeCard(mistake: MistakeKey): MistakeCard | undefined;
-  /** Saving a word that was unsaved restores its review history. */
+  /** A word saved before keeps its review history, and takes the meaning that `draft.pos` selects. */
   saveWord(draft: WordDraft): Promise<void>;
   /** Saving twice makes one card. A mistake that was fixed or deleted starts again. */
   saveMistake(draft: MistakeDraft): Promise<void>;
@@ -96,11 +96,14 @@ export function createCardStore(
 
     saveWord: (draft) =>
       writeCard((now) => {
-        if (findWordCard(draft.headword)) return undefined;
-        const [tombstone] = [...repository.findWordCards(draft.headword)].sort(
+        const [newestCard] = [...repository.findWordCards(draft.headword)].sort(
           (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
         );
-        return tombstone ? { ...tombstone, deleted: false } : createWordCard(draft, createUuid(), now);
+        const card = findWordCard(draft.headword) ?? newestCard;
+        if (!card) return createWordCard(draft, createUuid(), now);
+        if (draft.pos && draft.pos !== card.pos)
+          return { ...card, pos: draft.pos, source: draft.source ?? null, deleted: false };
+        return card.deleted ? { ...card, deleted: false } : undefined;
       }),
 
     saveMistake: (draft) =>

@@ -1,4 +1,4 @@
-import type { DictEntry, Sense, WordSource } from '@mynah/shared';
+import type { DictEntry, PartOfSpeech, Sense, WordSource } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupOtherSenses } from '@/domain/dictionary/groupOtherSenses';
@@ -12,10 +12,11 @@ interface EntrySectionsProps {
   entry: DictEntry;
   mainSense: Sense;
   source: WordSource | null;
+  onSaveSense(pos: PartOfSpeech): void;
 }
 
 /** What follows the first sense: its collocations, the source sentence, the other senses and the credit. */
-export function EntrySections({ entry, mainSense, source }: EntrySectionsProps): ReactNode {
+export function EntrySections({ entry, mainSense, source, onSaveSense }: EntrySectionsProps): ReactNode {
   const { t } = useTranslation();
   const otherGroups = groupOtherSenses(entry, mainSense);
   return (
@@ -36,7 +37,13 @@ export function EntrySections({ entry, mainSense, source }: EntrySectionsProps):
         </AppText>
       )}
       {otherGroups.map((group) => (
-        <SenseGroupView key={group.pos} entry={entry} group={group} mainIpa={mainSense.ipa} />
+        <SenseGroupView
+          key={group.pos}
+          entry={entry}
+          group={group}
+          mainSense={mainSense}
+          onSave={() => onSaveSense(group.pos)}
+        />
       ))}
       <AppText variant="caption" color="textSecondary">
         {t(`dictionary.entry.credits.${entry.source}`)}

@@ -1,22 +1,24 @@
-import type { DictEntry } from '@mynah/shared';
+import type { DictEntry, Sense } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SenseGroup } from '@/domain/dictionary/groupOtherSenses';
 import { createStylesHook } from '@/theme';
-import { AppText, Chip } from '../common';
+import { AppText, Button, Chip } from '../common';
 import { CollocationChips } from './CollocationChips';
 import { SenseBody } from './SenseBody';
 
 interface SenseGroupViewProps {
   entry: DictEntry;
   group: SenseGroup;
-  /** The pronunciation in the heading. A sense shows its own only where it differs. */
-  mainIpa: string;
+  /** The sense in the heading. Another sense shows its pronunciation only where that differs. */
+  mainSense: Sense;
+  /** Saves the first sense of `group`, since a card stores only a part of speech. */
+  onSave(): void;
 }
 
 /** The numbered senses of one part of speech. */
-export function SenseGroupView({ entry, group, mainIpa }: SenseGroupViewProps): ReactNode {
+export function SenseGroupView({ entry, group, mainSense, onSave }: SenseGroupViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -33,12 +35,22 @@ export function SenseGroupView({ entry, group, mainIpa }: SenseGroupViewProps): 
             {sense.ordinal}
           </AppText>
           <View style={styles.senseContent}>
-            {sense.ipa !== mainIpa && sense.ipa !== '' && (
+            {sense.ipa !== mainSense.ipa && sense.ipa !== '' && (
               <AppText variant="phonetic" color="textSecondary">{`/${sense.ipa}/`}</AppText>
             )}
             <SenseBody sense={sense} />
             {sense.collocations.length > 0 && (
               <CollocationChips entry={entry} collocations={sense.collocations} />
+            )}
+            {sense.ordinal === 1 && (
+              <Button
+                label={t('dictionary.save.meaning')}
+                icon="bookmark-border"
+                variant="text"
+                size="small"
+                onPress={onSave}
+                style={styles.saveButton}
+              />
             )}
           </View>
         </View>
@@ -54,5 +66,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   divider: { flex: 1, height: 1, backgroundColor: colors.border },
   sense: { flexDirection: 'row', gap: 8 },
   ordinal: { minWidth: 18 },
+  saveButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   senseContent: { flex: 1, gap: 8 },
 }));

@@ -32,7 +32,7 @@ export function WordDetail({
 }: WordDetailProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: entry, error, refetch, draft, isSaveAvailable } = useWordDetail(word);
+  const { data: entry, error, refetch, draft, isSaveAvailable, saveSense } = useWordDetail(word);
   const { headword, pos, source } = draft;
   const isLoading = entry === undefined && !error;
   const mainSense = entry && selectSense(entry, pos);
@@ -57,7 +57,9 @@ export function WordDetail({
           )}
           {isLoading && <EntrySkeleton />}
         </View>
-        {mainSense && <EntrySections entry={entry} mainSense={mainSense} source={source} />}
+        {mainSense && (
+          <EntrySections entry={entry} mainSense={mainSense} source={source} onSaveSense={saveSense} />
+        )}
         {entry && children}
         {!error && entry === null && (
           <StateView

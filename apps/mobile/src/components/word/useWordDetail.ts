@@ -1,21 +1,29 @@
-import type { DictEntry } from '@mynah/shared';
-import { useEffect } from 'react';
+import type { DictEntry, PartOfSpeech } from '@mynah/shared';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { expandSourceSpan } from '@/domain/dictionary/expandSourceSpan';
 import type { WordDraft } from '@/domain/review/createCard';
 import type { QueryState } from '@/hooks/queries/useCachedQuery';
 import { useEntry } from '@/hooks/queries/useEntry';
 import { useWordCard } from '@/hooks/useCards';
+import { useRunAction } from '@/hooks/useRunAction';
 import { useRuntime } from '@/hooks/useRuntime';
+import { showToast } from '@/interaction/toast';
 
 interface WordDetailState extends QueryState<DictEntry | null> {
   /** What is shown, and what Save stores. `pos` and `source` default to those of the saved card. */
   draft: Required<WordDraft>;
   isSaveAvailable: boolean;
+  /** Saves the word with the first sense of `pos`, which then leads the entry. */
+  saveSense(pos: PartOfSpeech): void;
 }
 
 /** Loads the entry of `word`, pauses the lesson, and adds the word to the recent look-ups. */
 export function useWordDetail(word: WordDraft): WordDetailState {
-  const { dictionaryStore, playbackStore } = useRuntime();
+  const { t } = useTranslation();
+  const { cardStore, dictionaryStore, playbackStore } = useRuntime();
+  const runAction = useRunAction();
+  const [selectedPos, setSelectedPos] = useState<PartOfSpeech | null>(null);
   const query = useEntry(word.headword);
   const entry = query.data;
   const foundHeadword = entry?.headword;
@@ -30,9 +38,16 @@ export function useWordDetail(word: WordDraft): WordDetailState {
   }, [dictionaryStore, foundHeadword]);
 
   const tappedSource = word.source && entry ? expandSourceSpan(word.source, entry) : word.source;
+  const source = tappedSource ?? card?.source ?? null;
   return {
     ...query,
-    draft: { headword, pos: word.pos ?? card?.pos ?? null, source: tappedSource ?? card?.source ?? null },
+    draft: { headword, pos: selectedPos ?? word.pos ?? card?.pos ?? null, source },
+    saveSense: (pos) =>
+      runAction(async () => {
+        await cardStore.saveWord({ headword, pos, source });
+        setSelectedPos(pos);
+        showToast(t('dictionary.save.meaningSaved'));
+      }),
     // A word from a text can be saved before its entry loads: the entry is then downloaded later.
     isSaveAvailable: Boolean(entry ?? card) || (entry === undefined && Boolean(tappedSource)),
   };

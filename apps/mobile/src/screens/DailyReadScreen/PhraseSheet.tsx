@@ -51,7 +51,7 @@ interface PhraseSheetProps {
 export function PhraseSheet({ week, occurrence }: PhraseSheetProps): ReactNode {
   const { t } = useTranslation();
   const { openedDates } = useStore(useRuntime().dailyReadStore);
-  const { data: entry, error, refetch, draft } = useWordDetail(createPhraseDraft(occurrence));
+  const { data: entry, error, refetch, draft, saveSense } = useWordDetail(createPhraseDraft(occurrence));
   const sense = entry && selectSense(entry, draft.pos);
   // The open article counts even if its date could not be stored.
   const openedArticles = listOpenedArticles(week, [...openedDates, getPublicationDate(occurrence.article)]);
@@ -82,7 +82,7 @@ export function PhraseSheet({ week, occurrence }: PhraseSheetProps): ReactNode {
             <OccurrenceRow key={`${item.article.id}/${item.sentence.idx}`} occurrence={item} />
           ))}
         </ListGroup>
-        {sense && <EntrySections entry={entry} mainSense={sense} source={null} />}
+        {sense && <EntrySections entry={entry} mainSense={sense} source={null} onSaveSense={saveSense} />}
       </ScrollBody>
       <BottomBar isRaised>
         <SaveBar draft={draft} variant="primary" />

@@ -4,6 +4,7 @@ import { buildEntry, buildLesson, buildWordCard } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { MORNING_LESSON } from '@test/fixtures';
 import { openTestRuntime } from '@test/openTestRuntime';
+import { readStoredCards } from '@test/readStoredCards';
 import { pressControl, pressText, renderApp } from '@test/renderApp';
 import { navigationRef } from '@/navigation/navigationRef';
 
@@ -37,6 +38,19 @@ describe('the screen', () => {
     ]) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('moves a saved card to the meaning that the learner chooses', async () => {
+    const entry = buildEntry('key', { pos: 'adjective' });
+    entry.senses.push(...buildEntry('key', { pos: 'noun' }).senses);
+    const services = createTestServices();
+    services.mockApi.onPost('/dictionary/lookup').reply(200, { entries: [entry] });
+    await openWord('key', { services, cards: [buildWordCard({ headword: 'key', pos: 'adjective' })] });
+
+    await pressControl('Save this meaning');
+
+    expect(screen.getByText('/ˈtɛst/ · noun')).toBeOnTheScreen();
+    expect(await readStoredCards(services)).toMatchObject([{ pos: 'noun' }]);
   });
 
   it('shows a base entry with its credit and no empty sections', async () => {
