@@ -31,8 +31,7 @@ function selectSentence(card: WordCard, entry: DictEntry, sense: Sense): Cloze |
   );
 }
 
-function createGameWord(card: WordCard, entry: DictEntry): GameWord {
-  const sense = selectSense(entry, card.pos);
+export function createGameWord(card: WordCard, entry: DictEntry, sense: Sense): GameWord {
   const ellipses = findEntrySpans(sense.def, entry).map((span) => ({ ...span, suggestion: '…' }));
   const definition = applyCorrections(curlQuotes(sense.def), ellipses);
   return { card, entry, sense, definition, sentence: selectSentence(card, entry, sense) };
@@ -43,7 +42,7 @@ export function createGameWords(cards: readonly WordCard[], entries: readonly Di
   const entriesByKey = new Map(entries.map((entry) => [normalizeHeadword(entry.headword), entry]));
   const words = cards.flatMap((card) => {
     const entry = entriesByKey.get(normalizeHeadword(card.headword));
-    return entry ? createGameWord(card, entry) : [];
+    return entry ? createGameWord(card, entry, selectSense(entry, card.pos)) : [];
   });
   return uniqBy(words, ({ entry }) => entry);
 }

@@ -2,7 +2,7 @@ import { storyRequestSchema } from '@mynah/shared';
 import { buildEntry, NOW } from '@test/builders';
 import { buildRoundInput, STORY } from '@test/gameBuilders';
 import type { GameRound } from './GameRound';
-import { listRecentTitles, selectStoryWords, splitParagraphs } from './story';
+import { buildStoryRound, listRecentTitles, selectStoryWords, splitParagraphs } from './story';
 
 const BEFORE_DUE = new Date('2027-01-01T00:00:00Z');
 
@@ -52,4 +52,19 @@ it('numbers the blanks of a paragraph through the whole story', () => {
     ],
     after: '.',
   });
+});
+
+it('defines a word by the sense whose example the story quotes', () => {
+  const entry = buildEntry('order', { def: 'A request for food.' });
+  entry.senses.push({
+    ...entry.senses[0],
+    pos: 'verb',
+    def: 'To ask for food.',
+    example: "Let's order tea.",
+  });
+  const story = { ...STORY, text: '“Let’s order tea.”', blanks: [{ headword: 'order', start: 7, end: 12 }] };
+
+  const round = buildStoryRound(story, buildRoundInput([entry]).words, Math.random);
+
+  expect(round.words).toMatchObject([{ definition: 'To ask for food.' }]);
 });

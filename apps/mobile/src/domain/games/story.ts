@@ -10,7 +10,7 @@ import { union } from 'es-toolkit/array';
 import { curlQuotes } from '../reading/curlQuotes';
 import { isCardDue } from '../review/isCardDue';
 import type { GameRound } from './GameRound';
-import type { GameWord } from './GameWord';
+import { createGameWord, type GameWord } from './GameWord';
 import { type Random, shuffleItems } from './random';
 import { QUESTION_COUNT, type Round } from './Round';
 import { selectDistinctWords } from './synonyms';
@@ -49,13 +49,23 @@ export function listRecentTitles(rounds: readonly GameRound[]): string[] {
     .slice(0, MAX_RECENT_TITLE_COUNT);
 }
 
+/** A story may quote the example of another sense than the card's. Its hints must then give that sense. */
+function matchQuotedSense(word: GameWord, story: Story): GameWord {
+  const quotedSense = word.entry.senses.find(
+    ({ example }) => example && curlQuotes(story.text).includes(curlQuotes(example)),
+  );
+  return quotedSense ? createGameWord(word.card, word.entry, quotedSense) : word;
+}
+
 /** A blank for a word that was not requested stays as plain text. */
 export function buildStoryRound(
   story: Story,
   requestedWords: readonly GameWord[],
   random: Random,
 ): StoryRound {
-  const wordsByHeadword = new Map(requestedWords.map((word) => [word.entry.headword, word]));
+  const wordsByHeadword = new Map(
+    requestedWords.map((word) => [word.entry.headword, matchQuotedSense(word, story)]),
+  );
   const blanks = story.blanks.filter(({ headword }) => wordsByHeadword.has(headword));
   const words = blanks.flatMap(({ headword }) => wordsByHeadword.get(headword) ?? []);
   return {
