@@ -18,6 +18,8 @@ export const SCENARIOS: Scenario[] = [
       await captureScreen('loading');
       await app.waitForText(app.t('paywall.startTrial'));
       await captureScreen('offer');
+      await app.locateText(app.t('paywall.timeline.cancel.title')).scrollIntoViewIfNeeded();
+      await captureScreen('offer-timeline');
       await app.page.getByRole('link', { name: app.t('paywall.privacy') }).scrollIntoViewIfNeeded();
       await captureScreen('offer-terms');
       await app.pressControl(app.t('paywall.restore'));
@@ -33,7 +35,7 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'trial-used',
-    state: { devSettings: { purchaseToken: `fake:trial:${Date.now() - 8 * DAY_MS}`, isTrialUsed: true } },
+    state: { devSettings: { isTrialUsed: true } },
     async run(app, captureScreen) {
       await openPaywall(app);
       await app.waitForText(app.t('paywall.trialUsed'));
@@ -70,6 +72,9 @@ export const SCENARIOS: Scenario[] = [
       await openPaywall(app);
       await app.waitForText(app.t('paywall.storeUnavailable'));
       await captureScreen('store-unavailable');
+      await app.page.context().setOffline(true);
+      await app.waitForText(app.t('paywall.storeOffline'));
+      await captureScreen('offline');
     },
   },
   {

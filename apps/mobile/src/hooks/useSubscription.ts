@@ -6,7 +6,7 @@ import { useFormatDate } from './useFormatDate';
 import { useRunAction } from './useRunAction';
 import { useRuntime } from './useRuntime';
 
-interface SubscriptionSummary extends Pick<Subscription, 'status'> {
+interface SubscriptionSummary extends Pick<Subscription, 'status' | 'endsAt'> {
   title: string;
   /** The end or renewal date, or the next step. */
   detail: string;
@@ -30,6 +30,7 @@ export function useSubscription(): SubscriptionSummary {
 
   return {
     status,
+    endsAt,
     title: t(`paywall.status.${status}.title`),
     detail: getDetail(),
     openManagementPage: () => runAction(() => services.purchases.openManagementPage()),

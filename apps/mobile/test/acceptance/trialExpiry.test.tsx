@@ -28,6 +28,14 @@ it('check 11: a paid lesson opens the Paywall 8 days after the trial started', a
   expect(await screen.findByText(PAYWALL_TITLE)).toBeOnTheScreen();
 });
 
+it('says on the Paywall when the trial ended', async () => {
+  await launchAfterTrialStart(8);
+
+  await openPaidLesson();
+
+  expect(await screen.findByText('Full access ended on January 20, 2027')).toBeOnTheScreen();
+});
+
 it('opens a paid lesson 6 days after the trial started', async () => {
   await launchAfterTrialStart(6);
 

@@ -13,7 +13,9 @@ import {
   SkeletonBlock,
 } from '@/components/common';
 import { useCourses } from '@/hooks/queries/useCourses';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { PurchaseControls } from '@/hooks/usePurchaseAction';
+import { useSubscription } from '@/hooks/useSubscription';
 import type { PurchaseResult } from '@/stores/entitlementStore';
 import { RADII } from '@/theme';
 import { BenefitList, FreeFeatureList } from './FeatureLists';
@@ -35,15 +37,17 @@ export function OfferView({ lessonId, controls, result }: OfferViewProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const offer = useOffer();
   const terms = offer.data;
+  const { endsAt, detail } = useSubscription();
   const { data: courses = [] } = useCourses();
   const lesson = courses.flatMap((course) => course.lessons).find(({ id }) => id === lessonId);
 
   return (
     <>
       <ScrollBody contentContainerStyle={styles.body}>
-        <Illustration name="paywall" style={styles.illustration} />
+        {!isShortWindow && <Illustration name="paywall" style={styles.illustration} />}
         <View style={styles.titles}>
           <AppText variant="label" color="primary">
             {t('paywall.name')}
@@ -62,7 +66,9 @@ export function OfferView({ lessonId, controls, result }: OfferViewProps): React
           </Skeleton>
         )}
         {terms?.isTrialEligible === true && <TrialTimeline {...terms} />}
-        {terms?.isTrialEligible === false && <Notice icon="info-outline" message={t('paywall.trialUsed')} />}
+        {terms?.isTrialEligible === false && (
+          <Notice icon="info-outline" message={endsAt ? detail : t('paywall.trialUsed')} />
+        )}
         <FreeFeatureList />
         {terms && (
           <AppText variant="caption" color="textSecondary">

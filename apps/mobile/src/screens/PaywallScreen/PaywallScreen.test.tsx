@@ -38,6 +38,15 @@ it.each(['Start 7-day trial', 'Subscribe'])('opens the chosen lesson after “%s
   expect(navigationRef.getCurrentRoute()).toMatchObject(READER_ROUTE);
 });
 
+it('returns to the open reader instead of stacking another', async () => {
+  await renderApp({ services, route: ['LessonReader', { lessonId: 'morning' }] });
+  await act(async () => navigationRef.navigate('Paywall', { lessonId: 'morning' }));
+
+  await pressControl('Subscribe');
+
+  expect(navigationRef.getRootState()?.routes).toMatchObject([{ name: 'Tabs' }, { name: 'LessonReader' }]);
+});
+
 it('confirms a purchase that no lesson led to', async () => {
   await renderApp({ services, route: ['Paywall'] });
 

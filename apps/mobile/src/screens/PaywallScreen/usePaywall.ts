@@ -30,7 +30,7 @@ export function usePaywall({ navigation, route }: ScreenProps<'Paywall'>): Paywa
   const isFocused = useIsFocused();
 
   function leavePaywall(): void {
-    if (lessonId) navigation.replace('LessonReader', { lessonId });
+    if (lessonId) navigation.popTo('LessonReader', { lessonId });
     else navigation.goBack();
   }
 
