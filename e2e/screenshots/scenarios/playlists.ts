@@ -90,6 +90,7 @@ export const SCENARIOS: Scenario[] = [
       await captureScreen('undo');
       await app.pressControl(app.t('common.undo'));
       await app.page.context().setOffline(true);
+      await app.locateText(app.t('playlists.unplayableOffline')).scrollIntoViewIfNeeded();
       await captureScreen('offline');
     },
   },

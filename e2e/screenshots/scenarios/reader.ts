@@ -26,6 +26,8 @@ export const SCENARIOS: Scenario[] = [
       await captureScreen('playing');
       await scrollScreen(app);
       await app.waitForText(app.t('reader.backToSentence'));
+      // The content's bottom padding grows with the button.
+      await scrollScreen(app);
       await captureScreen('scrolled-away');
       await app.pressControl(app.t('reader.backToSentence'));
       await app.pressText('take');

@@ -28,14 +28,16 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
       <Icon name={icon} size={20} color={tone} />
-      <AppText style={styles.message}>{message}</AppText>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color={tone} align="right">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <AppText style={styles.message}>{message}</AppText>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <AppText variant="label" color={tone}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -49,11 +51,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: RADII.button,
   },
-  message: { flex: 1, paddingVertical: 12 },
+  // The action moves below a message that does not fit beside it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+    paddingVertical: 12,
+  },
+  message: { flexGrow: 1, flexShrink: 1 },
   action: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
-    maxWidth: '35%',
+    marginVertical: -10,
     justifyContent: 'center',
   },
 });

@@ -9,7 +9,7 @@ import type { Segment } from '@/domain/reading/splitSentences';
 import { useReadingPlayback } from '@/hooks/usePlayback';
 import { useRuntime } from '@/hooks/useRuntime';
 import { isPlaybackActive } from '@/stores/playback/playbackState';
-import { GUTTER, SHADOWS, type Tone } from '@/theme';
+import { GUTTER, MIN_TARGET_SIZE, SHADOWS, type Tone } from '@/theme';
 import { Button } from '../common';
 import { SentenceRow } from './SentenceRow';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
@@ -17,6 +17,8 @@ import { useOpenWordDetail } from './useOpenWordDetail';
 import { useSegments } from './useSegments';
 import { useSentenceScroll } from './useSentenceScroll';
 import { useWakeLock } from './useWakeLock';
+
+const BACK_BUTTON_MARGIN = 12;
 
 interface ReaderProps {
   reading: Reading;
@@ -66,6 +68,7 @@ function ReaderBody({
   );
   const scrollRef = useRef<ScrollView>(null);
   const sentenceScroll = useSentenceScroll(scrollRef, currentIndex, topInset);
+  const [backButtonHeight, setBackButtonHeight] = useState(MIN_TARGET_SIZE);
   // A learner who reads along does not touch the screen.
   useWakeLock(isPlaying);
 
@@ -105,7 +108,8 @@ function ReaderBody({
       <ScrollView
         ref={scrollRef}
         testID="reader"
-        contentContainerStyle={styles.content}
+        // The padding lets the footer scroll clear of the floating button.
+        contentContainerStyle={{ paddingBottom: backButtonHeight + 2 * BACK_BUTTON_MARGIN }}
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => sentenceScroll.setViewportHeight(nativeEvent.layout.height)}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
@@ -134,6 +138,7 @@ function ReaderBody({
           icon="my-location"
           size="small"
           onPress={sentenceScroll.startFollowing}
+          onLayout={({ nativeEvent }) => setBackButtonHeight(nativeEvent.layout.height)}
           style={styles.backButton}
         />
       )}
@@ -143,11 +148,9 @@ function ReaderBody({
 
 const styles = StyleSheet.create({
   reader: { flex: 1 },
-  // The bottom padding lets the footer scroll clear of the floating button.
-  content: { paddingBottom: 68 },
   backButton: {
     position: 'absolute',
-    bottom: 12,
+    bottom: BACK_BUTTON_MARGIN,
     alignSelf: 'center',
     marginHorizontal: GUTTER,
     boxShadow: SHADOWS.raised,

@@ -55,11 +55,16 @@ export function CourseSection({ course }: { course: Course }): ReactNode {
         />
         <GroupDownloadButton lessons={lessons} />
       </View>
-      <AppText variant="caption" color="textSecondary" style={styles.description}>
-        {completedCount > 0
-          ? `${course.description} · ${t('library.lessonsDone', { done: completedCount, total: lessons.length })}`
-          : course.description}
-      </AppText>
+      <View style={styles.details}>
+        <AppText variant="caption" color="textSecondary" style={styles.description}>
+          {course.description}
+        </AppText>
+        {completedCount > 0 && (
+          <AppText variant="label" color="primary">
+            {t('library.lessonsDone', { done: completedCount, total: lessons.length })}
+          </AppText>
+        )}
+      </View>
       {lessons.map((lesson) => (
         <LessonRow
           key={lesson.id}

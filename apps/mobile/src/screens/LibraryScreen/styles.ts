@@ -14,5 +14,14 @@ export const useStyles = createStylesHook(({ colors }) => ({
   },
   heading: { flexDirection: 'row', alignItems: 'center', marginTop: 4, marginRight: -10 },
   title: { flex: 1, paddingVertical: 8 },
-  description: { marginTop: -6, marginBottom: 8, pointerEvents: 'none' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    marginTop: -6,
+    marginBottom: 8,
+    pointerEvents: 'none',
+  },
+  description: { flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Cover, IconButton } from '@/components/common';
 import { DownloadButton } from '@/components/lesson/DownloadButton';
 import type { Reading } from '@/domain/reading/Reading';
@@ -23,7 +23,7 @@ export function NowPlaying({ reading, height, onOpenText }: NowPlayingProps): Re
   const { t } = useTranslation();
   const lessonsById = useLessonLookup();
   const lesson = reading.kind === 'lesson' && lessonsById.get(reading.id);
-  const isTall = height >= MIN_TALL_HEIGHT;
+  const isTall = height / useWindowDimensions().fontScale >= MIN_TALL_HEIGHT;
   return (
     <View style={[styles.nowPlaying, isTall && styles.tallNowPlaying, { height }]}>
       <Cover url={reading.coverUrl} style={styles.cover} />

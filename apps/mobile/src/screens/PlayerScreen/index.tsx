@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Header,
@@ -18,7 +18,7 @@ import { styles } from './styles';
 import { UpNext } from './UpNext';
 import { usePlayer } from './usePlayer';
 
-/** In a playlist, the rest of a taller screen shows what is next. */
+/** In a playlist, the rest of a taller screen shows what is next. It scales with the system text size. */
 const MAX_HEIGHT_IN_PLAYLIST = 510;
 
 export function PlayerScreen(): ReactNode {
@@ -27,6 +27,7 @@ export function PlayerScreen(): ReactNode {
   const autoScroll = useAutoScroll();
   const [bodyHeight, setBodyHeight] = useState(MAX_HEIGHT_IN_PLAYLIST);
   const availableHeight = bodyHeight - useSafeAreaInsets().bottom - GUTTER;
+  const { fontScale } = useWindowDimensions();
 
   function renderBody(): ReactNode {
     if (reading) {
@@ -34,7 +35,9 @@ export function PlayerScreen(): ReactNode {
         <ScrollBody hasBottomInset contentContainerStyle={styles.body} {...autoScroll.scrollViewProps}>
           <NowPlaying
             reading={reading}
-            height={playlist ? Math.min(availableHeight, MAX_HEIGHT_IN_PLAYLIST) : availableHeight}
+            height={
+              playlist ? Math.min(availableHeight, MAX_HEIGHT_IN_PLAYLIST * fontScale) : availableHeight
+            }
             onOpenText={() => openText(reading)}
           />
           {playlist && <UpNext playlist={playlist} autoScroll={autoScroll} />}
