@@ -26,6 +26,12 @@ describe('a grammar fix in a long sentence', () => {
     expect((await verifyCorrection(input, 'like', 'likes')).confirmedErrors).toHaveLength(1);
   });
 
+  it('is dropped when it adds "the" and the sentence is not verified', async () => {
+    const input = 'We want to see world, and the old brown fence quietly argues with seven purple zorblats.';
+
+    expect((await verifyCorrection(input, 'world', 'the world')).confirmedErrors).toEqual([]);
+  });
+
   it('is dropped when its clause is not verified', async () => {
     const input = 'My sister like the old brown fence of seven purple arguments under a liquid pension.';
 

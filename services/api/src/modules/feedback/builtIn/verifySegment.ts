@@ -63,16 +63,14 @@ function hasReliableParse(
   correction: Correction,
   corrections: Correction[],
 ): boolean {
-  const [wordFormFindings = []] = analyze(text).findingsByStage;
-  if (wordFormFindings.some((finding) => overlapsSpan(finding, correction))) return true;
+  const [wordFormFindings = [], ...laterFindings] = analyze(text).findingsByStage.map((findings) =>
+    findings.filter((finding) => overlapsSpan(finding, correction)),
+  );
+  if (wordFormFindings.length > 0) return true;
   const analysis = analyze(applyCorrections(text, corrections));
   if (analysis.words.length <= MAX_SHORT_SENTENCE_WORD_COUNT) return true;
   // Whether a noun is definite depends on the rest of the sentence.
-  if (
-    analyze(text)
-      .findingsByStage.flat()
-      .some((finding) => finding.kind === 'definiteArticle' && overlapsSpan(finding, correction))
-  )
+  if (laterFindings.flat().some(({ kind }) => kind === 'definiteArticle'))
     return isVerifiedSentence(analysis);
   const correctedSpan = mapToCorrected(correction, corrections);
   return analysis.phrases.some(

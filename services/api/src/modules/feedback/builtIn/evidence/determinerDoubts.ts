@@ -10,7 +10,7 @@ const ABSTRACTIONS = parseWordSet(
 
 /** These imply an owner, which makes them definite: "the benefits" of whatever is being discussed. */
 const RELATIONAL_NOUNS = parseWordSet(
-  'advantage benefit consequence cost detail disadvantage drawback family kid neighbor neighbour opportunity reason result rule ticket',
+  'advantage benefit bill consequence cost detail disadvantage drawback family kid neighbor neighbour opportunity reason result rule ticket',
 );
 
 function hasDeterminer(noun: Word, pattern: RegExp): boolean {

@@ -118,6 +118,16 @@ const SUSPECT_PATTERNS = parseSearchPatterns(`
   @reason|@solution of <Object>
   @way for <VerbPhrase.gerund>
   in our days
+  @rob my|his|her|our|their phone|wallet|bag|bike|car|money|passport|purse
+  @go shopping|swimming|fishing|skiing|camping to the|a|<Name>
+  @spend <Object.period>|<Object.duration>|<Object.event> to <Verb>
+  @marry <TimePhrase>|<PrepositionalPhrase> with <Name>|him|her
+  a very|really kindly <Noun>
+  @study|@work|@read|@go|@walk out? in the night $
+  @go to travel|trip
+  @think so i|it|he|she|we|they|you|that
+  @look for <VerbPhrase.gerund>
+  met <Object> for <Number> years
   they|we <Verb> <Object>? only? by itself
   a|an <Adjective> air? travel|health|behavior|behaviour|weather|progress|advice|information|knowledge $|<Auxiliary>|<Preposition>|because
   amount of <Noun.plural>

@@ -131,7 +131,8 @@ function weighTenseSequence(verb: Word): number {
       (hasAdverb(verb, /^(?:here|so far)$/) ||
         matchesText(findDependent(mainVerb, 'object'), ACQUISITION_PATTERN) ||
         subordinator?.text === 'because');
-    return isLastingOpinion || hasPresentTime(verb) || findFutureTime(verb) ? 0 : 1;
+    const isUntilNow = isPerfect(verb) && hasAdverb(verb, /^(?:ever since|since then)$/);
+    return isLastingOpinion || isUntilNow || hasPresentTime(verb) || findFutureTime(verb) ? 0 : 1;
   }
   const isSimultaneous = /^(?:when|while|after|before|until|as soon as)$/.test(subordinator?.text ?? '');
   if (!isPresentOrFuture(mainVerb) || !isPastTense(verb)) return 0;

@@ -119,7 +119,6 @@ export const STRUCTURE_EXAMPLES: Partial<Record<MistakeKind, Record<string, stri
   },
   similarMeaning: {
     'teach|teaches|taught': 'My aunt taught me to swim.',
-    'steal|stole|stolen': 'Someone stole my bike.',
     remind: 'Please remind me to buy milk.',
     really: 'I really like this song.',
     hard: 'She works hard.',

@@ -9,7 +9,7 @@ const DEFINITE_START_PATTERN = /^(?:the|my|your|his|her|its|our|their|this|that|
 const SELECTIVE_START_PATTERN = /^(?:same|first|second|third|whole|main|only|best|worst|\w{3,}[^r]est)$/;
 
 const USUALLY_UNCOUNTED = parseWordSet(
-  'baseball basketball food football hair help sleep staff television tv volleyball',
+  'baseball basketball cereal food football hair help sleep staff television tv volleyball',
 );
 const COUNTED_WHEN_MODIFIED =
   parseWordSet(`activity adventure age agreement belief business chance change character childhood choice cinema

@@ -44,7 +44,7 @@ function checkAdjectiveModifier({ head: adjective }: Phrase, nominal: Phrase): O
   if (isAttestedModifier(adjective, nominal.head) || nominal.head.lemma === 'one') return true;
   if (hasTrait(adjective, 'general', 'colour')) return addDoubt(0.05, 0.3);
   // An abstract noun combines with fewer adjectives.
-  return addDoubt(hasTrait(nominal.head, ...CONCRETE_TRAITS, 'person') ? 0.3 : 0.6, 0.9);
+  return addDoubt(hasTrait(nominal.head, ...CONCRETE_TRAITS, 'person') ? 0.3 : 0.8, 0.9);
 }
 
 /** "Boiled eggs", "a growing city". */

@@ -52,7 +52,7 @@ it('keeps a target phrase that the learner used', async () => {
 });
 
 it('offers the longest verified sentence when no pattern applies', async () => {
-  const feedback = await checkAnswer('I have a cat. My cat sleeps on the sofa.', { mode: 'speak' });
+  const feedback = await checkAnswer('We have a cat. My cat sleeps on the sofa.', { mode: 'speak' });
 
   expect(feedback?.upgrade?.improved).toBe('My cat sleeps on the sofa.');
 });

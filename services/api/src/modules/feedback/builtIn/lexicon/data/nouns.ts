@@ -99,5 +99,6 @@ export const NOUN_TRAITS = {
 export const LOANWORDS = `acai anime ao_dai app arepa asado baijiu banh banh_mi baozi bento bibimbap boba
   bookshop brigadeiro bulgogi bun_cha cafe café caipirinha ceviche churrasco churro cosplay coxinha dim_sum
   e-book emoji empanada feijoada flatmate gyoza hanami hanbok hotpot jiaozi k-drama k-pop kimbap kimchi kpop
-  mahjong manga matcha miso mochi mooncake onigiri onsen paella pho podcast ramen reggaeton sashimi selfie
-  smartphone soba soju takoyaki tamale tapa tempura tteokbokki udon vlog washing-up wifi youtuber`;
+  livestream lockdown mahjong manga matcha miso mochi mooncake onigiri onsen paella pho playlist podcast
+  ramen reggaeton sashimi screenshot selfie smartphone smartwatch soba soju staycation takoyaki tamale tapa
+  tempura tteokbokki udon vlog washing-up webinar wifi youtuber`;

@@ -57,21 +57,22 @@ export const NOUN_PREPOSITIONS = {
     space support talent thanks ticket time way`,
   in: `belief career change confidence decline decrease degree difference difficulty drop experience faith fall
     growth improvement increase interest investment mistake part progress reduction rise role skill success`,
-  on: `advice attack thought ban book comment effect emphasis expert eye focus impact impression influence information
+  on: `advice attack deposit discount thought ban book comment effect emphasis expert eye focus impact impression influence information
     limit opinion pressure report research restriction tax view`,
   to: `access addiction shock surprise alternative answer approach attention attitude birth contribution damage danger door
     email entrance flight goodbye guide harm hello introduction invitation journey key letter message path
     reaction reply response right rise road secret solution threat ticket train trip visit way`,
   against: `argument fight law prejudice protest reason rule war`,
   at: `attempt glance look try`,
-  from: `example income profit view`,
+  from: `break call example income message profit view`,
   with: `appointment argument communication connection contact conversation difficulty experience friend help
     interview love matter meeting problem relationship touch trouble`,
 };
 
 /** The nouns that each preposition takes in an adverbial of place, time or manner. */
 export const PREPOSITION_OBJECTS = {
-  at: `age airport harbor harbour hostel nursery reception resort salon studio bakery bookshop bookstore bank bar beach beginning bottom bus_stop cafe café camp center centre church cinema
+  at: `age airport agency aquarium branch cafeteria canteen campsite firm gallery garage harbor harbour hostel kindergarten
+    lab pharmacy playground pub shelter stall temple warehouse workshop nursery reception resort salon studio bakery bookshop bookstore bank bar beach beginning bottom bus_stop cafe café camp center centre church cinema
     clinic club coffee_shop college company concert conference corner cost counter desk door end entrance event
     expense factory festival front gate gym hospital hotel house level library mall market meeting moment museum
     office pace park party place point pool price rate restaurant school shop speed stadium stage start station
@@ -83,7 +84,8 @@ export const PREPOSITION_OBJECTS = {
     plane planet plate platform radio right river road roof sand scale screen shelf ship shoulder side sidewalk
     site smartphone sofa stage stair stove street subject subway surface table team telephone topic tour train
     tram tree trip wall way website weekday weekend`,
-  in: `free_time bookshop cafe café chemistry corner hostel math maths phase queue section sphere traffic wood spare_time accident afternoon age air article autumn bed book car case century childhood class condition country
+  in: `free_time accounting backyard design education engineering finance marketing medicine tourism yard
+    bookshop cafe café chemistry corner hostel math maths phase queue section sphere traffic wood spare_time accident afternoon age air article autumn bed book car case century childhood class condition country
     countryside culture dark day decade direction dream end environment essay evening exam eye face fall family
     field film form future game garden hand head heart history hour hurry industry job lake language lesson letter
     life line market meeting middle mind minute mirror moment month mood morning mountain movie news newspaper
@@ -103,7 +105,7 @@ export const BARE_NOUN_PHRASES = {
   by: `accident air airplane bicycle bike boat bus car card chance credit_card email ferry hand heart law mail
     metro midnight mistake motorbike motorcycle nature noon phone plane scooter sea ship subway surprise taxi
     telephone train tram`,
-  for: `bed dessert rent sale`,
+  for: `bed dessert rent sale school work`,
   from: `bed high_school home scratch`,
   in: `advance bed bloom cash charge church class college common control court danger debt detail
     elementary_school fashion front half high_school history hospital jail kindergarten life line love

@@ -65,6 +65,7 @@ export const comparisonWord = definePatternRule(
   @be much|far? more|less <Adjective> [that] <Object> $ => than
   more|less|rather [then] <Number>|a|an|just => than
   the same <Noun>? [than|like] <Object> => as
+  @be the same age|height|size [with] <Object> => as
   @be not|n't? as <Adjective.base> [than|like] <Object> => as
   [very] <Adjective.comparative> $|than|now => much
   `,

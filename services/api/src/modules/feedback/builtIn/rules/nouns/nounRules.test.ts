@@ -66,3 +66,8 @@ describeRule('uncountablePlural', uncountablePlural, {
   flagged: ['We need new [furnitures>furniture].'],
   correct: ['She researches rare plants.'],
 });
+
+describeRule('pronounCase after a word that can start a clause', pronounCase, {
+  flagged: ['Ana arrived after [he>him].'],
+  correct: ['I take a bath and after I go to bed.'],
+});

@@ -11,6 +11,9 @@ export const pronounCase = defineViolationRule('pronounCase', ({ word: pronoun }
   const replacement = (pronoun.relation === 'subject' ? SUBJECT_FORMS : OBJECT_FORMS).get(pronoun.text);
   if (!replacement || !sentence.isComplete || matchesText(pronoun.previous, /^(?:than|as|like|but|except)$/))
     return null;
+  // In "and after I go to bed", the pronoun is the subject of the verb.
+  if (matchesText(pronoun.previous, /^(?:after|before|since|until)$/) && pronoun.next?.wordClass === 'Verb')
+    return null;
   // In "it hurt they feelings", a possessive was meant.
   if (pronoun.relation !== 'subject' && matchesText(pronoun.next, /ing$/)) return null;
   if (pronoun.relation !== 'subject')

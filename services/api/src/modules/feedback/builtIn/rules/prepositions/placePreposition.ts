@@ -18,6 +18,7 @@ export const placePreposition = definePatternRule(
   ^ [on] this|the photo|picture ,|i|we|you|there|my => in
   @go|@travel|@come|@commute <PrepositionalPhrase>|there|home? [in|on|with] bus|car|train|plane|airplane|taxi|bike|bicycle|motorbike|subway !<Noun> => by
   [on] the fresh air => in
+  city|town|village [on] <Name.place> $ => in
   @be|@go [in] holiday|vacation !<Noun> => on
   @travel [through|with] air $|is|has|and => by
   `,

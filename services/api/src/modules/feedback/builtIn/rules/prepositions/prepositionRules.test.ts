@@ -6,12 +6,17 @@ import { placePreposition } from './placePreposition';
 import { sinceOrFor, timePreposition } from './timePreposition';
 
 describeRule('dependentPreposition', dependentPreposition, {
-  flagged: ['It depends [of>on] the price.', 'She is married [with>to] a doctor.'],
+  flagged: [
+    'We arrived [at>in] Paris yesterday.',
+    'We went [to>on] a trip.',
+    'It depends [of>on] the price.',
+    'She is married [with>to] a doctor.',
+  ],
   correct: ['She is married with a child.'],
 });
 
 describeRule('extraPreposition', extraPreposition, {
-  flagged: ['We [discussed about>discussed] the plan.'],
+  flagged: ['I like both [of cats>cats] and dogs.', 'We [discussed about>discussed] the plan.'],
   correct: ['We talked about the plan.', 'The new rules kick in next month.'],
 });
 
@@ -26,7 +31,7 @@ describeRule('missingPreposition', missingPreposition, {
 });
 
 describeRule('placePreposition', placePreposition, {
-  flagged: ['I found it [in>on] the internet.'],
+  flagged: ['She is [in>on] holiday.', 'I found it [in>on] the internet.'],
   correct: ['I am interested in the internet.'],
 });
 
@@ -36,6 +41,6 @@ describeRule('sinceOrFor', sinceOrFor, {
 });
 
 describeRule('timePreposition', timePreposition, {
-  flagged: ['I have a class [in>on] Tuesday.'],
+  flagged: ['I get up [on>at] seven.', 'I have a class [in>on] Tuesday.'],
   correct: ['I have a class in March.'],
 });

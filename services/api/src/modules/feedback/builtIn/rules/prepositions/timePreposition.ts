@@ -31,6 +31,7 @@ export const sinceOrFor = definePatternRule(
   [since] <Number>|many|several|a <Adjective>|few? @year|@month|@week|@day|@hour|@minute !ago|old|before|after|of => for
   [since] a long time !ago => for
   @live|@work|@study|@stay|@wait|@sleep|there|here|<Name> [during] <Number>|many|several years|months|weeks|days|hours|minutes !of => for
+  @live|@work|@study|@stay|@wait|@sleep|there|here [during] a|an year|month|week|hour $ => for
   @have <Adverb>? been? <Verb> here|there|<Name>|<PrepositionalPhrase>? [from] <Number.year> $ => since
   `,
 );

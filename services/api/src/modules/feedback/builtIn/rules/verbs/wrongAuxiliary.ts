@@ -7,6 +7,7 @@ export const wrongAuxiliary = definePatternRule(
   ^ [do] you hungry|thirsty|busy|happy|ready|sure|tired|married|ok|okay|afraid|interested|sleepy => are
   i [do] n't|not very? hungry|thirsty|busy|happy|ready|sure|tired|married|afraid|interested|sleepy|good => am
   he|she|it [does] n't|not very? hungry|busy|happy|ready|sure|tired|married|afraid|good|easy|expensive|big => is
+  he|she|it|that [does] n't|not right|wrong $ => is
   we|they|you [do] n't|not very? hungry|busy|happy|ready|sure|tired|married|afraid|interested => are
   i [have] hungry|thirsty|sleepy|afraid|hunger $|and|now|because|of => am
   it [makes] very? cold|hot $|today|in|here|outside => is

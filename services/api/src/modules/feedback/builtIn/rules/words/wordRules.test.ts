@@ -23,8 +23,19 @@ describeRule('collocationPhrase', collocationPhrase, {
 });
 
 describeRule('fixedPhrase', fixedPhrase, {
-  flagged: ['[In>On] the other hand, it is cheap.'],
-  correct: ['She held a cup in the other hand.'],
+  flagged: [
+    '[In>On] the other hand, it is cheap.',
+    'She said [me goodbye>goodbye to me].',
+    'He [gave to>gave] me a pen.',
+    'I [feel myself>feel] lonely.',
+    'My bag is not [big>as big] as yours.',
+    'I asked [a>for] help.',
+  ],
+  correct: [
+    'She held a cup in the other hand.',
+    'It is the best film I have ever seen.',
+    'It looks like old wood.',
+  ],
 });
 
 describeRule('mistypedWord', mistypedWord, {
@@ -33,12 +44,12 @@ describeRule('mistypedWord', mistypedWord, {
 });
 
 describeRule('similarMeaning', similarMeaning, {
-  flagged: ['She [said>told] me that she was busy.'],
+  flagged: ['Please [remember>remind] me to call her.', 'She [said>told] me that she was busy.'],
   correct: ['She said that she was busy.'],
 });
 
 describeRule('similarSpelling', similarSpelling, {
-  flagged: ['I want to [loose>lose] weight.'],
+  flagged: ['I have [an other>another] idea.', 'I want to [loose>lose] weight.'],
   correct: ['I like loose clothes.'],
 });
 
