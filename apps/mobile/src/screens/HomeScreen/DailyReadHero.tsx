@@ -1,7 +1,7 @@
 import type { DailyRead, DailyReadWeek } from '@mynah/shared';
 import { useNavigation } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -72,10 +72,17 @@ function ArticleHero({ week, article, isRead }: ArticleHeroProps): ReactNode {
 
 /** Today's article, or the latest one on the phone. */
 export function DailyReadHero(): ReactNode {
+  const navigation = useNavigation();
   const today = useToday();
   const { week, isPending, error, refetch } = useWeek(today);
   const { openedDates } = useStore(useRuntime().dailyReadStore);
   const article = week && selectDefaultArticle(week, today, openedDates);
+
+  // Home stays mounted, and a cached article has no retry button.
+  useEffect(
+    () => (error ? navigation.addListener('focus', refetch) : undefined),
+    [error, navigation, refetch],
+  );
 
   if (article)
     return (

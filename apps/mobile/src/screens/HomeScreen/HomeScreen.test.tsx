@@ -186,6 +186,19 @@ describe('without the API', () => {
     expect(await screen.findByText('Daily Read · Jan 11 · 2 min')).toBeOnTheScreen();
   });
 
+  it('loads today’s article on returning to Home after an outage', async () => {
+    const services = await fillCache();
+    services.clock.now = new Date('2027-01-18T09:00');
+    const { request } = services.httpClient.interceptors;
+    const interceptorId = request.use(() => Promise.reject(new Error('Network Error')));
+    await renderApp({ services, route: ['Saved'] });
+    request.eject(interceptorId);
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Money 1')).toBeOnTheScreen();
+  });
+
   it('asks for a connection when nothing is cached', async () => {
     const services = createDailyReadServices();
     services.connectivity.setIsOnline(false);
