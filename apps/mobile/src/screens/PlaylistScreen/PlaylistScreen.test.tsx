@@ -212,12 +212,12 @@ describe('playing a playlist', () => {
     expect(await findRow(/^The Sunday market.*Now playing/)).toBeOnTheScreen();
   });
 
-  it('says so when nothing can be played offline', async () => {
+  it('repeats its offline notice in a toast when Play has nothing to play', async () => {
     const { connectivity } = await renderPlaylist();
     act(() => connectivity.setIsOnline(false));
 
     await pressControl('Play');
 
-    expect(screen.getByText(/Nothing here is ready offline/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/Nothing here is ready offline/)).toHaveLength(2);
   });
 });
