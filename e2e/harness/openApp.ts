@@ -39,6 +39,18 @@ function createTextScaleScript(textScale: number): string {
   }`;
 }
 
+/**
+ * A phone draws CJK fallback glyphs in the weight of the font file, and a browser in the CSS `font-weight`.
+ * This copies the weight from each family name, such as `BeVietnamPro_700Bold`, into its style rule.
+ */
+const FONT_WEIGHT_SCRIPT = `{
+  const { insertRule } = CSSStyleSheet.prototype;
+  CSSStyleSheet.prototype.insertRule = function (rule, index) {
+    const weightedRule = rule.replace(/font-family:\\w+_(\\d00)\\w+/, '$&;font-weight:$1;font-synthesis:none');
+    return insertRule.call(this, weightedRule, index);
+  };
+}`;
+
 export async function openApp(
   browser: Browser,
   urls: StackUrls,
@@ -58,6 +70,7 @@ export async function openApp(
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await context.addInitScript(createTextScaleScript(device.textScale));
+  await context.addInitScript(FONT_WEIGHT_SCRIPT);
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, RADII } from '@/theme';
+import { createStylesHook, RADII, SHADOWS } from '@/theme';
 import { AppText, Icon, type IconName } from '../common';
 
 /** A pill over the top left corner of a cover that fills the same parent. */
@@ -29,6 +29,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 6,
     borderRadius: RADII.card,
     backgroundColor: colors.onImage,
+    boxShadow: SHADOWS.raised,
   },
   text: { flexShrink: 1 },
 }));

@@ -62,6 +62,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: '90%',
     paddingHorizontal: 16,
     borderRadius: RADII.button,
+    // Separates the toast from a picture beneath it.
+    borderWidth: 2,
+    borderColor: colors.background,
     backgroundColor: colors.textPrimary,
     boxShadow: SHADOWS.raised,
   },

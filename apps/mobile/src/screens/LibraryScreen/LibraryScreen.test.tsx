@@ -90,6 +90,16 @@ it('opens from the cache offline', async () => {
   expect(listCourseTitles()).toEqual(['Everyday rhythms']);
 });
 
+it('leads to Downloads from a lesson that is not available offline', async () => {
+  const services = createServices();
+  services.connectivity.setIsOnline(false);
+  await renderApp({ services, route: ['LessonReader', { lessonId: 'morning' }] });
+
+  await pressControl('Downloads');
+
+  expect(await screen.findByText('Take lessons with you')).toBeOnTheScreen();
+});
+
 it('loads on retry after a failure', async () => {
   const services = createServices();
   services.mockApi.onGet('/courses').networkError();

@@ -1,4 +1,4 @@
-import { createStylesHook, RADII } from '@/theme';
+import { createStylesHook, RADII, SHADOWS } from '@/theme';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   cover: { width: '100%', aspectRatio: 2.1, borderRadius: RADII.card },
@@ -11,6 +11,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 4,
     borderRadius: RADII.card,
     backgroundColor: colors.onImage,
+    boxShadow: SHADOWS.raised,
   },
   heading: { flexDirection: 'row', alignItems: 'center', marginTop: 4, marginRight: -10 },
   title: { flex: 1, paddingVertical: 8 },

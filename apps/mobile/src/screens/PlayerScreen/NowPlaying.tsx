@@ -5,6 +5,7 @@ import { AppText, Cover, IconButton } from '@/components/common';
 import { DownloadButton } from '@/components/lesson/DownloadButton';
 import type { Reading } from '@/domain/reading/Reading';
 import { useLessonLookup } from '@/hooks/useLessonLookup';
+import { DailyReadCover } from './DailyReadCover';
 import { PlayerControls } from './PlayerControls';
 import { SpokenSentence } from './SpokenSentence';
 import { styles } from './styles';
@@ -26,7 +27,11 @@ export function NowPlaying({ reading, height, onOpenText }: NowPlayingProps): Re
   const isTall = height / useWindowDimensions().fontScale >= MIN_TALL_HEIGHT;
   return (
     <View style={[styles.nowPlaying, isTall && styles.tallNowPlaying, { height }]}>
-      <Cover url={reading.coverUrl} style={styles.cover} />
+      {reading.date === undefined ? (
+        <Cover url={reading.coverUrl} style={styles.cover} />
+      ) : (
+        <DailyReadCover url={reading.coverUrl} date={reading.date} style={styles.cover} />
+      )}
       <View style={styles.titleRow}>
         <View style={styles.fill}>
           <AppText role="heading" variant="section" numberOfLines={2}>

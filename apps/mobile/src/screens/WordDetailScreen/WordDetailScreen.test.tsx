@@ -1,4 +1,4 @@
-import type { DictEntry, Lesson, Token } from '@mynah/shared';
+import type { DictEntry, Lesson, Token, WordCard } from '@mynah/shared';
 import { act, screen } from '@testing-library/react-native';
 import { buildEntry, buildLesson, buildWordCard } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
@@ -11,10 +11,10 @@ import { navigationRef } from '@/navigation/navigationRef';
 const openWord = (headword: string, options: Parameters<typeof renderApp>[0] = {}) =>
   renderApp({ ...options, route: ['WordDetail', { headword }] });
 
-function openLesson(lesson: Lesson) {
+function openLesson(lesson: Lesson, cards: WordCard[] = []) {
   const services = createTestServices();
   services.mockApi.onGet(`/lessons/${lesson.id}`).reply(200, lesson);
-  return renderApp({ services, route: ['LessonReader', { lessonId: lesson.id }] });
+  return renderApp({ services, cards, route: ['LessonReader', { lessonId: lesson.id }] });
 }
 
 /** Builds a lesson of one sentence whose first word has the part of speech `pos`. */
@@ -122,6 +122,14 @@ describe('the screen', () => {
     expect(await screen.findByText('Not in the dictionary')).toBeOnTheScreen();
   });
 
+  it('leads to the Dictionary from an unknown word', async () => {
+    await openWord('zzyzx');
+
+    await pressControl('Search the dictionary');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Dictionary');
+  });
+
   it('returns to the word after a nearby word was opened', async () => {
     const services = createTestServices();
     services.mockApi.onGet('/dictionary/completions').reply(200, { entries: [buildEntry('habitual')] });
@@ -190,5 +198,51 @@ describe('the sheet', () => {
     await pressControl('Save word');
 
     expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  });
+});
+
+describe('a word with two senses of one part of speech', () => {
+  const PIANO_SENSE = { pos: 'noun', def: 'A part of a piano.' } as const;
+
+  async function tapKey(tokenFields: Partial<Token>, cards: WordCard[] = []) {
+    const entry = buildEntry('key', { def: 'It opens a lock.' });
+    entry.senses.push(...buildEntry('key', PIANO_SENSE).senses);
+    const lesson = buildLesson('piano', ['This key sticks.']);
+    Object.assign(lesson.sentences[0]!.tokens[1]!, tokenFields);
+    const services = await openLesson(lesson, cards);
+    services.mockApi.onPost('/dictionary/lookup').reply(200, { entries: [entry] });
+    await pressText('key');
+    await screen.findByText(PIANO_SENSE.def);
+    return services;
+  }
+
+  it('shows the sense that the text names first', async () => {
+    await tapKey(PIANO_SENSE);
+
+    expect(screen.getAllByText(/a lock|a piano/)[0]).toHaveTextContent(PIANO_SENSE.def);
+  });
+
+  it('saves the sense that the text names', async () => {
+    const services = await tapKey(PIANO_SENSE);
+
+    await pressControl('Save word');
+
+    expect(await readStoredCards(services)).toMatchObject([PIANO_SENSE]);
+  });
+
+  it('saves the second sense when the learner chooses it', async () => {
+    const services = await tapKey({});
+
+    await pressControl('Save this meaning');
+
+    expect(await readStoredCards(services)).toMatchObject([PIANO_SENSE]);
+  });
+
+  it('moves a saved card to the sense that the text names', async () => {
+    const services = await tapKey(PIANO_SENSE, [buildWordCard({ headword: 'key', pos: 'noun' })]);
+
+    await pressControl('Save this meaning');
+
+    expect(await readStoredCards(services)).toMatchObject([PIANO_SENSE]);
   });
 });
