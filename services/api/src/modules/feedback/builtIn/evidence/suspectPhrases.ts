@@ -118,6 +118,10 @@ const SUSPECT_PATTERNS = parseSearchPatterns(`
   @reason|@solution of <Object>
   @way for <VerbPhrase.gerund>
   in our days
+  @pass a <Adjective> time|day|weekend|holiday|vacation
+  @lose the|my|our plane
+  i|we know <Object> since
+  i|we|he|she @be used to work|sleep|study|travel|exercise|walk
   @rob my|his|her|our|their phone|wallet|bag|bike|car|money|passport|purse
   @go shopping|swimming|fishing|skiing|camping to the|a|<Name>
   @spend <Object.period>|<Object.duration>|<Object.event> to <Verb>

@@ -18,6 +18,7 @@ export const extraPreposition = definePatternRule(
   @attend [to|at|in] a|the|my? <Nominal.event>|school|classes =>
   @reach [to|at] the|my|our|school|home <Nominal.artifact>|top|$ =>
   despite [of] =>
+  @come|@go back [at] home !<Noun> =>
   @enter [to] university|college|school =>
   ^ i|he|she married [to] him|her|a|my|<Name> =>
   been [to] there|here|abroad !<Noun> =>
