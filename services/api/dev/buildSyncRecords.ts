@@ -10,6 +10,7 @@ export function buildCard(overrides: Partial<WordCard> = {}): WordCard {
     type: 'word',
     headword: 'ticket',
     pos: 'noun',
+    def: null,
     source: { sentence: 'I bought a ticket at the station.', title: 'The early train', start: 11, end: 17 },
     wrong: null,
     correct: null,

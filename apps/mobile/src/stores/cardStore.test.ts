@@ -82,3 +82,12 @@ it('does not find the headword of a deleted card', async () => {
 
   expect(cardStore.findHeadwords(['take'])).toEqual([]);
 });
+
+it('takes another sense of the same part of speech', async () => {
+  const card = buildWordCard({ headword: 'key', pos: 'noun', reps: 3 });
+  const { cardStore } = await openTestRuntime({ cards: [card] });
+
+  await cardStore.saveWord({ headword: 'key', pos: 'noun', def: 'A part of a piano.' });
+
+  expect(cardStore.listCards()).toMatchObject([{ id: card.id, def: 'A part of a piano.', reps: 3 }]);
+});

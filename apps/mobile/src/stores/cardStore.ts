@@ -22,7 +22,7 @@ export interface CardStore {
   /** Returns the saved headwords whose `getFirstWordKey` is among `firstWordKeys`. */
   findHeadwords(firstWordKeys: readonly string[]): string[];
   findMistakeCard(mistake: MistakeKey): MistakeCard | undefined;
-  /** A word saved before keeps its review history, and takes the meaning that `draft.pos` selects. */
+  /** A word saved before keeps its review history, and takes the sense of `draft`, if that has a `pos`. */
   saveWord(draft: WordDraft): Promise<void>;
   /** Saving twice makes one card. A mistake that was fixed or deleted starts again. */
   saveMistake(draft: MistakeDraft): Promise<void>;
@@ -101,8 +101,9 @@ export function createCardStore(
         );
         const card = findWordCard(draft.headword) ?? newestCard;
         if (!card) return createWordCard(draft, createUuid(), now);
-        if (draft.pos && draft.pos !== card.pos)
-          return { ...card, pos: draft.pos, source: draft.source ?? null, deleted: false };
+        const { pos, def = null, source = null } = draft;
+        if (pos && (pos !== card.pos || def !== card.def))
+          return { ...card, pos, def, source, deleted: false };
         return card.deleted ? { ...card, deleted: false } : undefined;
       }),
 

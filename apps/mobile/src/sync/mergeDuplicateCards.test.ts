@@ -30,6 +30,18 @@ it('keeps the earliest card of a word, with the more advanced schedule', async (
   expect(cards).toMatchObject([{ id: earlierCard.id, createdAt: earlierCard.createdAt, ...schedule }]);
 });
 
+it.each(['07:00', '09:00'])(
+  'keeps the sense of a card saved at %s over a duplicate without one',
+  async (time) => {
+    const sense = { pos: 'noun', def: 'The clothing of a monk.' } as const;
+    const cardWithSense = buildWordCard({ ...buildTimestamps(time), ...sense });
+
+    expect(await syncTwoPhones(buildWordCard(buildTimestamps('08:00')), cardWithSense)).toMatchObject([
+      sense,
+    ]);
+  },
+);
+
 it('does not reset a schedule when the word is saved again on a new phone', async () => {
   const practisedCard = buildWordCard({ ...buildTimestamps('07:00'), intervalDays: 50 });
 

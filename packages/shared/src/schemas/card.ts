@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_INTERVAL_DAYS } from '../limits';
-import { headwordSchema } from './dictionary';
+import { definitionSchema, headwordSchema } from './dictionary';
 import { createTextSchema, partOfSpeechSchema, spanSchema, timestampSchema } from './primitives';
 
 const cardTextSchema = createTextSchema(4000);
@@ -26,8 +26,9 @@ export type WordSource = z.infer<typeof wordSourceSchema>;
 const wordCardSchema = baseCardSchema.extend({
   type: z.literal('word'),
   headword: headwordSchema,
-  /** The part of speech in the source sentence; it selects the sense that the card shows. */
+  /** The card shows the sense with the definition `def`, or else the first with the part of speech `pos`. */
   pos: partOfSpeechSchema.nullable().default(null),
+  def: definitionSchema.nullable().default(null),
   source: wordSourceSchema.nullable().default(null),
   wrong: absentSchema,
   correct: absentSchema,

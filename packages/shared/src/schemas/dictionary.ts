@@ -4,6 +4,9 @@ import { createTextSchema, mediaUrlSchema, partOfSpeechSchema, TRANSLATION_LANGU
 
 export const headwordSchema = createTextSchema(MAX_HEADWORD_LENGTH).trim().min(1);
 
+/** Identifies a sense of an entry by its `def`. */
+export const definitionSchema = createTextSchema(2000);
+
 const translationsSchema = z.partialRecord(z.enum(TRANSLATION_LANGUAGES), z.string());
 
 const senseSchema = z.object({

@@ -5,6 +5,8 @@ import { partOfSpeechSchema, spanSchema } from './primitives';
 const tokenSchema = spanSchema.extend({
   lemma: z.string(),
   pos: z.union([partOfSpeechSchema, z.literal('name')]),
+  /** The definition of the word's sense. Present only where an editor named the sense. */
+  def: z.string().optional(),
 });
 export type Token = z.infer<typeof tokenSchema>;
 

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { MAX_STORY_WORD_COUNT, MIN_STORY_WORD_COUNT } from '../limits';
-import { headwordSchema } from './dictionary';
+import { definitionSchema, headwordSchema } from './dictionary';
 import { levelSchema, mediaUrlSchema, spanSchema } from './primitives';
 
 /** `POST /story` */
 export const storyRequestSchema = z.object({
   headwords: z.array(headwordSchema).min(MIN_STORY_WORD_COUNT).max(MAX_STORY_WORD_COUNT),
+  /** The definition of the saved sense of each of `headwords`, in the same order. An unknown one is ignored. */
+  definitions: z.array(definitionSchema).max(MAX_STORY_WORD_COUNT).optional(),
   level: levelSchema,
   /** The titles of the learner's latest stories, newest first. The new story avoids their plots. */
   recentTitles: z.array(z.string().max(100)).max(20).optional(),

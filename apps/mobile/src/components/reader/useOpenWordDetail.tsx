@@ -16,7 +16,9 @@ export function useOpenWordDetail(
         start: occurrence.start,
         end: occurrence.end,
       };
-      openSheet(<WordDetailSheet headwords={headwords} pos={occurrence?.pos} source={source} />);
+      openSheet(
+        <WordDetailSheet headwords={headwords} pos={occurrence?.pos} def={occurrence?.def} source={source} />,
+      );
     },
     [openSheet, title],
   );

@@ -18,7 +18,7 @@ import { SavedMistakeSheet } from './SavedMistakeSheet';
 
 function WordCardSummary({ card }: { card: WordCard }): ReactNode {
   const entry = useEntries([card.headword]).entries.get(normalizeHeadword(card.headword));
-  return <WordSummary headword={card.headword} sense={entry && selectSense(entry, card.pos)} />;
+  return <WordSummary headword={card.headword} sense={entry && selectSense(entry, card)} />;
 }
 
 /** A fixed mistake shows its corrected sentence, so that the learner no longer reads the wrong one. */

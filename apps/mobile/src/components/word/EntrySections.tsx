@@ -1,10 +1,13 @@
-import type { DictEntry, PartOfSpeech, Sense, WordSource } from '@mynah/shared';
+import type { DictEntry, Sense, WordSource } from '@mynah/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupOtherSenses } from '@/domain/dictionary/groupOtherSenses';
+import { selectSense } from '@/domain/dictionary/selectSense';
+import { useWordCard } from '@/hooks/useCards';
 import { AppText } from '../common';
 import { CollocationChips } from './CollocationChips';
 import { LabelledBlock } from './LabelledBlock';
+import { SaveSenseButton } from './SaveSenseButton';
 import { SenseGroupView } from './SenseGroupView';
 import { SpanText } from './SpanText';
 
@@ -12,15 +15,18 @@ interface EntrySectionsProps {
   entry: DictEntry;
   mainSense: Sense;
   source: WordSource | null;
-  onSaveSense(pos: PartOfSpeech): void;
+  onSaveSense(sense: Sense): void;
 }
 
 /** What follows the first sense: its collocations, the source sentence, the other senses and the credit. */
 export function EntrySections({ entry, mainSense, source, onSaveSense }: EntrySectionsProps): ReactNode {
   const { t } = useTranslation();
   const otherGroups = groupOtherSenses(entry, mainSense);
+  const card = useWordCard(entry.headword);
+  const savedSense = card && selectSense(entry, card);
   return (
     <>
+      {savedSense && savedSense !== mainSense && <SaveSenseButton onPress={() => onSaveSense(mainSense)} />}
       {mainSense.collocations.length > 0 && (
         <LabelledBlock label={t('dictionary.entry.collocations')}>
           <CollocationChips entry={entry} collocations={mainSense.collocations} />
@@ -42,7 +48,8 @@ export function EntrySections({ entry, mainSense, source, onSaveSense }: EntrySe
           entry={entry}
           group={group}
           mainSense={mainSense}
-          onSave={() => onSaveSense(group.pos)}
+          savedSense={savedSense}
+          onSave={onSaveSense}
         />
       ))}
       <AppText variant="caption" color="textSecondary">

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SenseGroup } from '@/domain/dictionary/groupOtherSenses';
 import { createStylesHook } from '@/theme';
-import { AppText, Button, Chip } from '../common';
+import { AppText, Chip } from '../common';
 import { CollocationChips } from './CollocationChips';
+import { SaveSenseButton } from './SaveSenseButton';
 import { SenseBody } from './SenseBody';
 
 interface SenseGroupViewProps {
@@ -13,12 +14,19 @@ interface SenseGroupViewProps {
   group: SenseGroup;
   /** The sense in the heading. Another sense shows its pronunciation only where that differs. */
   mainSense: Sense;
-  /** Saves the first sense of `group`, since a card stores only a part of speech. */
-  onSave(): void;
+  /** The sense of the word's card, which has no Save button. */
+  savedSense: Sense | undefined;
+  onSave(sense: Sense): void;
 }
 
 /** The numbered senses of one part of speech. */
-export function SenseGroupView({ entry, group, mainSense, onSave }: SenseGroupViewProps): ReactNode {
+export function SenseGroupView({
+  entry,
+  group,
+  mainSense,
+  savedSense,
+  onSave,
+}: SenseGroupViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -42,15 +50,8 @@ export function SenseGroupView({ entry, group, mainSense, onSave }: SenseGroupVi
             {sense.collocations.length > 0 && (
               <CollocationChips entry={entry} collocations={sense.collocations} />
             )}
-            {sense.ordinal === 1 && (
-              <Button
-                label={t('dictionary.save.meaning')}
-                icon="bookmark-border"
-                variant="text"
-                size="small"
-                onPress={onSave}
-                style={styles.saveButton}
-              />
+            {(sense.pos !== savedSense?.pos || sense.def !== savedSense.def) && (
+              <SaveSenseButton onPress={() => onSave(sense)} />
             )}
           </View>
         </View>
@@ -66,6 +67,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   divider: { flex: 1, height: 1, backgroundColor: colors.border },
   sense: { flexDirection: 'row', gap: 8 },
   ordinal: { minWidth: 18 },
-  saveButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   senseContent: { flex: 1, gap: 8 },
 }));

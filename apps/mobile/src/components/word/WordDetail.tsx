@@ -33,9 +33,9 @@ export function WordDetail({
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: entry, error, refetch, draft, isSaveAvailable, saveSense } = useWordDetail(word);
-  const { headword, pos, source } = draft;
+  const { headword, source } = draft;
   const isLoading = entry === undefined && !error;
-  const mainSense = entry && selectSense(entry, pos);
+  const mainSense = entry && selectSense(entry, draft);
 
   return (
     <>

@@ -11,13 +11,16 @@ interface WordDetailSheetProps {
   headwords: readonly string[];
   /** The part of speech of the first headword. */
   pos?: Token['pos'] | null;
+  /** The definition of the first headword's sense, if the text names it. */
+  def?: string;
   source?: WordSource | null;
 }
 
-export function WordDetailSheet({ headwords, pos, source }: WordDetailSheetProps): ReactNode {
+export function WordDetailSheet({ headwords, pos, def, source }: WordDetailSheetProps): ReactNode {
   const [headword, setHeadword] = useState(headwords[0] ?? '');
   const options = [...new Set(headwords)].map((value) => ({ value, label: value }));
   const selectedPos = headword === headwords[0] ? pos : null;
+  const selectedDef = headword === headwords[0] ? def : null;
 
   // The sheet does not shrink for a shorter entry, which would move the tabs from under the finger.
   const heightRef = useRef(0);
@@ -42,7 +45,7 @@ export function WordDetailSheet({ headwords, pos, source }: WordDetailSheetProps
       {selectedPos === 'name' ? (
         <NameDetail name={source ? sliceSpan(source.sentence, source) : headword} />
       ) : (
-        <WordDetail key={headword} headword={headword} pos={selectedPos} source={source} />
+        <WordDetail key={headword} headword={headword} pos={selectedPos} def={selectedDef} source={source} />
       )}
     </View>
   );

@@ -1,7 +1,8 @@
-import type { DictEntry, PartOfSpeech } from '@mynah/shared';
+import type { DictEntry, Sense } from '@mynah/shared';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { expandSourceSpan } from '@/domain/dictionary/expandSourceSpan';
+import type { SenseKey } from '@/domain/dictionary/selectSense';
 import type { WordDraft } from '@/domain/review/createCard';
 import type { QueryState } from '@/hooks/queries/useCachedQuery';
 import { useEntry } from '@/hooks/queries/useEntry';
@@ -11,11 +12,11 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { showToast } from '@/interaction/toast';
 
 interface WordDetailState extends QueryState<DictEntry | null> {
-  /** What is shown, and what Save stores. `pos` and `source` default to those of the saved card. */
+  /** What is shown, and what Save stores. The sense and `source` default to those of the saved card. */
   draft: Required<WordDraft>;
   isSaveAvailable: boolean;
-  /** Saves the word with the first sense of `pos`, which then leads the entry. */
-  saveSense(pos: PartOfSpeech): void;
+  /** Saves the word with `sense`, which then leads the entry. */
+  saveSense(sense: Sense): void;
 }
 
 /** Loads the entry of `word`, pauses the lesson, and adds the word to the recent look-ups. */
@@ -23,7 +24,7 @@ export function useWordDetail(word: WordDraft): WordDetailState {
   const { t } = useTranslation();
   const { cardStore, dictionaryStore, playbackStore } = useRuntime();
   const runAction = useRunAction();
-  const [selectedPos, setSelectedPos] = useState<PartOfSpeech | null>(null);
+  const [selectedSense, setSelectedSense] = useState<SenseKey | null>(null);
   const query = useEntry(word.headword);
   const entry = query.data;
   const foundHeadword = entry?.headword;
@@ -39,13 +40,14 @@ export function useWordDetail(word: WordDraft): WordDetailState {
 
   const tappedSource = word.source && entry ? expandSourceSpan(word.source, entry) : word.source;
   const source = tappedSource ?? card?.source ?? null;
+  const senseKey = selectedSense ?? (word.pos ? word : card);
   return {
     ...query,
-    draft: { headword, pos: selectedPos ?? word.pos ?? card?.pos ?? null, source },
-    saveSense: (pos) =>
+    draft: { headword, pos: senseKey?.pos ?? null, def: senseKey?.def ?? null, source },
+    saveSense: ({ pos, def }) =>
       runAction(async () => {
-        await cardStore.saveWord({ headword, pos, source });
-        setSelectedPos(pos);
+        await cardStore.saveWord({ headword, pos, def, source });
+        setSelectedSense({ pos, def });
         showToast(t('dictionary.save.meaningSaved'));
       }),
     // A word from a text can be saved before its entry loads: the entry is then downloaded later.

@@ -7,7 +7,7 @@ function getMergeUpdatedAt(card: Card): string {
   return getNextUpdatedAt(card.updatedAt, new Date(0));
 }
 
-function selectEarliest(first: Card, second: Card): Card {
+function selectEarliest<T extends Card>(first: T, second: T): T {
   if (first.createdAt === second.createdAt) return first.id < second.id ? first : second;
   return first.createdAt < second.createdAt ? first : second;
 }
@@ -27,7 +27,9 @@ function combineCards(survivor: Card, duplicates: readonly Card[]): Card {
     return { ...duplicates.reduce(selectNewest), id: survivor.id, createdAt: survivor.createdAt };
   }
   const { ease, intervalDays, reps, lapses, due, state } = duplicates.reduce(selectMostAdvanced);
-  return { ...survivor, ease, intervalDays, reps, lapses, due, state };
+  const cardsWithDef = duplicates.filter((card) => card.type === 'word').filter(({ def }) => def !== null);
+  const { pos, def, source } = cardsWithDef.length > 0 ? cardsWithDef.reduce(selectEarliest) : survivor;
+  return { ...survivor, ease, intervalDays, reps, lapses, due, state, pos, def, source };
 }
 
 /**

@@ -17,7 +17,7 @@ const ENTRY: DictEntry = {
 };
 
 function listOtherSenses(tappedPos: PartOfSpeech) {
-  return groupOtherSenses(ENTRY, selectSense(ENTRY, tappedPos)).map(({ pos, senses }) => [
+  return groupOtherSenses(ENTRY, selectSense(ENTRY, { pos: tappedPos, def: null })).map(({ pos, senses }) => [
     pos,
     ...senses.map(({ ordinal, def }) => `${ordinal} ${def}`),
   ]);

@@ -1,6 +1,12 @@
-import type { DictEntry, PartOfSpeech, Sense } from '@mynah/shared';
+import type { DictEntry, Sense, WordCard } from '@mynah/shared';
 
-/** Returns the first sense with the part of speech `pos`, or else the entry's first sense. */
-export function selectSense(entry: DictEntry, pos: PartOfSpeech | null): Sense {
-  return entry.senses.find((sense) => sense.pos === pos) ?? entry.senses[0];
+export type SenseKey = Pick<WordCard, 'pos' | 'def'>;
+
+/**
+ * Returns the sense with the part of speech `pos` and the definition `def`. Falls back to the first sense with
+ * `pos`, as when the dictionary has reworded `def`, and then to the entry's first sense.
+ */
+export function selectSense(entry: DictEntry, { pos, def }: SenseKey): Sense {
+  const candidates = entry.senses.filter((sense) => sense.pos === pos);
+  return candidates.find((sense) => sense.def === def) ?? candidates[0] ?? entry.senses[0];
 }

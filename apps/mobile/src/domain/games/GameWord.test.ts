@@ -31,3 +31,11 @@ it('ignores a source sentence that may hold another sense', () => {
 
   expect(createGameWords([buildWordCard({ source: SOURCE })], [entry])[0]?.sentence).toBeNull();
 });
+
+it('defines the saved sense', () => {
+  const def = 'The clothing of a monk.';
+  const entry = buildEntry('habit');
+  entry.senses.push({ ...entry.senses[0], def });
+
+  expect(createGameWords([buildWordCard({ pos: 'noun', def })], [entry])[0]?.definition).toBe(def);
+});

@@ -42,7 +42,7 @@ export function createGameWords(cards: readonly WordCard[], entries: readonly Di
   const entriesByKey = new Map(entries.map((entry) => [normalizeHeadword(entry.headword), entry]));
   const words = cards.flatMap((card) => {
     const entry = entriesByKey.get(normalizeHeadword(card.headword));
-    return entry ? createGameWord(card, entry, selectSense(entry, card.pos)) : [];
+    return entry ? createGameWord(card, entry, selectSense(entry, card)) : [];
   });
   return uniqBy(words, ({ entry }) => entry);
 }

@@ -1,7 +1,7 @@
 import type { Sentence, Span, Token } from '@mynah/shared';
 
 /** Where a word or phrase stands in a text. */
-export interface Occurrence extends Span, Partial<Pick<Token, 'pos'>> {
+export interface Occurrence extends Span, Partial<Pick<Token, 'pos' | 'def'>> {
   sentence: Sentence;
 }
 

@@ -2,7 +2,7 @@ import type { Card, MistakeCard, WordCard } from '@mynah/shared';
 
 const INITIAL_EASE = 2.5;
 
-export type WordDraft = Pick<WordCard, 'headword'> & Partial<Pick<WordCard, 'pos' | 'source'>>;
+export type WordDraft = Pick<WordCard, 'headword'> & Partial<Pick<WordCard, 'pos' | 'def' | 'source'>>;
 export type MistakeDraft = Pick<MistakeCard, 'wrong' | 'correct' | 'explanation' | 'tip' | 'example'>;
 
 type CommonFields = Omit<Card, 'type' | 'headword' | 'wrong' | 'correct' | 'explanation' | 'tip'>;
@@ -25,12 +25,12 @@ function createCommonFields(id: string, now: Date): CommonFields {
 }
 
 export function createWordCard(
-  { headword, pos = null, source = null }: WordDraft,
+  { headword, pos = null, def = null, source = null }: WordDraft,
   id: string,
   now: Date,
 ): WordCard {
   const mistakeFields = { wrong: null, correct: null, explanation: null, tip: null };
-  return { ...createCommonFields(id, now), ...mistakeFields, type: 'word', headword, pos, source };
+  return { ...createCommonFields(id, now), ...mistakeFields, type: 'word', headword, pos, def, source };
 }
 
 export function createMistakeCard(draft: MistakeDraft, id: string, now: Date): MistakeCard {

@@ -23,6 +23,14 @@ it('puts the word on the front, and its meaning and sentence on the back', () =>
   ]);
 });
 
+it('describes the saved sense', () => {
+  const def = 'The clothing of a monk.';
+  const entry = buildEntry('habit');
+  entry.senses.push({ ...entry.senses[0], def });
+
+  expect(buildAnkiCsv([buildWordCard({ pos: 'noun', def })], [entry], null)).toContain(def);
+});
+
 it('omits the translation in English-only mode', () => {
   expect(buildAnkiCsv([buildWordCard()], [ENTRY], null)).not.toContain('thói quen');
 });

@@ -14,7 +14,7 @@ function describeWord(
   entry: DictEntry | undefined,
   language: TranslationLanguage | null,
 ): string {
-  const sense = entry && selectSense(entry, card.pos);
+  const sense = entry && selectSense(entry, card);
   const translation = language && sense?.translations[language];
   const sentence = card.source?.sentence ?? sense?.example;
   return [translation, sense?.def, sense?.ipa && `/${sense.ipa}/`, sentence && `“${sentence}”`]

@@ -52,7 +52,7 @@ export function PhraseSheet({ week, occurrence }: PhraseSheetProps): ReactNode {
   const { t } = useTranslation();
   const { openedDates } = useStore(useRuntime().dailyReadStore);
   const { data: entry, error, refetch, draft, saveSense } = useWordDetail(createPhraseDraft(occurrence));
-  const sense = entry && selectSense(entry, draft.pos);
+  const sense = entry && selectSense(entry, draft);
   // The open article counts even if its date could not be stored.
   const openedArticles = listOpenedArticles(week, [...openedDates, getPublicationDate(occurrence.article)]);
   const occurrences = listOccurrences(openedArticles, occurrence.phrase);

@@ -14,7 +14,7 @@ import { useStyles } from './styles';
 function Pronunciation({ card, entry }: { card: WordCard; entry: DictEntry }): ReactNode {
   const { t } = useTranslation();
   const { dictionaryStore } = useRuntime();
-  const sense = selectSense(entry, card.pos);
+  const sense = selectSense(entry, card);
   const posName = t(`common.partsOfSpeech.${sense.pos}`);
   return (
     <>

@@ -17,7 +17,7 @@ const MAX_COLLOCATION_COUNT = 4;
 export function WordMeaning({ card, entry }: { card: WordCard; entry: DictEntry }): ReactNode {
   const styles = useStyles();
   const language = useTranslationLanguage();
-  const { translations, def, example, collocations } = selectSense(entry, card.pos);
+  const { translations, def, example, collocations } = selectSense(entry, card);
   useAnnouncement(def);
   return (
     <>

@@ -71,6 +71,15 @@ it('sends the title of a finished story with the next request', async () => {
   expect(listStoryRequests(services).map(({ recentTitles }) => recentTitles)).toEqual([[], [STORY.title]]);
 });
 
+it('sends the definition of each saved sense', async () => {
+  const services = await renderStory();
+  await finishStory();
+
+  const [{ headwords, definitions }] = listStoryRequests(services);
+
+  expect(definitions[headwords.indexOf('habit')]).toBe('Something you do often.');
+});
+
 it('keeps a round in progress through a loss of connection', async () => {
   const services = await renderStory();
   await pressControl('ticket');

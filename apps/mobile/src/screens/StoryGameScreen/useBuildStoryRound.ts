@@ -12,8 +12,9 @@ export function useBuildStoryRound(): BuildRound<StoryRound> {
     const words = selectStoryWords(input.words, services.clock.getNow());
     if (!words) return null;
     const headwords = words.map(({ entry }) => entry.headword);
+    const definitions = words.map(({ sense }) => sense.def);
     const recentTitles = listRecentTitles(gameRoundStore.getState());
-    const story = await fetchStory(api, { headwords, level, recentTitles }, signal);
+    const story = await fetchStory(api, { headwords, definitions, level, recentTitles }, signal);
     return buildStoryRound(story, words, input.random);
   };
 }

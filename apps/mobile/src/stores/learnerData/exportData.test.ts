@@ -26,6 +26,15 @@ it('exports everything that a new phone imported', async () => {
   });
 });
 
+it('exports a card’s sense', async () => {
+  const cards = [buildWordCard({ pos: 'noun', def: 'The clothing of a monk.' })];
+  const runtime = await openTestRuntime({ cards });
+
+  await exportBackup(runtime);
+
+  expect(parseBackup(await readSharedText(runtime.services))).toMatchObject({ backup: { cards } });
+});
+
 it('omits a deleted card', async () => {
   const runtime = await openTestRuntime({ cards: [buildMistakeCard({ deleted: true })] });
 

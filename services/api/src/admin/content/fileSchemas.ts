@@ -47,6 +47,7 @@ const sentenceSchema = z.preprocess(
     speaker: textSchema.optional(),
     spokenText: spokenTextSchema.optional(),
     lemmas: z.record(textSchema, textSchema).optional(),
+    senses: z.record(textSchema, textSchema).optional(),
   }),
 );
 export type SentenceSource = z.infer<typeof sentenceSchema>;

@@ -4,6 +4,7 @@ import { findPhraseSpans } from '../../language/findPhraseSpans';
 import { findHeadword, type HeadwordIndex } from '../../language/headwordIndex';
 import { tokenizeSentence } from '../../language/tokenizeSentence';
 import { type NarrationScript, NARRATOR_VOICE } from '../../modules/speech/types';
+import { applySenseOverrides } from './applySenseOverrides';
 import type { BodySource, SentenceSource } from './fileSchemas';
 import { loadRecording } from './loadRecording';
 import type { YamlFile } from './readYamlFile';
@@ -36,13 +37,20 @@ export async function loadBody(
   source: BodySource,
   phraseList: PhraseList,
   file: YamlFile,
-  { headwordIndex, problems }: LoadContext,
+  { headwordIndex, coreEntriesByKey, problems }: LoadContext,
 ): Promise<Body> {
   const phrases = phraseList.phrases.map((phrase) => findHeadword(headwordIndex, phrase)[0]?.lemma ?? phrase);
 
   const sentences = source.sentences.map((sentence, idx) => {
     const { text, speaker = null, lemmas } = sentence;
-    const { tokens, unknownWords } = tokenizeSentence(text, { headwordIndex, names: source.names, lemmas });
+    const { tokens: taggedTokens, unknownWords } = tokenizeSentence(text, {
+      headwordIndex,
+      names: source.names,
+      lemmas,
+    });
+    const tokens = applySenseOverrides(taggedTokens, sentence, coreEntriesByKey, (word, message) =>
+      file.reportProblem(['sentences', idx, 'senses', word], `senses: ${message}`),
+    );
     for (const word of new Set(unknownWords)) {
       file.reportProblem(
         ['sentences', idx],

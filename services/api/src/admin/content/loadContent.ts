@@ -30,6 +30,7 @@ export async function loadContent(contentDirectory: string): Promise<Content> {
     contentDirectory,
     problems,
     headwordIndex: createHeadwordIndex(coreEntries),
+    coreEntriesByKey: new Map(coreEntries.map((entry) => [entry.key, entry])),
     filesById: new Map(),
     coverSources: new Map(),
   };

@@ -3,6 +3,7 @@ import type { DailyReadRow, WeekRow } from '../../db/schema/dailyRead';
 import type { HeadwordIndex } from '../../language/headwordIndex';
 import type { NarrationScript } from '../../modules/speech/types';
 import type { ContentProblem } from '../contentProblem';
+import type { CoreEntry } from '../dictionary/loadCoreDictionary';
 
 export type NarrationColumns = Pick<LessonRow, 'narrationKey' | 'narration'>;
 
@@ -20,6 +21,7 @@ export type WeekDraft = Omit<WeekRow, 'weekStart'>;
 export interface LoadContext {
   contentDirectory: string;
   headwordIndex: HeadwordIndex;
+  coreEntriesByKey: ReadonlyMap<string, CoreEntry>;
   problems: ContentProblem[];
   filesById: Map<string, string>;
   /** The source image's path, by the name of the cover's media file. */

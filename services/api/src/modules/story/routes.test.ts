@@ -7,10 +7,10 @@ import { EASY_OUTLINES } from './builtIn/easyOutlines';
 
 const { client, database, dependencies } = await setUpTestApi();
 const HEADWORDS = ['anchor', 'cactus', 'helmet', 'violin'];
-await insertTestEntries(
-  database,
-  HEADWORDS.map((headword) => ({ headword, example: `Where is my ${headword}?` })),
-);
+await insertTestEntries(database, [
+  ...HEADWORDS.map((headword) => ({ headword, example: `Where is my ${headword}?` })),
+  { headword: 'anchor', definition: 'A news presenter.', example: 'The anchor read the news.' },
+]);
 
 function postStory(overrides = {}) {
   return client.post('/story').send({ headwords: HEADWORDS, level: 'A2', ...overrides });
@@ -20,6 +20,18 @@ it("weaves the dictionary's example sentences into a story, without a token", as
   const { text } = storySchema.parse((await postStory()).body);
 
   expect(HEADWORDS.filter((headword) => text.includes(`"Where is my ${headword}?"`))).toEqual(HEADWORDS);
+});
+
+it('uses the example of the sense in definitions', async () => {
+  const { text } = (await postStory({ definitions: ['A news presenter.'] })).body;
+
+  expect(text).toContain('The anchor read the news');
+});
+
+it('uses the first sense for a definition that the entry lacks', async () => {
+  const { text } = (await postStory({ definitions: ['A reworded definition.'] })).body;
+
+  expect(text).toContain('Where is my anchor?');
 });
 
 it('returns an audio URL for the complete text', async () => {

@@ -14,16 +14,23 @@ interface RequestedWord extends DictEntry {
   requestedHeadword: string;
 }
 
+/** Puts the sense with `savedDefinition` first, since the generators prefer a word's first sense. */
+function orderSenses({ senses }: DictEntry, savedDefinition: string | undefined): DictEntry['senses'] {
+  const savedSense = senses.find(({ def }) => def === savedDefinition);
+  return savedSense ? [savedSense, ...senses.filter((sense) => sense !== savedSense)] : senses;
+}
+
 async function getRequestedWords(
   dependencies: ApiDependencies,
   headwords: string[],
+  definitions: string[],
 ): Promise<RequestedWord[]> {
   const words = await Promise.all(
-    headwords.map(async (requestedHeadword) => {
+    headwords.map(async (requestedHeadword, index) => {
       const [entry] = await findEntries(dependencies, [requestedHeadword]);
       if (!entry)
         throw new ApiError('invalid_request', `headwords: "${requestedHeadword}" is not in the dictionary`);
-      return { ...entry, requestedHeadword };
+      return { ...entry, senses: orderSenses(entry, definitions[index]), requestedHeadword };
     }),
   );
   const distinctWords = uniqBy(words, ({ headword }) => headword);
@@ -41,8 +48,13 @@ export function createStoryRouter(dependencies: ApiDependencies): Router {
   const consumeQuota = createQuotaLimiter(dependencies, 'story');
 
   return Router().post('/story', consumeQuota, async (request, response) => {
-    const { headwords, level, recentTitles = [] } = parseRequest(storyRequestSchema, request.body);
-    const words = await getRequestedWords(dependencies, headwords);
+    const {
+      headwords,
+      definitions = [],
+      level,
+      recentTitles = [],
+    } = parseRequest(storyRequestSchema, request.body);
+    const words = await getRequestedWords(dependencies, headwords, definitions);
 
     const story = await storyGenerator
       .generateStory({ words, level, recentTitles })

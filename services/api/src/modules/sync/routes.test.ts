@@ -39,6 +39,14 @@ beforeEach(async () => {
   tablet = await createDevice(email);
 });
 
+it("syncs a card's sense", async () => {
+  const card = buildCard({ def: 'A notice of a fine.' });
+
+  await phone.syncOnce([card]);
+
+  expect((await tablet.syncOnce()).cards).toEqual([card]);
+});
+
 describe('conflicts', () => {
   const olderCard = buildCard({ updatedAt: EARLIER });
   const newerCard = { ...olderCard, reps: 1, updatedAt: LATER };
