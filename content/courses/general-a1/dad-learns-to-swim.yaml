@@ -4,8 +4,10 @@ free: false
 names: [Zuri]
 sentences:
   - On Saturdays, my father and I go swimming.
-  - Well, I swim, and he stands in the pool.
-  - He is sixty years old, and he is afraid of water.
+  - text: Well, I swim, and he stands in the pool.
+    senses: { Well: said when you start to speak or pause to think }
+  - text: He is sixty years old, and he is afraid of water.
+    senses: { old: of a certain age }
   - There are five children in his class.
   - His best friend there is Zuri.
   - She is six.
@@ -13,7 +15,8 @@ sentences:
   - '"It''s easy!"'
   - Dad puts his face in the water.
   - He moves his arms and legs.
-  - For the first time, he swims across the small pool.
+  - text: For the first time, he swims across the small pool.
+    senses: { time: one occasion when something happens }
   - The teacher gives him a yellow star.
   - On Monday, he wears it to his job at the bank.
 targetPhrases: [go swimming, afraid of, best friend, for the first time]

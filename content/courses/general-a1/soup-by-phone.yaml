@@ -12,6 +12,7 @@ sentences:
     speaker: Mateo
   - text: Not a lot, but not a little.
     speaker: Grandma
+    senses: { little: a small amount. }
   - text: Okay, and how many potatoes?
     speaker: Mateo
   - text: One for each person.
@@ -30,12 +31,16 @@ sentences:
     speaker: Grandma
   - text: Now open your door and cook for an hour.
     speaker: Grandma
+    senses:
+      open: to move something so that it is not closed
+      cook: to prepare food with heat
   - text: Why do I open the door?
     speaker: Mateo
   - text: Because your building is full of hungry students.
     speaker: Grandma
   - text: Call me tomorrow and tell me their names.
     speaker: Grandma
+    senses: { Call: to phone someone }
 targetPhrases: [want to, how much, how many, a lot of, full of]
 speakingPrompt: What food does your family make? Who cooks it?
 frames:

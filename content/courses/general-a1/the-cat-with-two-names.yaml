@@ -5,14 +5,19 @@ names: [Mina, Coco, Ali, Captain]
 sentences:
   - My name is Mina, and I live on a quiet street.
   - Every morning, a fat gray cat comes to my window.
-  - I call him Coco.
+  - text: I call him Coco.
+    senses: { call: to give someone or something a name or description }
   - He is always hungry, so we have breakfast together.
-  - Then I go to work.
-  - Today I come home early.
+  - text: Then I go to work.
+    senses: { work: the place where you do it }
+  - text: Today I come home early.
+    senses: { early: before the usual or expected time }
   - My neighbor, Mr. Ali, is in his garden.
-  - Coco is next to him, with a big plate of fish.
+  - text: Coco is next to him, with a big plate of fish.
+    senses: { next: beside }
   - '"This is Captain," says Mr. Ali.'
-  - '"The poor cat never gets any breakfast."'
+  - text: '"The poor cat never gets any breakfast."'
+    senses: { poor: used to show that you feel sorry for someone }
   - I look at the cat.
   - The cat looks at the sky.
   - Now I know why he is fat.

@@ -10,20 +10,25 @@ sentences:
     speaker: Amara
   - text: No, of course not, I've just been busy.
     speaker: Diego
+    senses: { course: used after "of" to say yes strongly or show that something is no surprise }
   - text: You posted a photo of your ceiling on Saturday night.
     speaker: Amara
   - text: All right.
     speaker: Diego
+    senses: { right: said to check that something is true }
   - text: To be honest, I can't afford to be your friend at the moment.
     speaker: Diego
   - text: They've reduced my hours, and I'm barely making ends meet.
     speaker: Diego
+    senses: { ends: the last part or farthest point of something }
   - text: But last time you only ordered soup!
     speaker: Amara
+    senses: { time: one occasion when something happens }
   - text: Exactly, and then somebody suggested splitting the bill equally.
     speaker: Diego
   - text: That soup cost me sixty dollars.
     speaker: Diego
+    senses: { cost: to have a certain price }
   - text: I still think about it.
     speaker: Diego
   - text: Oh no, that somebody was me.
@@ -44,6 +49,7 @@ sentences:
     speaker: Diego
   - text: Fair enough.
     speaker: Amara
+    senses: { Fair: treating people equally and in the right way }
   - text: You know, I only book those places because I assumed you loved them.
     speaker: Amara
   - text: You used to read menus aloud for fun.
@@ -51,8 +57,12 @@ sentences:
     spokenText: You yoost to read menus aloud for fun.
   - text: I love food, and I happen to cook it better than they do.
     speaker: Diego
+    senses:
+      happen: to do or be something by chance
+      better: in a more successful way
   - text: Come to my place on Friday, and bring an onion.
     speaker: Diego
+    senses: { place: someone's home }
   - text: Just one onion?
     speaker: Amara
   - text: Can't I at least bring dessert?

@@ -6,7 +6,10 @@ names: [Aiko]
 sentences:
   - text: Aiko's new phone can do many things.
     spokenText: Iko's new phone can do many things.
-  - It can take photos, play music and speak thirty languages.
+  - text: It can take photos, play music and speak thirty languages.
+    senses:
+      take: to do the action named by the next noun
+      play: to make music or start a recording
   - Her grandfather can't use it at all.
   - One day, they go fishing in his boat.
   - '"It''s time to go home," he says.'
@@ -15,7 +18,10 @@ sentences:
   - My phone says it's sunny all day."
   - Ten minutes later, the sky is black.
   - They sit under his big coat and listen to the rain.
-  - '"Can your phone find the way home?" he asks.'
+  - text: '"Can your phone find the way home?" he asks.'
+    senses:
+      way: a route
+      home: to or at the place where you live
   - '"No, it can''t.'
   - It's full of water.
   - Can you?"

@@ -13,6 +13,7 @@ sentences:
     speaker: Sami
   - text: I'm getting off the bus right now.
     speaker: Sami
+    senses: { right: exactly or immediately }
   - text: Really?
     speaker: Lena
   - text: What's that noise?

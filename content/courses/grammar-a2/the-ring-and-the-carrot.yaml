@@ -12,7 +12,8 @@ sentences:
   - Last week, Pavel went into the garden and pulled up a carrot.
   - It had a gold ring around its middle.
   - He washed it, carried it into the kitchen and looked at Olga's hand for a long time.
-  - Her face turned red, and she told the truth.
+  - text: Her face turned red, and she told the truth.
+    senses: { turned: to become }
   - To her surprise, Pavel started to laugh.
   - Then he took off his own ring and put it on the table.
   - '"This is number three," he said.'

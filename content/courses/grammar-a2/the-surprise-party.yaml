@@ -11,6 +11,7 @@ sentences:
     speaker: Nadia
   - text: I'm going to stay at home and go to bed early.
     speaker: Nadia
+    senses: { early: before the usual or expected time }
   - text: Are you going to go out at all?
     speaker: Felix
   - text: Maybe between five and seven?
@@ -23,6 +24,7 @@ sentences:
     speaker: Felix
   - text: Because you added me to the group chat.
     speaker: Nadia
+    senses: { chat: relaxed talk }
   - text: I know that my sister is going to hide in the bathroom.
     speaker: Nadia
   - text: Oh no.
@@ -31,8 +33,10 @@ sentences:
     speaker: Felix
   - text: Don't worry, I can keep a secret.
     speaker: Nadia
+    senses: { keep: to do what you promised }
   - text: I'm going to open the door, scream and drop my shopping.
     speaker: Nadia
+    senses: { shopping: the things that you have just bought or are about to pay for }
   - text: Really?
     speaker: Felix
   - text: Thank you!

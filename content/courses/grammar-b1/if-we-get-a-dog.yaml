@@ -12,12 +12,18 @@ sentences:
     spokenText: If we get a dog, Eashah, you'll look after it for a week.
   - text: Then you'll get tired of it, and I'll have to walk it in the rain.
     speaker: Dad
+    senses:
+      tired: bored with something
+      walk: to take a dog out for exercise
   - text: But if you walk it, you'll get some exercise.
     speaker: Isha
+    senses: { walk: to take a dog out for exercise }
   - text: The doctor said your back won't improve unless you move more.
     speaker: Isha
+    senses: { back: the part of your body behind you }
   - text: You shouldn't listen to my phone calls.
     speaker: Dad
+    senses: { calls: a talk on the phone }
   - text: And what will happen if we go on vacation?
     speaker: Dad
   - text: Grandma will take him, as long as he doesn't sleep on her bed.
@@ -30,21 +36,27 @@ sentences:
     speaker: Dad
   - text: If I tell you, will you promise to calm down first?
     speaker: Isha
+    senses: { first: before anything else }
   - text: I'm perfectly calm.
     speaker: Dad
   - text: If I open the garage, will I find a dog?
     speaker: Dad
   - text: He followed me home!
     speaker: Isha
+    senses: { home: to or at the place where you live }
   - text: If nobody wants him, he'll have nowhere to go.
     speaker: Isha
   - text: I'll take a look, but he's leaving tomorrow.
     speaker: Dad
+    senses: { take: to do the action named by the next noun }
   - text: Oh, he's very small, isn't he?
     speaker: Dad
     spokenText: Oh, he's very small, izent he?
   - text: He'll catch a cold if he stays out here.
     speaker: Dad
+    senses:
+      catch: to get an illness
+      cold: a common illness that makes you cough and sneeze
   - text: Dad, that's your best sweater.
     speaker: Isha
   - text: Quiet, or you'll wake him.

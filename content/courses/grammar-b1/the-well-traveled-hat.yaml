@@ -5,7 +5,10 @@ note: Use the present perfect, "have" or "has" with a past participle, for exper
 names: [Goran, Egypt, Brazil, Japan]
 sentences:
   - My uncle Goran has never been abroad.
-  - He has run the cafe at our station for thirty years, and he has hardly ever taken a day off.
+  - text: He has run the cafe at our station for thirty years, and he has hardly ever taken a day off.
+    senses:
+      run: to be in charge of a business or activity
+      taken: to do the action named by the next noun
   - His hat, however, has been to twenty-six countries so far.
   - It started six years ago, when a customer borrowed it on a rainy morning and accidentally took it to Egypt.
   - She sent him a photo of it on a camel.
@@ -18,7 +21,8 @@ sentences:
   - '"Nobody has ever invited me," he said.'
   - '"They only ask for the hat."'
   - I have never felt so ashamed in my life.
-  - So I have just bought two tickets to Japan, and he has already packed.
+  - text: So I have just bought two tickets to Japan, and he has already packed.
+    senses: { just: a very short time ago }
   - The hat is staying at home, because it has been there before.
 targetPhrases: [a day off, so far, ever since, all over the world, have you ever, in my life]
 speakingPrompt: What interesting things have you done so far? What have you never done but always wanted to do?

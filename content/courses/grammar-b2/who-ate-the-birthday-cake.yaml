@@ -7,6 +7,8 @@ speakers: { Zara: female, Marco: male }
 sentences:
   - text: Marco, a quarter of Leo's birthday cake is missing, and the party starts in three hours.
     speaker: Zara
+    lemmas: { missing: missing }
+    senses: { missing: not in its place and not able to be found }
   - text: How awful.
     speaker: Marco
   - text: The dog must have eaten it during the night.
@@ -19,12 +21,14 @@ sentences:
     speaker: Marco
   - text: You shouldn't be too hard on him.
     speaker: Marco
+    senses: { hard: strict or unkind toward someone }
   - text: He's four, so he couldn't have reached the top shelf.
     speaker: Zara
   - text: It doesn't make sense.
     speaker: Zara
   - text: Well, someone could have broken in.
     speaker: Marco
+    senses: { Well: said when you start to speak or pause to think }
   - text: And ignored the computer, and washed his plate afterward?
     speaker: Zara
   - text: He must have been very well brought up.
@@ -37,22 +41,30 @@ sentences:
     speaker: Zara
   - text: I only know one person who does that.
     speaker: Zara
+    senses: { know: to be familiar with a person or place }
   - text: That person might have had a very stressful week.
     speaker: Marco
   - text: He may only have meant to make the edge straight.
     speaker: Marco
+    senses:
+      meant: to plan or want to do or say something
+      make: to cause someone to feel
   - text: It must have taken him several attempts.
     speaker: Zara
+    senses: { taken: to need an amount of time or effort }
   - text: It kept getting worse.
     speaker: Marco
+    senses: { kept: to continue doing something }
   - text: I should have owned up, shouldn't I?
     speaker: Marco
   - text: Yes, and you can make up for it by driving to the bakery.
     speaker: Zara
   - text: All right.
     speaker: Marco
+    senses: { right: said to check that something is true }
   - text: But it's odd, because I never touched the chocolate dinosaur on top, and that's gone too.
     speaker: Marco
+    senses: { top: the highest part of something }
   - text: That must have been the dog.
     speaker: Zara
 targetPhrases: [must have, rule out, make sense, jump to conclusions, figure out, make up for]

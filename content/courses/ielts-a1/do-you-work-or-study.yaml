@@ -6,6 +6,7 @@ speakers: { Examiner: female, Yusuf: male }
 sentences:
   - text: Good morning, Yusuf.
     speaker: Examiner
+    senses: { Good: of high quality }
   - text: Do you work, or are you a student?
     speaker: Examiner
   - text: I work in my uncle's shop.
@@ -26,6 +27,7 @@ sentences:
     speaker: Yusuf
   - text: And what do you do in your free time?
     speaker: Examiner
+    senses: { free: not busy or not being used }
   - text: I study English.
     speaker: Yusuf
   - text: I talk to the bread, because it never laughs at me.

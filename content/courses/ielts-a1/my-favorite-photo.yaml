@@ -6,10 +6,14 @@ sentences:
   - It shows my family at the beach.
   - On the left, my brother is crying.
   - On the right, my father is running after his hat.
-  - I am in the middle, and my eyes are closed.
+  - text: I am in the middle, and my eyes are closed.
+    lemmas: { closed: closed }
+    senses: { closed: not open }
   - And where is my mother?
-  - She always takes the photos, so she is never in them.
-  - But look at the top of this picture.
+  - text: She always takes the photos, so she is never in them.
+    senses: { takes: to do the action named by the next noun }
+  - text: But look at the top of this picture.
+    senses: { top: the highest part of something }
   - Can you see that big pink thing in front of the sun?
   - That is her finger.
   - I love this photo because we are all in it.

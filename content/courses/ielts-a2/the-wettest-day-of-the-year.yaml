@@ -17,6 +17,9 @@ sentences:
     speaker: Mali
   - text: We put a little water on our grandparents' hands, and they wish us good luck.
     speaker: Mali
+    senses:
+      little: a small amount of
+      wish: to tell someone that you hope they will have something good
   - text: After that, we go outside and throw water at everyone.
     speaker: Mali
   - text: Is that part only for children?
@@ -31,12 +34,16 @@ sentences:
     speaker: Mali
   - text: They never see the bottle behind her back.
     speaker: Mali
+    senses: { back: the part of your body behind you }
   - text: And do they throw water at her?
     speaker: Examiner
   - text: Nobody is brave enough.
     speaker: Mali
   - text: She stays dry all day long.
     speaker: Mali
+    senses:
+      stays: to continue to be a certain way
+      long: for a lot of time
 targetPhrases: [take place, get together, good luck, of all ages, take part, all day long]
 speakingPrompt: Describe a festival in your country. Say when it is, what people do and why you enjoy it.
 frames:

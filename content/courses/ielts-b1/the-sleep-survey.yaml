@@ -8,6 +8,9 @@ sentences:
     speaker: Ivan
   - text: According to my research, students love getting up early.
     speaker: Ivan
+    senses:
+      love: to care about someone
+      early: before the usual or expected time
   - text: That's certainly a surprise, Ivan.
     speaker: Rahman
   - text: How many people took part in it?
@@ -18,20 +21,26 @@ sentences:
     speaker: Ivan
   - text: I see.
     speaker: Rahman
+    senses: { see: to understand }
   - text: And where did you find these people?
     speaker: Rahman
   - text: Outside the swimming pool, on my way to work.
     speaker: Ivan
+    senses:
+      way: a route
+      work: the place where you do it
   - text: At what time?
     speaker: Rahman
   - text: Half past six in the morning.
     speaker: Ivan
+    senses: { past: later than a time }
   - text: Oh, wait.
     speaker: Ivan
   - text: Go on, you're nearly there.
     speaker: Rahman
   - text: Who did you leave out?
     speaker: Rahman
+    senses: { leave: to let something stay in a place or state }
   - text: Everybody who was asleep.
     speaker: Ivan
   - text: So the whole project was a waste of time!
@@ -42,6 +51,7 @@ sentences:
     speaker: Rahman
   - text: Some scientists take twenty years to learn that, so put it in your report.
     speaker: Rahman
+    senses: { take: to need an amount of time or effort }
   - text: Should I collect some more information as well?
     speaker: Ivan
   - text: Yes, try to find a more typical group.

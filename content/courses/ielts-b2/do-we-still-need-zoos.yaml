@@ -7,10 +7,13 @@ sentences:
   - text: Let's move on to wildlife, Thandi.
     speaker: Examiner
     spokenText: Let's move on to wildlife, Tahndy.
+    senses: { move: to change place or position }
   - text: Some people argue that zoos should be closed.
     speaker: Examiner
+    senses: { argue: to give reasons for an opinion }
   - text: What's your view?
     speaker: Examiner
+    senses: { view: an opinion or way of thinking }
   - text: I have mixed feelings, because I worked in one for two summers.
     speaker: Thandi
   - text: We had a bear who walked the same eleven steps all day.
@@ -25,8 +28,10 @@ sentences:
     speaker: Thandi
   - text: They had died out in the wild, and our staff were breeding them to send home.
     speaker: Thandi
+    senses: { wild: places where animals live freely }
   - text: So zoos can play a role in protecting endangered species.
     speaker: Thandi
+    senses: { play: to have a part in a movie or an event }
   - text: Couldn't that work be done without the bear?
     speaker: Examiner
   - text: In theory, yes, but nobody buys a ticket to see a snail.
@@ -37,6 +42,7 @@ sentences:
     speaker: Examiner
   - text: As far as I'm concerned, they should fund the scientific work directly.
     speaker: Thandi
+    senses: { concerned: involved in something or affected by it }
   - text: Then zoos could stop keeping animals that need a huge amount of space.
     speaker: Thandi
   - text: Wouldn't children lose interest in nature?
@@ -45,6 +51,7 @@ sentences:
     speaker: Thandi
   - text: When it comes to animals, it's the adults who care about size.
     speaker: Thandi
+    senses: { care: to feel that someone or something is important }
   - text: I once watched a father hold up his son to see the elephant.
     speaker: Thandi
   - text: The boy was absolutely delighted, because from up there he could see a pigeon.

@@ -6,6 +6,7 @@ speakers: { Clerk: female, Omar: male }
 sentences:
   - text: Good morning, Pizza Palace.
     speaker: Clerk
+    senses: { Good: of high quality }
   - text: Can I help you?
     speaker: Clerk
   - text: Yes, this is Omar from the bank.
@@ -29,6 +30,7 @@ sentences:
     speaker: Clerk
   - text: Our driver can pick up the other boxes at two.
     speaker: Clerk
+    senses: { pick: to take something with your fingers }
   - text: Thank you.
     speaker: Omar
   - text: Oh, just a moment.
@@ -39,6 +41,7 @@ sentences:
     speaker: Omar
   - text: So, is two o'clock okay?
     speaker: Clerk
+    senses: { okay: fine }
   - text: Forget the driver.
     speaker: Omar
   - text: Can we have five more?

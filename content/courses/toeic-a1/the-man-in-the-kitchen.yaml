@@ -7,14 +7,18 @@ sentences:
   - In the office kitchen, an old man is washing cups.
   - text: '"Excuse me," she says.'
     spokenText: '"Excuze me," she says.'
+    senses: { Excuse: to forgive someone for something small }
   - '"I have a meeting with Mr. Tanaka at ten o''clock.'
-  - It's his company, right?
+  - text: It's his company, right?
+    senses: { right: said to check that something is true }
   - Is he nice?"
   - '"Sometimes," says the man.'
   - '"But he talks too much."'
   - Sofia laughs and helps him with the cups.
-  - At ten, she goes to the big office on the second floor.
-  - She is right on time.
+  - text: At ten, she goes to the big office on the second floor.
+    senses: { floor: one level of a building }
+  - text: She is right on time.
+    senses: { right: exactly or immediately }
   - The old man is behind the desk.
   - '"Please sit down," he says.'
   - '"And stop me when I talk too much."'

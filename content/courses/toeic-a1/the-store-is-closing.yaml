@@ -3,14 +3,17 @@ cover: the-store-is-closing
 free: false
 names: [Hana, Bobo]
 sentences:
-  - Good evening, everyone.
+  - text: Good evening, everyone.
+    senses: { Good: of high quality }
   - It is now ten to nine, and the store closes in ten minutes.
-  - Please take your shopping to the front of the store.
+  - text: Please take your shopping to the front of the store.
+    senses: { shopping: the things that you have just bought or are about to pay for }
   - Today, all bread and cakes are on sale.
   - We also have a message for Hana, age four.
   - Are you looking for Bobo?
   - He is a small brown bear with one ear.
-  - Don't worry, he is at the information desk.
+  - text: Don't worry, he is at the information desk.
+    senses: { desk: a place in a hotel or airport where you get help }
   - He is helping us with our work, but now he wants to go home.
   - We open again at eight tomorrow morning.
   - Thank you for shopping with us, and good night.

@@ -14,8 +14,10 @@ sentences:
     speaker: Jonas
   - text: I'm afraid not.
     speaker: Aisha
+    senses: { afraid: sorry }
   - text: I'm waiting for someone from our other office, and he's very difficult.
     speaker: Aisha
+    senses: { difficult: hard to please or work with }
   - text: He sends me ten emails a day.
     speaker: Aisha
     spokenText: He sends me ten e-mails a day.

@@ -6,6 +6,7 @@ speakers: { Valeria: female, Henrik: male }
 sentences:
   - text: I'll get straight to the point, Valeria.
     speaker: Henrik
+    senses: { straight: without turning }
   - text: We love your coffee, but I've been told to bring the price down by eight percent.
     speaker: Henrik
   - text: That's awkward, Henrik, because I was about to raise it by five.
@@ -14,8 +15,12 @@ sentences:
     speaker: Henrik
   - text: Halfway is still a loss for me.
     speaker: Valeria
+    senses:
+      still: even so
+      loss: money that a business spends beyond what it earns
   - text: I'm afraid any discount is out of the question.
     speaker: Valeria
+    senses: { afraid: sorry }
   - text: Help me understand, then.
     speaker: Henrik
   - text: You had an excellent harvest, so where is the money going?
@@ -37,8 +42,10 @@ sentences:
   - text: So we're effectively buying your bank manager a boat.
     speaker: Henrik
     spokenText: So weer effectively buying your bank manager a boat.
+    senses: { effectively: in reality }
   - text: Suppose we paid half up front, in October.
     speaker: Henrik
+    senses: { half: One of two equal parts. }
   - text: What difference would that make?
     speaker: Henrik
   - text: I wouldn't need to borrow at all.
@@ -46,6 +53,9 @@ sentences:
   - text: I could lower the price by three percent and still be better off.
     lemmas: { lower: lower }
     speaker: Valeria
+    senses:
+      lower: to make something less or move it down
+      still: even so
   - text: Make it four, and I'll offer you a three-year contract.
     speaker: Henrik
   - text: Four, provided that you put it in writing today.
