@@ -7,12 +7,12 @@ export function createUniqueEmail(): string {
 }
 
 export async function submitEmail(app: AppSession, email: string): Promise<void> {
-  await app.page.getByLabel(app.t('account.email.label')).fill(email);
+  await app.page.getByRole('textbox', { name: app.t('account.email.label') }).fill(email);
   await app.pressControl(app.t('account.email.send'));
 }
 
 export function typeCode(app: AppSession, code: string): Promise<void> {
-  return app.page.getByLabel(app.t('account.code.label')).fill(code);
+  return app.page.getByRole('textbox', { name: app.t('account.code.label') }).fill(code);
 }
 
 /** Returns the latest code that the dev API's fake mailer printed for `email`. */

@@ -16,7 +16,7 @@ function createCards(headwords: readonly string[]): WordCard[] {
 }
 
 async function submitSpelling(app: AppSession, text: string): Promise<void> {
-  await app.page.getByLabel(app.t('games.spell.fieldLabel')).fill(text);
+  await app.page.getByRole('textbox', { name: app.t('games.spell.fieldLabel') }).fill(text);
   await app.pressControl(app.t('games.spell.check'));
 }
 
@@ -41,6 +41,15 @@ export const SCENARIOS: Scenario[] = [
       await captureScreen('match-complete');
       await app.pressControl(app.t('games.finish'));
       await captureScreen('ending');
+    },
+  },
+  {
+    name: 'match-translated',
+    state: { cards: createCards(['ticket', ...OTHER_HEADWORDS]) },
+    async run(app, captureScreen) {
+      await app.openPath('/games/match');
+      await app.pressControl('habit');
+      await captureScreen('match-translated');
     },
   },
   {

@@ -23,9 +23,10 @@ export const SCENARIOS: Scenario[] = [
       await app.openPath('/practice');
       await app.waitForText(app.t('practice.due.start'));
       await captureScreen('due');
+      await app.locateText(app.t('games.collocation.description')).scrollIntoViewIfNeeded();
+      await captureScreen('games');
       await app.page.context().setOffline(true);
-      await app.waitForText(app.t('practice.needsConnection'));
-      await app.page.getByText(app.t('games.collocation.description')).scrollIntoViewIfNeeded();
+      await app.locateText(app.t('practice.needsConnection')).scrollIntoViewIfNeeded();
       await captureScreen('offline');
     },
   },

@@ -69,6 +69,8 @@ export const SCENARIOS: Scenario[] = [
       await app.openPath('/review');
       await app.waitForText(app.t('review.mistake.title'));
       await captureScreen('mistake-front');
+      await submitRetype(app, '');
+      await captureScreen('mistake-empty');
       await submitRetype(app, 'My sister made coffee for us.');
       await app.waitForText(app.t('review.mistake.inconclusive'));
       await captureScreen('mistake-inconclusive');

@@ -4,6 +4,7 @@ import type { Scenario } from '../Scenario';
 const CHOICE_SHEETS = {
   language: 'settings.nativeLanguage',
   level: 'settings.level',
+  'interface-language': 'settings.interfaceLanguage',
   appearance: 'settings.appearance.title',
 };
 
@@ -35,7 +36,9 @@ export const SCENARIOS: Scenario[] = [
       await app.page.addInitScript('localStorage.setItem("devReminderPermission", "denied")');
       await app.openPath('/settings');
       await app.waitForText(app.t('paywall.status.trial.title'));
-      await captureScreen('trial-and-denied-reminder');
+      await captureScreen('trial');
+      await scrollToText(app, 'common.openSettings');
+      await captureScreen('denied-reminder');
       await app.pressText(app.t('reminders.title'));
       await captureScreen('reminder');
       await app.pressControl(app.t('reminders.turnOff'));

@@ -69,6 +69,17 @@ export const SCENARIOS: Scenario[] = [
       await app.pressControl(app.t('feedback.editAnswer'));
       await app.pressControl(/Buổi sáng/);
       await captureScreen('unchecked-answer');
+      await app.pressControl(app.t('feedback.history.delete'));
+      await captureScreen('delete-answer');
+    },
+  },
+  {
+    name: 'loading',
+    async run(app, captureScreen) {
+      await stallRequests(app, '/lessons/a-slow-morning');
+      await app.openPath(WRITING_PATH);
+      await app.waitForText(app.t('writing.title'));
+      await captureScreen('loading');
     },
   },
 ];
