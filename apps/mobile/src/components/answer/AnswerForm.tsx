@@ -81,7 +81,7 @@ export function AnswerForm({
         </View>
         {footer}
       </ScrollBody>
-      <BottomBar style={styles.buttons}>
+      <BottomBar isRaised style={styles.buttons}>
         {leadingButton}
         <Button label={submitLabel} onPress={submitAnswer} {...mainAction} style={styles.mainButton} />
       </BottomBar>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, RADII } from '@/theme';
 import { Skeleton, SkeletonBlock } from '../common';
 
-/** A sentence or prompt above two panels, which is how Shadowing, Speaking and Writing all begin. */
+/** A prompt above two panels, which is how Speaking and Writing both begin. */
 export function StepSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.skeleton}>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Attempt } from '@/domain/feedback/Attempt';
 import type { AnswerControls } from '@/hooks/useAnswer';
 import { useSheet } from '@/hooks/useSheet';
-import { BottomBar, Button, Notice, ScrollBody } from '../common';
+import { BottomBar, Button, ScrollBody, StateView } from '../common';
 import { AnswerCard } from '../feedback/AnswerCard';
 import { ConfirmSheet } from '../overlay/ConfirmSheet';
 
@@ -41,7 +42,9 @@ export function UncheckedAttempt({ answer, attempt, onEdit }: UncheckedAttemptPr
     <>
       <ScrollBody>
         <AnswerCard mode={mode} input={input} />
-        <Notice icon="info-outline" tone="info" message={t('feedback.history.uncheckedMessage')} />
+        <View style={styles.state}>
+          <StateView isInline illustration="thinking" title={t('feedback.history.uncheckedMessage')} />
+        </View>
       </ScrollBody>
       <BottomBar>
         <Button label={t('feedback.history.edit')} onPress={editAttempt} />
@@ -49,3 +52,7 @@ export function UncheckedAttempt({ answer, attempt, onEdit }: UncheckedAttemptPr
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -36,8 +36,19 @@ interface SkeletonBlockProps {
   height: number;
   width?: DimensionValue;
   radius?: number;
+  /** Above 0, the block grows from `height` into the free space. */
+  flexGrow?: number;
 }
 
-export function SkeletonBlock({ height, width = '100%', radius = 8 }: SkeletonBlockProps): ReactNode {
-  return <View style={{ height, width, borderRadius: radius, backgroundColor: useTheme().colors.border }} />;
+export function SkeletonBlock({
+  height,
+  width = '100%',
+  radius = 8,
+  flexGrow,
+}: SkeletonBlockProps): ReactNode {
+  return (
+    <View
+      style={{ height, width, flexGrow, borderRadius: radius, backgroundColor: useTheme().colors.border }}
+    />
+  );
 }

@@ -1,9 +1,10 @@
 import { type FeedbackError, sliceSpan } from '@mynah/shared';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { createMistakeDraft } from '@/domain/feedback/createMistakeDraft';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { BUTTON_HEIGHT, GUTTER } from '@/theme';
 import { AppText, BottomBar, IconButton, ScrollBody } from '../common';
 import { DisputeButton } from './DisputeButton';
@@ -20,6 +21,7 @@ interface MistakeSheetProps {
 export function MistakeSheet({ input, errors, initialIndex, onDispute }: MistakeSheetProps): ReactNode {
   const { t } = useTranslation();
   const [index, setIndex] = useState(initialIndex);
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   const error = errors[index];
   useAnnouncement(
     error && t('feedback.mistake.change', { wrong: sliceSpan(input, error), correct: error.suggestion }),
@@ -48,16 +50,19 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
         </AppText>
       )}
       {/* The key starts each mistake at the top, while the buttons keep a screen reader's focus. */}
-      <ScrollBody key={index} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollBody
+        key={index}
+        {...scrollProps}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <MistakeDetail input={input} error={error} draft={draft} />
         <DisputeButton label={t('feedback.dispute.correction')} onPress={() => onDispute(error)} />
       </ScrollBody>
-      <BottomBar style={styles.footer}>
-        <View style={styles.buttons}>
-          {hasSeveral && renderStepButton(-1)}
-          <SaveMistakeButton draft={draft} style={styles.saveButton} />
-          {hasSeveral && renderStepButton(1)}
-        </View>
+      <BottomBar isRaised={isOverflowing} style={styles.buttons}>
+        {hasSeveral && renderStepButton(-1)}
+        <SaveMistakeButton draft={draft} style={styles.saveButton} />
+        {hasSeveral && renderStepButton(1)}
       </BottomBar>
     </>
   );
@@ -66,7 +71,6 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
 const styles = StyleSheet.create({
   position: { paddingHorizontal: GUTTER },
   content: { paddingBottom: 0 },
-  footer: { paddingTop: 8 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   saveButton: { flex: 1, paddingHorizontal: 8 },
 });

@@ -1,5 +1,6 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { listStarterWords } from '@/domain/dictionary/selectStarterWords';
 import { useProfile } from '@/hooks/useProfile';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -28,7 +29,7 @@ export function MoreWordsState({ onRetry, ...stateProps }: MoreWordsStateProps):
   );
   return (
     <>
-      <ScrollBody hasBottomInset={!onRetry}>
+      <ScrollBody hasBottomInset={!onRetry} contentContainerStyle={styles.content}>
         <StateView isInline {...stateProps} />
         <SuggestedWords title={t('games.suggestedWords')} headwords={headwords} />
       </ScrollBody>
@@ -40,3 +41,7 @@ export function MoreWordsState({ onRetry, ...stateProps }: MoreWordsStateProps):
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

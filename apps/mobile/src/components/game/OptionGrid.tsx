@@ -4,6 +4,8 @@ import { curlQuotes } from '@/domain/reading/curlQuotes';
 import { createStylesHook, RADII } from '@/theme';
 import { AppText, Touchable } from '../common';
 
+const CELL_PADDING = 5;
+
 interface OptionGridProps {
   options: readonly string[];
   /** Shown disabled. */
@@ -17,28 +19,29 @@ export function OptionGrid({ options, wrongAnswers, onSelect }: OptionGridProps)
   return (
     <View style={styles.options}>
       {options.map((option) => (
-        <Touchable
-          key={option}
-          disabled={wrongAnswers.includes(option)}
-          onPress={() => onSelect(option)}
-          style={styles.option}
-        >
-          <AppText variant="reading" align="center" accessibilityLanguage="en">
-            {curlQuotes(option)}
-          </AppText>
-        </Touchable>
+        <View key={option} style={styles.cell}>
+          <Touchable
+            disabled={wrongAnswers.includes(option)}
+            onPress={() => onSelect(option)}
+            style={styles.option}
+          >
+            <AppText variant="reading" align="center" accessibilityLanguage="en">
+              {curlQuotes(option)}
+            </AppText>
+          </Touchable>
+        </View>
       ))}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  // Padding, unlike a gap, lets two cells fill a row exactly, so that the columns align.
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: CELL_PADDING },
   option: {
     flexGrow: 1,
     justifyContent: 'center',
-    minWidth: '47%',
-    maxWidth: '100%',
     minHeight: 60,
     padding: 10,
     borderRadius: RADII.button,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { AppText, BottomBar, ScrollBody } from '../common';
 
 interface SheetContentProps {
@@ -10,9 +11,11 @@ interface SheetContentProps {
 
 /** The layout of whatever is passed to `openSheet`. */
 export function SheetContent({ title, footer, children }: SheetContentProps): ReactNode {
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   return (
     <>
       <ScrollBody
+        {...scrollProps}
         hasBottomInset={!footer}
         alwaysBounceVertical={false}
         contentContainerStyle={footer ? { paddingBottom: 8 } : null}
@@ -24,7 +27,7 @@ export function SheetContent({ title, footer, children }: SheetContentProps): Re
         )}
         {children}
       </ScrollBody>
-      {footer ? <BottomBar>{footer}</BottomBar> : null}
+      {footer ? <BottomBar isRaised={isOverflowing}>{footer}</BottomBar> : null}
     </>
   );
 }

@@ -10,7 +10,7 @@ export function CollocationGameScreen(): ReactNode {
       game="collocation"
       buildRound={buildCollocationRound}
       Board={CollocationBoard}
-      skeleton={<BoardSkeleton promptHeight={300} rowCount={4} />}
+      skeleton={<BoardSkeleton hasPrompt rowCount={4} />}
     />
   );
 }

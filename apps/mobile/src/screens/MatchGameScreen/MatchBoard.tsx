@@ -56,6 +56,7 @@ export function MatchBoard({ round, word, controls }: BoardProps<MatchRound>): R
               key={`meaning/${meaningWord.card.id}`}
               side="meaning"
               text={translateWord(meaningWord) ?? meaningWord.definition}
+              isTranslation={translateWord(meaningWord) !== null}
               state={getMeaningState(meaningWord)}
               onPress={() => controls.submitAnswer(meaningWord.entry.headword, meaningWord === word)}
             />,

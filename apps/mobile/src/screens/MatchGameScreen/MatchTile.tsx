@@ -12,11 +12,13 @@ export type TileState = 'idle' | 'selected' | 'disabled' | 'matched';
 interface MatchTileProps {
   side: 'word' | 'meaning';
   text: string;
+  /** A translation is short, so it is set larger than a definition. */
+  isTranslation?: boolean;
   state: TileState;
   onPress(): void;
 }
 
-export function MatchTile({ side, text, state, onPress }: MatchTileProps): ReactNode {
+export function MatchTile({ side, text, isTranslation = false, state, onPress }: MatchTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isSelected = state === 'selected';
@@ -24,7 +26,7 @@ export function MatchTile({ side, text, state, onPress }: MatchTileProps): React
     side === 'word' ? (
       <FittedWord text={text} color={isSelected ? 'onPrimary' : 'textPrimary'} />
     ) : (
-      <AppText variant="chip" align="center">
+      <AppText variant="chip" align="center" style={isTranslation && styles.translation}>
         {text}
       </AppText>
     );

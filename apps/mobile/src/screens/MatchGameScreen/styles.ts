@@ -18,6 +18,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   },
   wordTile: { marginRight: 6, borderColor: colors.border, backgroundColor: colors.card },
   meaningTile: { marginLeft: 6, borderColor: colors.surface, backgroundColor: colors.surface },
+  translation: { fontSize: 16, lineHeight: 23 },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primary },
   matchedTile: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
   wordHalf: { paddingRight: 14, borderTopRightRadius: 0, borderBottomRightRadius: 0 },

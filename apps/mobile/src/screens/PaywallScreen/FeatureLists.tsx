@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Chip, ListRow } from '@/components/common';
+import { AppText, Icon, ListRow, Panel } from '@/components/common';
 import { useStyles } from './styles';
 
 const BENEFITS = [
@@ -35,17 +35,16 @@ export function FreeFeatureList(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.section}>
+    <Panel style={styles.section}>
       <AppText role="heading" variant="section">
         {t('paywall.free.title')}
       </AppText>
-      <View style={styles.chips}>
-        {FREE_FEATURES.map((feature) => (
-          <Chip key={feature} icon="check">
-            {t(`paywall.free.${feature}`)}
-          </Chip>
-        ))}
-      </View>
-    </View>
+      {FREE_FEATURES.map((feature) => (
+        <View key={feature} style={styles.freeFeature}>
+          <Icon name="check" size={20} color="success" />
+          <AppText style={styles.freeFeatureLabel}>{t(`paywall.free.${feature}`)}</AppText>
+        </View>
+      ))}
+    </Panel>
   );
 }

@@ -8,7 +8,8 @@ export const useStyles = createStylesHook(({ colors }) => ({
   titles: { gap: 2 },
   section: { gap: 12 },
   benefit: { minHeight: 0, paddingVertical: 0 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  freeFeature: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  freeFeatureLabel: { flex: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -12 },
   restoreButton: { flexShrink: 1, paddingHorizontal: 10 },
   // With the largest text on a small phone, the bar scrolls instead of leaving the screen.

@@ -20,7 +20,7 @@ export function NothingDue({ nextCard }: { nextCard: Card | undefined }): ReactN
     <View style={styles.hero}>
       <View style={styles.texts}>
         <AppText role="heading" variant="section">
-          {t('practice.nothingDue.title')}
+          {t(nextCard ? 'practice.nothingDue.title' : 'review.nothingSaved.title')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {nextCard ? <NextCardLabel card={nextCard} /> : t('practice.nothingDue.noCards')}

@@ -19,6 +19,12 @@ it('says when the next card is due, with nothing due now', async () => {
   expect(screen.getByText('Next card · Due tomorrow')).toBeOnTheScreen();
 });
 
+it('says that there is nothing to review yet, with no cards', async () => {
+  await renderPractice([]);
+
+  expect(screen.getByText('Nothing to review yet')).toBeOnTheScreen();
+});
+
 it.each([
   ['Start review', 'Review'],
   ['Saved', 'Saved'],

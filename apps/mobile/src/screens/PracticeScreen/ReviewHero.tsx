@@ -12,6 +12,7 @@ import { NothingDue } from './NothingDue';
 import { useStyles } from './styles';
 
 const CARD_TYPES = ['word', 'mistake'] as const;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function ReviewHero({ cards }: { cards: readonly Card[] }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function ReviewHero({ cards }: { cards: readonly Card[] }): ReactNode {
 
   const countLabels = CARD_TYPES.flatMap((type) => {
     const count = dueCards.filter((card) => card.type === type).length;
-    return count > 0 ? t(`practice.due.${type}`, { count }) : [];
+    return count > 0 ? t(`practice.due.${type}`, { count }).replaceAll(' ', NO_BREAK_SPACE) : [];
   });
   return (
     <View style={[styles.hero, styles.dueHero]}>

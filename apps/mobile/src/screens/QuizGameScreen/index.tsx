@@ -10,7 +10,7 @@ export function QuizGameScreen(): ReactNode {
       game="quiz"
       buildRound={buildQuizRound}
       Board={QuizBoard}
-      skeleton={<BoardSkeleton promptHeight={400} rowCount={2} />}
+      skeleton={<BoardSkeleton hasPrompt rowCount={2} />}
     />
   );
 }

@@ -49,9 +49,13 @@ export function MistakeReview({ session, card, hasNextCard }: MistakeReviewProps
             label={t('review.showAnswer')}
             variant="tonal"
             onPress={retype.revealAnswer}
-            style={styles.fill}
+            style={styles.pairedButton}
           />
-          <Button label={t('review.mistake.check')} onPress={retype.submitRetype} style={styles.fill} />
+          <Button
+            label={t('review.mistake.check')}
+            onPress={retype.submitRetype}
+            style={styles.pairedButton}
+          />
         </ActionBar>
       )}
     </>

@@ -64,18 +64,20 @@ export function SessionSummary({ session, onRestart }: SessionSummaryProps): Rea
           />
         }
       />
-      <StatusLine session={session} />
-      <ActionBar>
-        {dueCount > 0 && (
-          <Button
-            label={t('saved.review', { count: dueCount })}
-            variant="tonal"
-            onPress={onRestart}
-            style={styles.fill}
-          />
-        )}
-        <Button label={t('common.done')} onPress={navigation.goBack} style={styles.fill} />
-      </ActionBar>
+      <View style={styles.summaryFooter}>
+        {answers.at(-1)?.card.type === 'word' && <StatusLine session={session} />}
+        <ActionBar>
+          {dueCount > 0 && (
+            <Button
+              label={t('saved.review', { count: dueCount })}
+              variant="tonal"
+              onPress={onRestart}
+              style={styles.pairedButton}
+            />
+          )}
+          <Button label={t('common.done')} onPress={navigation.goBack} style={styles.pairedButton} />
+        </ActionBar>
+      </View>
     </>
   );
 }

@@ -20,14 +20,17 @@ interface LastRatingProps {
 function LastRating({ card, isNew, onUndo }: LastRatingProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const text = `${card.headword} · ${useDueLabel(card)}`;
-  useAnnouncement(isNew ? text : undefined);
+  const dueLabel = useDueLabel(card);
+  useAnnouncement(isNew ? `${card.headword} · ${dueLabel}` : undefined);
   return (
     <>
       <Icon name="schedule" size={16} color="textSecondary" />
-      <AppText variant="chip" color="textSecondary" style={styles.fill}>
-        {text}
-      </AppText>
+      <View accessible style={styles.lastRating}>
+        <AppText variant="label">{card.headword}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {dueLabel}
+        </AppText>
+      </View>
       <Button
         label={t('common.undo')}
         icon="undo"

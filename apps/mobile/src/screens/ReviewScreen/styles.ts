@@ -65,12 +65,15 @@ export const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: GUTTER,
     zIndex: 1,
   },
+  lastRating: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   undoButton: { paddingHorizontal: 8 },
   actionRow: { flexDirection: 'row' },
+  pairedButton: { flex: 1, paddingHorizontal: 8 },
   revealButton: { flex: 1, minHeight: RATING_HEIGHT },
 
   summaryList: { paddingHorizontal: GUTTER },
   summaryHeader: { paddingBottom: 12 },
+  summaryFooter: { backgroundColor: colors.card, boxShadow: SHADOWS.bottomBar },
   summaryRow: {
     flexDirection: 'row',
     alignItems: 'center',

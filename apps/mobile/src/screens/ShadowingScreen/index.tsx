@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StepHeader } from '@/components/answer/StepHeader';
-import { StepSkeleton } from '@/components/answer/StepSkeleton';
 import { AppText, IconButton, ProgressBar, Screen, ScrollBody } from '@/components/common';
 import { LessonGate } from '@/components/lesson/LessonGate';
 import { MarkedSentence } from '@/components/reader/MarkedSentence';
@@ -14,6 +13,7 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { BUTTON_HEIGHT } from '@/theme';
 import { FinishedState } from './FinishedState';
+import { ShadowingSkeleton } from './ShadowingSkeleton';
 import { styles } from './styles';
 import { useLessonShadowing } from './useLessonShadowing';
 
@@ -105,7 +105,7 @@ export function ShadowingScreen({ navigation, route }: ScreenProps<'Shadowing'>)
       lessonId={lessonId}
       title={t('shadowing.title')}
       dismissal="close"
-      skeleton={<StepSkeleton />}
+      skeleton={<ShadowingSkeleton />}
     >
       {(lesson) => (
         <LessonShadowing lesson={lesson} onContinue={() => navigation.replace('Speaking', { lessonId })} />

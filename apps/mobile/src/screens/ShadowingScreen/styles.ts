@@ -14,4 +14,8 @@ export const styles = StyleSheet.create({
   sentenceArea: { flexGrow: 1, justifyContent: 'center', gap: 6 },
   largeSentence: { fontSize: 26, lineHeight: 39 },
   compactSentence: { fontSize: 20, lineHeight: 30 },
+
+  skeleton: { flexGrow: 1, paddingTop: 4 },
+  sentenceSkeleton: { gap: 12 },
+  dockSkeleton: { alignItems: 'center', paddingTop: 12 },
 });

@@ -25,8 +25,9 @@ export function CodeStep({ pendingSignIn, sendCode }: CodeStepProps): ReactNode 
   const remainingSeconds = useRemainingSeconds(resendAtMs);
 
   function renderHint(): ReactNode {
-    if (!isCodeNew) return <Notice icon="schedule" message={t('account.code.notResent')} />;
-    if (step.hasResent)
+    if (!isCodeNew && remainingSeconds > 0)
+      return <Notice icon="schedule" message={t('account.code.notResent')} />;
+    if (isCodeNew && step.hasResent)
       return <Notice icon="mark-email-read" tone="success" message={t('account.code.resent')} />;
     return (
       <AppText variant="caption" color="textSecondary">

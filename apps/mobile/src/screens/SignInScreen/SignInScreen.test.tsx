@@ -119,6 +119,16 @@ describe('the code step', () => {
     expect(screen.getByText('A new code is on its way.')).toBeOnTheScreen();
   });
 
+  it('stops saying that no code can be sent once the countdown ends', async () => {
+    services.mockApi.onPost('/auth/request').reply(429, buildErrorBody('rate_limited'));
+    await submitEmail();
+    const notice = screen.getByText(/^No new code can be sent yet/);
+
+    await advanceClock(60);
+
+    expect(notice).not.toBeOnTheScreen();
+  });
+
   it('goes back to the typed address', async () => {
     await submitEmail();
 

@@ -10,7 +10,7 @@ export function SpellGameScreen(): ReactNode {
       game="spell"
       buildRound={buildSpellRound}
       Board={SpellBoard}
-      skeleton={<BoardSkeleton promptHeight={400} rowCount={1} />}
+      skeleton={<BoardSkeleton hasPrompt rowCount={1} />}
     />
   );
 }

@@ -43,7 +43,7 @@ export function WeekRecapScreen({ navigation, route }: ScreenProps<'WeekRecap'>)
       );
     }
     if (!isPending) return <WeekErrorState error={error} onRetry={refetch} />;
-    return <BoardSkeleton promptHeight={220} rowCount={2} />;
+    return <BoardSkeleton hasPrompt rowCount={2} />;
   }
 
   if (week?.days.length === daysInWeek) return <Recap key={week.weekStart} week={week} />;
