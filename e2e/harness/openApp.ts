@@ -42,11 +42,13 @@ function createTextScaleScript(textScale: number): string {
 /**
  * A phone draws CJK fallback glyphs in the weight of the font file, and a browser in the CSS `font-weight`.
  * This copies the weight from each family name, such as `BeVietnamPro_700Bold`, into its style rule.
+ * On Linux, Chromium selects a bold fallback face only from a family that the rule names.
  */
 const FONT_WEIGHT_SCRIPT = `{
   const { insertRule } = CSSStyleSheet.prototype;
   CSSStyleSheet.prototype.insertRule = function (rule, index) {
-    const weightedRule = rule.replace(/font-family:\\w+_(\\d00)\\w+/, '$&;font-weight:$1;font-synthesis:none');
+    const replacement = '$&,"Noto Sans CJK JP";font-weight:$1;font-synthesis:none';
+    const weightedRule = rule.replace(/font-family:\\w+_(\\d00)\\w+/, replacement);
     return insertRule.call(this, weightedRule, index);
   };
 }`;

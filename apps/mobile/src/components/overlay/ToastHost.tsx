@@ -52,7 +52,7 @@ export function ToastHost(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   // react-native-modal gives the sheet a zIndex of 2.
   host: { position: 'absolute', inset: 0, zIndex: 3, pointerEvents: 'box-none' },
   toast: {
@@ -62,8 +62,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: '90%',
     paddingHorizontal: 16,
     borderRadius: RADII.button,
-    // Separates the toast from a picture beneath it.
-    borderWidth: 2,
+    // The dark theme's toast is light, and would merge with a picture beneath it.
+    borderWidth: isDark ? 2 : 0,
     borderColor: colors.background,
     backgroundColor: colors.textPrimary,
     boxShadow: SHADOWS.raised,

@@ -1,9 +1,9 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText, Cover } from '@/components/common';
-import { getWeekStart } from '@/domain/dailyRead/calendar';
-import { useDescribeWeek } from '@/hooks/useDescribeWeek';
+import { useFormatDate } from '@/hooks/useFormatDate';
 import { createStylesHook, GUTTER } from '@/theme';
 
 interface DailyReadCoverProps {
@@ -18,12 +18,12 @@ interface DailyReadCoverProps {
 export function DailyReadCover({ url, date, style }: DailyReadCoverProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const describeWeek = useDescribeWeek();
+  const formatDate = useFormatDate();
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Cover url={url} contentPosition="bottom" style={styles.picture} />
       <AppText variant="label" color="onImageAccent" allowFontScaling={false}>
-        {describeWeek(getWeekStart(date))}
+        {formatDate(parseISO(date), 'day')}
       </AppText>
       <AppText variant="title" color="onImage" allowFontScaling={false}>
         {t('daily.title')}
