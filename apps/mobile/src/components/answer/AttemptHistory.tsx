@@ -16,6 +16,7 @@ function AttemptRow({ attempt, onPress }: { attempt: Attempt; onPress(): void })
   const formatDate = useFormatDate();
   const { input, feedback, createdAt } = attempt;
 
+  const date = new Date(createdAt);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.texts}>
@@ -27,7 +28,7 @@ function AttemptRow({ attempt, onPress }: { attempt: Attempt; onPress(): void })
           numberOfLines={2}
         />
         <AppText variant="caption" color="textSecondary">
-          {`${formatDate(new Date(createdAt), 'dayAndTime')} · ${describeFeedback(feedback)}`}
+          {[formatDate(date, 'shortDay'), formatDate(date, 'time'), describeFeedback(feedback)].join(' · ')}
         </AppText>
       </View>
       <Icon name="chevron-right" color="textSecondary" />
