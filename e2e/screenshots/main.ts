@@ -1,6 +1,8 @@
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { forEachAsync } from 'es-toolkit';
 import { type Device, DEVICES } from '../harness/devices';
 import { launchChromium } from '../harness/launchChromium';
 import { openApp } from '../harness/openApp';
@@ -51,9 +53,12 @@ try {
     for (const scenario of SCENARIOS.filter(
       ({ name }) => isWholeGroup || filters.includes(`${groupName}/${name}`),
     )) {
-      for (const [deviceName, device] of devices) {
-        await runScenario(scenario, device, path.join(OUTPUT_DIRECTORY, deviceName, groupName));
-      }
+      await forEachAsync(
+        devices,
+        ([deviceName, device]) =>
+          runScenario(scenario, device, path.join(OUTPUT_DIRECTORY, deviceName, groupName)),
+        { concurrency: availableParallelism() },
+      );
       console.log(`${groupName}/${scenario.name}`);
     }
   }
