@@ -1,7 +1,7 @@
 // Runs the dev API and Expo together. When either exits, so does the other.
+import { networkInterfaces } from 'node:os';
 import concurrently from 'concurrently';
 import getPort, { portNumbers } from 'get-port';
-import { lanNetwork } from 'lan-network';
 import { renderUnicodeCompact } from 'uqr';
 
 const previewPort = await getPort({ port: portNumbers(8081, 8099) });
@@ -9,7 +9,10 @@ console.log(`Browser preview: http://localhost:${previewPort}`);
 
 // Expo prints its own QR code only to a terminal.
 if (!process.stdout.isTTY) {
-  const phoneUrl = `exp://${(await lanNetwork()).address}:${previewPort}`;
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
+  const phoneUrl = `exp://${lanInterface?.address ?? 'localhost'}:${previewPort}`;
   console.log(`Expo Go: ${phoneUrl}\n${renderUnicodeCompact(phoneUrl)}`);
 }
 
