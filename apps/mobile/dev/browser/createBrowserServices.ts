@@ -1,3 +1,4 @@
+import { BackHandler } from 'react-native';
 import type { PhoneServices } from '@/adapters/createPhoneServices';
 import { showToast } from '@/interaction/toast';
 import type { Connectivity } from '@/services/Connectivity';
@@ -27,6 +28,8 @@ const connectivity: Connectivity = {
 
 /** Stand-ins, for the browser preview, for what a phone's operating system provides. */
 export async function createBrowserServices(): Promise<PhoneServices> {
+  // A browser has no hardware back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
   return {
     connectivity,
     tokenStore,
