@@ -1,5 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
+import { isRemoteUrl } from '@/domain/reading/audioUrl';
 import type { AppServices } from '@/services/AppServices';
 import { hasErrorCode } from './RequestError';
 import { sendRequest } from './sendRequest';
@@ -42,7 +43,7 @@ export function createApiClient({ config, httpClient, tokenStore }: ApiServices)
 
   return {
     session,
-    resolveUrl: (url) => (url.startsWith('/') ? config.apiUrl + url : url),
+    resolveUrl: (url) => (isRemoteUrl(url) ? config.apiUrl + url : url),
     request: (request) =>
       sendWithToken(request).catch((error: unknown) => {
         // The revoked token is now discarded, and a call that needs no account can succeed without it.

@@ -17,3 +17,10 @@ export function selectNativeLanguage(languageCodes: readonly (string | null)[]):
     NATIVE_LANGUAGES.some((language) => language === code);
   return languageCodes.find(isSupported) ?? 'en';
 }
+
+export function selectInterfaceLanguage(
+  nativeLanguage: NativeLanguage,
+  isInterfaceEnglish: boolean,
+): NativeLanguage {
+  return isInterfaceEnglish ? 'en' : nativeLanguage;
+}

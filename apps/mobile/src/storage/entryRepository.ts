@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { matchHeadwords } from '@/domain/dictionary/matchHeadwords';
 import type { AppServices } from '@/services/AppServices';
 import { StorageWriteError } from './errors';
-import { decodeValue, encodeValue } from './versionedJson';
+import { readCachedValue } from './readCachedValue';
+import { encodeValue } from './versionedJson';
 
 const INDEX_DIRECTORY = 'dictionary/index';
 /** Only the last segment is rewritten, which keeps a write's cost independent of the entry count. */
@@ -41,12 +42,6 @@ export async function openEntryRepository(
 ): Promise<EntryRepository> {
   const runInQueue = pLimit(1);
 
-  const readFile = <T>(path: string, schema: z.ZodType<T>): Promise<T | null> =>
-    fileStore
-      .readText(path)
-      .then((text) => decodeValue(path, text, schema))
-      .catch(() => null);
-
   async function writeFile(path: string, value: unknown): Promise<void> {
     if (signal.aborted) throw new StorageWriteError(path, 'The entry repository is closed');
     await fileStore.writeText(path, encodeValue(value)).catch((cause: unknown) => {
@@ -57,7 +52,10 @@ export async function openEntryRepository(
   const segments = await Promise.all(
     fileStore
       .listDirectory(INDEX_DIRECTORY)
-      .map(async (_name, index) => (await readFile(getSegmentPath(index), segmentSchema)) ?? []),
+      .map(
+        async (_name, index) =>
+          (await readCachedValue(fileStore, getSegmentPath(index), segmentSchema)) ?? [],
+      ),
   );
   // A later record of a key replaces an earlier one.
   const recordsByKey = new Map(segments.flat().map((record) => [record.key, record]));
@@ -88,7 +86,9 @@ export async function openEntryRepository(
 
     async readEntries(headwords) {
       const paths = new Set(headwords.flatMap((headword) => findRecord(headword) ?? []).map(getEntryPath));
-      const entries = await Promise.all([...paths].map((path) => readFile(path, dictEntrySchema)));
+      const entries = await Promise.all(
+        [...paths].map((path) => readCachedValue(fileStore, path, dictEntrySchema)),
+      );
       return entries.filter((entry) => entry !== null);
     },
 

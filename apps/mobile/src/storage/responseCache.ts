@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { FileStore } from '@/services/FileStore';
-import { decodeValue, encodeValue } from './versionedJson';
+import { readCachedValue } from './readCachedValue';
+import { encodeValue } from './versionedJson';
 
 /** Copies of API responses, for offline use. They can be fetched again, so a failure is only a cache miss. */
 export interface ResponseCache {
@@ -21,11 +22,7 @@ export function createResponseCache(fileStore: FileStore): ResponseCache {
         .listDirectory(DIRECTORY)
         .filter((fileName) => fileName.endsWith(EXTENSION))
         .map((fileName) => fileName.slice(0, -EXTENSION.length)),
-    readResponse: (key, schema) =>
-      fileStore
-        .readText(getPath(key))
-        .then((text) => decodeValue(key, text, schema))
-        .catch(() => null),
+    readResponse: (key, schema) => readCachedValue(fileStore, getPath(key), schema),
     writeResponse: (key, response) =>
       fileStore.writeText(getPath(key), encodeValue(response)).catch(() => undefined),
   };

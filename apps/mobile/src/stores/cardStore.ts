@@ -7,7 +7,7 @@ import {
   type WordDraft,
 } from '@/domain/review/createCard';
 import { type MistakeKey, serializeMistakeKey } from '@/domain/review/mistakeKey';
-import { getNextUpdatedAt } from '@/domain/timestamps';
+import { compareTimestamps, getNextUpdatedAt } from '@/domain/timestamps';
 import type { AppServices } from '@/services/AppServices';
 import type { CardRepository } from '@/storage/cardRepository';
 import { createCardIndex } from './cardIndex';
@@ -96,8 +96,8 @@ export function createCardStore(
 
     saveWord: (draft) =>
       writeCard((now) => {
-        const [newestCard] = [...repository.findWordCards(draft.headword)].sort(
-          (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+        const [newestCard] = [...repository.findWordCards(draft.headword)].sort((first, second) =>
+          compareTimestamps(second.updatedAt, first.updatedAt),
         );
         const card = findWordCard(draft.headword) ?? newestCard;
         if (!card) return createWordCard(draft, createUuid(), now);

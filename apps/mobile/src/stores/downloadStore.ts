@@ -1,6 +1,6 @@
 import { type Lesson, lessonSchema, type LessonSummary } from '@mynah/shared';
 import { RequestError } from '@/api/RequestError';
-import { decodeValue } from '@/storage/versionedJson';
+import { readCachedValue } from '@/storage/readCachedValue';
 import type { CoreRuntime } from './coreRuntime';
 import type { DictionaryStore } from './dictionaryStore';
 import { createDownloader } from './downloads/downloader';
@@ -45,10 +45,7 @@ export async function openDownloadStore(
     const filePaths = openedVersions.get(lessonId) ?? index.findFilePaths(lessonId);
     if (!filePaths || !isDownloaded(lessonId)) return null;
     openedVersions.set(lessonId, filePaths);
-    const lesson = await fileStore
-      .readText(filePaths.text)
-      .then((text) => decodeValue(filePaths.text, text, lessonSchema))
-      .catch(() => null);
+    const lesson = await readCachedValue(fileStore, filePaths.text, lessonSchema);
 
     if (!lesson || !index.hasFiles(filePaths)) {
       openedVersions.delete(lessonId);

@@ -1,3 +1,4 @@
+import { selectInterfaceLanguage } from '@/domain/languages';
 import { getPhoneLanguage, i18n } from '@/locales/i18n';
 import type { CoreRuntime } from './coreRuntime';
 
@@ -5,7 +6,7 @@ import type { CoreRuntime } from './coreRuntime';
 export function bindInterfaceLanguage({ profileStore, preferenceStore }: CoreRuntime): void {
   function applyLanguage(): void {
     const nativeLanguage = profileStore.getState()?.nativeLang ?? getPhoneLanguage();
-    const language = preferenceStore.getState().isInterfaceEnglish ? 'en' : nativeLanguage;
+    const language = selectInterfaceLanguage(nativeLanguage, preferenceStore.getState().isInterfaceEnglish);
     if (language !== i18n.language) void i18n.changeLanguage(language);
   }
 

@@ -6,7 +6,10 @@ export interface SuggestionContext {
   isLocked(lesson: LessonSummary): boolean;
 }
 
-export function isLessonComplete({ id }: LessonSummary, { stepsByLessonId }: SuggestionContext): boolean {
+export function isLessonComplete(
+  { id }: LessonSummary,
+  { stepsByLessonId }: Pick<SuggestionContext, 'stepsByLessonId'>,
+): boolean {
   return findNextStep(stepsByLessonId[id] ?? []) === null;
 }
 

@@ -1,6 +1,6 @@
 import { deburr } from 'es-toolkit/string';
 import { listWords } from '../dictionary/findEntrySpans';
-import { countCommonPrefix } from '../review/compareTokens';
+import { countCommonPrefix, countCommonSuffix } from '../review/compareTokens';
 import { QUESTION_COUNT, type Round, type RoundInput } from './Round';
 import { getAmericanSpelling } from './spellingVariants';
 
@@ -27,7 +27,7 @@ export function maskLetters(headword: string, input: string, minPrefixLength: nu
   const expected = [...headword.toLowerCase()];
   const actual = [...input.trim().toLowerCase()];
   const prefixLength = Math.max(countCommonPrefix(expected, actual), minPrefixLength);
-  const suffixLength = countCommonPrefix([...expected].reverse(), [...actual].reverse());
+  const suffixLength = countCommonSuffix(expected, actual);
   // One letter always stays hidden, even where `input` only adds a letter.
   const hiddenStart = Math.min(prefixLength, expected.length - 1);
   const hiddenEnd = Math.max(expected.length - suffixLength, hiddenStart + 1);

@@ -8,7 +8,7 @@ import { GroupDownloadButton } from '@/components/lesson/DownloadButton';
 import { LessonMenuButton } from '@/components/lesson/LessonMenuButton';
 import { LessonRow } from '@/components/lesson/LessonRow';
 import { AddToPlaylistSheet } from '@/components/playlist/AddToPlaylistSheet';
-import { findNextStep } from '@/domain/lessonSteps';
+import { isLessonComplete } from '@/domain/catalog/suggestLessons';
 import { useAccess } from '@/hooks/useAccess';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheet } from '@/hooks/useSheet';
@@ -22,7 +22,7 @@ export function CourseSection({ course }: { course: Course }): ReactNode {
   const { title, level, lessons } = course;
   const completedCount = useStore(
     useRuntime().progressStore,
-    ({ stepsByLessonId }) => lessons.filter(({ id }) => !findNextStep(stepsByLessonId[id] ?? [])).length,
+    (progress) => lessons.filter((lesson) => isLessonComplete(lesson, progress)).length,
   );
 
   const addToPlaylist = (addedLessons: readonly LessonSummary[]): void =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { requestSignInCode } from '@/api/auth';
 import { hasErrorCode } from '@/api/RequestError';
+import { selectInterfaceLanguage } from '@/domain/languages';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useProfile } from '@/hooks/useProfile';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -31,7 +32,7 @@ export function useSignIn(): SignIn {
   const { accountStore, api, preferenceStore, services } = useRuntime();
   const getErrorMessage = useErrorMessage();
   const { nativeLang } = useProfile();
-  const language = useStore(preferenceStore).isInterfaceEnglish ? 'en' : nativeLang;
+  const language = selectInterfaceLanguage(nativeLang, useStore(preferenceStore).isInterfaceEnglish);
   const [pendingSignIn, setPendingSignIn] = useState<PendingSignIn | null>(null);
   const [lastEmail, setLastEmail] = useState(() => {
     const account = accountStore.getState();
