@@ -40,7 +40,8 @@ export async function publishDictionary(
   { isDryRun = false, base = WORDNET }: PublishOptions = {},
 ): Promise<DictionaryChanges> {
   await lockDictionary(transaction);
-  const plan = planPublication(entries, await selectCoreRecords(transaction));
+  const records = await selectCoreRecords(transaction);
+  const plan = planPublication(entries, records);
   if (plan.conflicts.length > 0) throw new ContentProblemsError(plan.conflicts);
   const changes = {
     added: plan.added.map(({ key }) => key),
@@ -53,12 +54,11 @@ export async function publishDictionary(
 
   if (changes.isBaseChanged) {
     await resetEntries(transaction, base.version);
-    const records = await selectCoreRecords(transaction);
     await insertAbsentEntries(transaction, Array.from(records.values(), buildCoreEntry));
   }
   await deleteEntries(transaction, plan.removedKeys);
   await saveCoreRecords(transaction, [...plan.added, ...plan.changed]);
-  // A removed core entry uncovers the base entry that it replaced.
+  // Removing a core entry restores the base entry that it replaced.
   if (changes.isBaseChanged || plan.removedKeys.length > 0) {
     await insertAbsentEntries(transaction, base.loadEntries());
     await updatePlannerStatistics(transaction);

@@ -32,20 +32,19 @@ function isOccurrenceCorrect(runs: Span[], analysis: Analysis, correctedSpans: S
   const mistakes = [...correctedSpans, ...analysis.findingsByStage.flat()];
   if (spans.some((span) => mistakes.some((mistake) => overlapsSpan(mistake, span)))) return false;
 
-  // The lesson vouches for the phrase's own words, which may be an idiom that the grammar lacks.
+  // A violation within `words` is ignored, because the phrase may be an idiom that the grammar lacks.
   const hasViolation = analysis.violations.some(
     ({ word, trigger }) => complements.includes(word) || words.includes(word) !== words.includes(trigger),
   );
-  const isInClause =
-    analysis.fragments.some(
-      ({ first, last }) =>
-        runs.some((run) => containsSpan(joinSpans(first, last), run)) ||
-        runs.some((run) => run.start <= first.start && first.start < run.end),
-    ) &&
-    analysis.words.some(
-      (word) =>
-        findDependent(word, 'subject') ?? analysis.phrases.some(({ category }) => category === 'Imperative'),
-    );
+  const isInFragment = analysis.fragments.some(
+    ({ first, last }) =>
+      runs.some((run) => containsSpan(joinSpans(first, last), run)) ||
+      runs.some((run) => run.start <= first.start && first.start < run.end),
+  );
+  const hasClause =
+    analysis.words.some((word) => findDependent(word, 'subject')) ||
+    analysis.phrases.some(({ category }) => category === 'Imperative');
+  const isInClause = isInFragment && hasClause;
   const isUtterance = words.some(({ wordClass }) => wordClass === 'Interjection') && analysis.isComplete;
   return (
     !hasViolation &&
