@@ -1,7 +1,7 @@
 import type { LearnerState } from '../harness/learnerState';
 import type { AppSession } from '../harness/openApp';
 
-/** One walk through the app. Each file in `scenarios/` exports a list of them as `SCENARIOS`. */
+/** A sequence of user actions and screenshots. Each file in `scenarios/` exports a list of them as `SCENARIOS`. */
 export interface Scenario {
   name: string;
   state?: LearnerState;

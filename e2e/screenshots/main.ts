@@ -11,7 +11,7 @@ import type { Scenario } from './Scenario';
 
 const SCENARIO_DIRECTORY = path.join(import.meta.dirname, 'scenarios');
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
-/** Lets pictures decode and transitions end. */
+/** Lets images decode and transitions end. */
 const CAPTURE_DELAY_MS = 500;
 
 // Usage: npm run screenshots -- [--devices light,dark] [<file>[/<scenario>] ...]

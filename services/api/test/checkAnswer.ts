@@ -30,7 +30,7 @@ export async function annotateErrors(input: string, overrides: Partial<FeedbackT
   );
 }
 
-/** Tests that `rule` finds each annotated mistake, that the learner is shown it, and that it spares `correct`. */
+/** Tests that `rule` and the pipeline report each error in `cases.flagged`, and the pipeline none in `cases.correct`. */
 export function describeRule(name: string, rule: Rule, cases: { flagged: string[]; correct: string[] }) {
   describe(name, () => {
     it.each(cases.flagged)('corrects %s', async (annotatedText) => {

@@ -6,7 +6,7 @@ import { useRuntime } from './useRuntime';
 
 const skipSubscription = () => (): void => undefined;
 
-/** Returns every live card. A covered screen catches up on focus, so a rating never recounts all cards. */
+/** Returns every live card. An unfocused screen updates on focus, so a rating never recounts all cards. */
 export function useCards(): readonly Card[] {
   const { cardStore } = useRuntime();
   return useSyncExternalStore(useIsFocused() ? cardStore.subscribe : skipSubscription, cardStore.listCards);

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const DELAY_MS = 400;
 
-/** Returns true once `isSet` has stayed true for a moment, so that a brief load flashes no spinner. */
+/** Returns true once `isSet` has stayed true for `DELAY_MS`, so that a brief load flashes no spinner. */
 export function useDelayedFlag(isSet: boolean): boolean {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   useEffect(() => {

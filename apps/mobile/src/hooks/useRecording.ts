@@ -21,7 +21,7 @@ interface MeterState {
 
 export interface RecordingControls extends PermissionControls {
   isRecording: boolean;
-  /** Why the last try gave no recording. */
+  /** Why the last session produced no recording. */
   problem: 'silent' | 'failed' | null;
   /** Changes many times a second, so only the live waveform and the timer subscribe to it. */
   meter: ReadonlyStore<MeterState>;
@@ -35,7 +35,7 @@ interface RecordingOptions {
   maxDurationMs: number;
   /** What unmounting does to a recording in progress. */
   unmountReason: 'interrupted' | 'discarded';
-  /** Takes over the file, which it must keep or delete. */
+  /** Takes ownership of the file, which it must keep or delete. */
   onRecorded(recording: Recording, endReason: EndReason): void;
 }
 
@@ -50,7 +50,7 @@ function stopSession(session: Session | null, stopReason: StopReason): void {
   session.controller.abort();
 }
 
-/** Records into the file store. Leaving the screen or the app interrupts it, and silence is thrown away. */
+/** Records into the file store. Leaving the screen or the app interrupts it, and a silent file is deleted. */
 export function useRecording({
   maxDurationMs,
   unmountReason,

@@ -47,7 +47,7 @@ describe('sign-out', () => {
   });
 });
 
-it('restores the cards of a corrupt shard that was set aside', async () => {
+it('restores the cards of a quarantined shard', async () => {
   const { dispose, services } = runtime;
   dispose();
   await quarantineValue(services.keyValueStore, 'cards/0', NOW);

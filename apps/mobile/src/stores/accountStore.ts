@@ -134,7 +134,7 @@ export async function openAccountStore(
     await profileStore.updateState((profile) => profile && { ...profile, accountId: null });
   }
 
-  /** Records are missing after a corrupt shard was set aside. Pulling from cursor 0 restores them. */
+  /** Records are missing after a corrupt shard was quarantined. Pulling from cursor 0 restores them. */
   function resetCursorAfterLoss(account: Account | null): Account | null {
     const hasLostRecords = account && cardRepository.countRecords() < account.recordCount;
     return hasLostRecords ? { ...account, cursor: 0 } : account;

@@ -16,7 +16,7 @@ interface Dependencies extends Pick<
   services: Pick<AppServices, 'clock' | 'crashReporter' | 'reminders'>;
 }
 
-/** Keeps the scheduled reminders in step with the cards, the reminder time and the interface language. */
+/** Keeps the scheduled reminders in sync with the cards, the reminder time and the interface language. */
 export function startReminderScheduling(core: Dependencies): void {
   const { addCleanup, cardStore, deviceStore, preferenceStore, profileStore } = core;
   const { clock, crashReporter, reminders } = core.services;

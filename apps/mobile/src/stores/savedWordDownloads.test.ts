@@ -100,7 +100,7 @@ it('checks only the files of the card that was rated', async () => {
   expect(hasFile).toHaveBeenCalledTimes(2);
 });
 
-it('stops asking while the API is down', async () => {
+it('stops sending requests while the API is down', async () => {
   const { services } = await openTestRuntime({ cards: buildLaterCards(100) });
   services.mockApi.onPost('/dictionary/lookup').networkError();
 

@@ -7,7 +7,7 @@ export function findUnsentProfile(profile: Profile | null, account: Account): Pr
   return profile?.accountId === account.id && !isEqual(profile, account.serverProfile) ? profile : null;
 }
 
-/** A profile that joins an account gives way to the account's, if it has one. After that, the newest wins. */
+/** A profile that joins an account is replaced by the account's, if it has one. After that, the newest wins. */
 export function mergeServerProfile(
   profile: Profile,
   serverProfile: Profile | null,

@@ -80,7 +80,7 @@ it.each([
   expect(schema.parse(response.body)).toMatchObject(expectedBody);
 });
 
-it('weaves a story', async () => {
+it('generates a story', async () => {
   const response = await client
     .post('/story')
     .send({ headwords: ['son', 'time', 'take', 'pick'], level: 'A2' });

@@ -13,7 +13,7 @@ export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0
 export const ADVISORY_LOCK_IDS = { migration: 1, publication: 3 };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** Frees a connection whose server vanished without closing it. */
+/** Frees a half-open connection, whose server stopped responding without closing it. */
 const QUERY_TIMEOUT_MS = 60_000;
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 const PACKAGE_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('@mynah/api/package.json'));

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '@/theme';
 import { AppText, Icon, Touchable } from '../common';
 
-/** A quiet link that lets the learner reject a part of the feedback. */
+/** A low-emphasis button that lets the learner reject a part of the feedback. */
 export function DisputeButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>

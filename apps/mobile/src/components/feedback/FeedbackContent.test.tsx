@@ -231,15 +231,24 @@ describe('upgrade', () => {
     expect(audioPlayer.playedUrls.slice(-2)).toEqual([UPGRADE_URL, expect.stringContaining('recordings/')]);
   });
 
-  it('releases the microphone and keeps no file when its sheet closes', async () => {
+  async function closeSheetWhileRecording() {
     const services = await renderFeedback();
     await pressControl('Practise it');
     await startRecording();
-
     await pressControl('Done');
     await advanceTimers(500);
+    return services;
+  }
+
+  it('releases the microphone when its sheet closes', async () => {
+    const services = await closeSheetWhileRecording();
 
     expect(services.microphone.isRecording()).toBe(false);
+  });
+
+  it('keeps no recording file when its sheet closes', async () => {
+    const services = await closeSheetWhileRecording();
+
     expect(listRecordingPaths(services)).toEqual([]);
   });
 

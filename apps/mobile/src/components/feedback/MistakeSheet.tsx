@@ -28,7 +28,7 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
   );
   if (!error) return null;
   const draft = createMistakeDraft(input, errors, error);
-  const hasSeveral = errors.length > 1;
+  const hasMultipleErrors = errors.length > 1;
 
   const renderStepButton = (step: -1 | 1): ReactNode => (
     <IconButton
@@ -44,7 +44,7 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
 
   return (
     <>
-      {hasSeveral && (
+      {hasMultipleErrors && (
         <AppText variant="label" color="textSecondary" style={styles.position}>
           {t('common.position', { current: index + 1, total: errors.length })}
         </AppText>
@@ -60,9 +60,9 @@ export function MistakeSheet({ input, errors, initialIndex, onDispute }: Mistake
         <DisputeButton label={t('feedback.dispute.correction')} onPress={() => onDispute(error)} />
       </ScrollBody>
       <BottomBar isRaised={isOverflowing} style={styles.buttons}>
-        {hasSeveral && renderStepButton(-1)}
+        {hasMultipleErrors && renderStepButton(-1)}
         <SaveMistakeButton draft={draft} style={styles.saveButton} />
-        {hasSeveral && renderStepButton(1)}
+        {hasMultipleErrors && renderStepButton(1)}
       </BottomBar>
     </>
   );

@@ -10,13 +10,13 @@ import { NeedsConnectionState } from './NeedsConnectionState';
 
 interface LessonGateProps extends Pick<ComponentProps<typeof Header>, 'dismissal' | 'title'> {
   lessonId: string;
-  /** Shown under the header while loading. It brings its own gutters. */
+  /** Shown under the header while loading. It applies its own gutters. */
   skeleton: ReactNode;
   /** Renders the whole screen, header included. */
   children(lesson: Lesson): ReactNode;
 }
 
-/** Stands in for a screen until its lesson is loaded. A locked lesson's route is replaced by the Paywall. */
+/** Renders `children` once the lesson is loaded. A locked lesson's route is replaced by the Paywall. */
 export function LessonGate({ lessonId, skeleton, children, ...headerProps }: LessonGateProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { SheetContext, type SheetControls } from '@/hooks/useSheet';
-import { createStylesHook, DURATIONS_MS } from '@/theme';
+import { createStylesHook, DURATIONS_MS, MIN_TARGET_SIZE } from '@/theme';
 import { Touchable } from '../common';
 import { SheetFrame } from './SheetFrame';
 import { ToastHost } from './ToastHost';
@@ -71,7 +71,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           <Touchable
             aria-label={t('common.close')}
             onPress={controls.closeSheet}
-            style={[styles.fill, { minHeight: insets.top + 44 }]}
+            style={[styles.fill, { minHeight: insets.top + MIN_TARGET_SIZE }]}
           />
           <SheetFrame key={sheet.openCount} onClose={controls.closeSheet}>
             {sheet.content}

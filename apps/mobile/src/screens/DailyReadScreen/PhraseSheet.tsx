@@ -63,7 +63,7 @@ export function PhraseSheet({ week, occurrence }: PhraseSheetProps): ReactNode {
         {sense ? (
           <View style={styles.meaning}>
             <EntryHeading entry={entry} sense={sense} audioVariant="tonal" />
-            {/* The week's own sentences take the place of the example. */}
+            {/* The week's own sentences replace `sense.example`. */}
             <SenseBody sense={{ ...sense, example: null }} isMain />
           </View>
         ) : (

@@ -10,7 +10,7 @@ interface NoResultsProps {
   onSelect(suggestion: string): void;
 }
 
-/** Spelling suggestions take the place of the picture, so that they stay above the keyboard. */
+/** `suggestions` replace the illustration, so that they stay above the keyboard. */
 export function NoResults({ query, suggestions, onSelect }: NoResultsProps): ReactNode {
   const { t } = useTranslation();
   const title = t('dictionary.search.noResultsTitle', { query });

@@ -10,10 +10,10 @@ import { styles } from './styles';
 interface LessonIntroProps {
   lesson: Lesson;
   subtitle: string;
-  hasLookUpHint: boolean;
+  hasLookupHint: boolean;
 }
 
-export function LessonIntro({ lesson, subtitle, hasLookUpHint }: LessonIntroProps): ReactNode {
+export function LessonIntro({ lesson, subtitle, hasLookupHint }: LessonIntroProps): ReactNode {
   const { t } = useTranslation();
   const readingTime = t('common.minutes', { count: estimateReadingMinutes(lesson.wordCount) });
   return (
@@ -45,7 +45,7 @@ export function LessonIntro({ lesson, subtitle, hasLookUpHint }: LessonIntroProp
           </AppText>
         </Panel>
       )}
-      {hasLookUpHint && (
+      {hasLookupHint && (
         <View style={styles.iconLine}>
           <Icon name="touch-app" size={18} color="textSecondary" />
           <AppText variant="caption" color="textSecondary" style={styles.fill}>

@@ -34,7 +34,7 @@ function LessonReader({ lesson }: { lesson: Lesson }): ReactNode {
   const { openSheet } = useSheet();
   const [isScrolled, setIsScrolled] = useState(false);
   const [isIntroTitleHidden, setIsIntroTitleHidden] = useState(false);
-  const { reading, completedSteps, hasLookUpHint, recordRead, openStep } = useLessonReader(lesson);
+  const { reading, completedSteps, hasLookupHint, recordRead, openStep } = useLessonReader(lesson);
 
   function handleScroll(offset: number): void {
     setIsScrolled(offset > 0);
@@ -59,7 +59,7 @@ function LessonReader({ lesson }: { lesson: Lesson }): ReactNode {
       <View style={[styles.headerDivider, isScrolled && { backgroundColor: colors.border }]} />
       <Reader
         reading={reading}
-        header={<LessonIntro lesson={lesson} subtitle={reading.subtitle} hasLookUpHint={hasLookUpHint} />}
+        header={<LessonIntro lesson={lesson} subtitle={reading.subtitle} hasLookupHint={hasLookupHint} />}
         footer={<PhraseList lesson={lesson} />}
         onReachEnd={recordRead}
         onScrollOffsetChange={handleScroll}

@@ -14,7 +14,7 @@ export type PracticeStep = Exclude<LessonStep, 'read'>;
 interface LessonReaderState {
   reading: Reading;
   completedSteps: readonly LessonStep[];
-  hasLookUpHint: boolean;
+  hasLookupHint: boolean;
   recordRead(): void;
   openStep(step: PracticeStep): void;
 }
@@ -25,7 +25,7 @@ export function useLessonReader(lesson: Lesson): LessonReaderState {
   const runAction = useRunAction();
   const lessonId = lesson.id;
   // Decided once, so that the text does not move when the first word is saved.
-  const [hasLookUpHint] = useState(() => cardStore.listCards().length === 0);
+  const [hasLookupHint] = useState(() => cardStore.listCards().length === 0);
 
   useEffect(
     () => runAction(() => progressStore.recordLessonOpened(lessonId)),
@@ -35,7 +35,7 @@ export function useLessonReader(lesson: Lesson): LessonReaderState {
   return {
     reading: useMemo(() => createLessonReading(lesson), [lesson]),
     completedSteps: useStore(progressStore, (progress) => progress.stepsByLessonId[lessonId]) ?? [],
-    hasLookUpHint,
+    hasLookupHint,
     recordRead: () => runAction(() => progressStore.recordStep(lessonId, 'read')),
     openStep(step) {
       playbackStore.pauseAll();

@@ -12,7 +12,7 @@ export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const openDownloads = { label: t('downloads.title'), onPress: () => navigation.navigate('Downloads') };
+  const downloadsAction = { label: t('downloads.title'), onPress: () => navigation.navigate('Downloads') };
 
   return (
     <Screen>
@@ -20,7 +20,9 @@ export function LibraryScreen(): ReactNode {
       <CourseBrowser
         renderCourse={(course) => <CourseSection course={course} />}
         notice={
-          !isOnline && <Notice icon="cloud-off" message={t('library.offlineNotice')} action={openDownloads} />
+          !isOnline && (
+            <Notice icon="cloud-off" message={t('library.offlineNotice')} action={downloadsAction} />
+          )
         }
         skeleton={
           <Skeleton>

@@ -23,7 +23,7 @@ const STEP_ILLUSTRATIONS = { language: 'welcome', level: 'level', translations: 
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { steps, step, answers, setAnswers, goBack, goForward } = useOnboarding();
+  const { steps, step, answers, updateAnswers, goBack, goForward } = useOnboarding();
   const isShortWindow = useIsShortWindow();
   const stepIndex = steps.indexOf(step);
   const isLastStep = stepIndex === steps.length - 1;
@@ -44,14 +44,16 @@ export function OnboardingScreen(): ReactNode {
           <AppText color="textSecondary">{t(`onboarding.${step}.subtitle`)}</AppText>
         </View>
         {step === 'language' && (
-          <LanguageStep value={answers.nativeLang} onChange={(nativeLang) => setAnswers({ nativeLang })} />
+          <LanguageStep value={answers.nativeLang} onChange={(nativeLang) => updateAnswers({ nativeLang })} />
         )}
-        {step === 'level' && <LevelStep value={answers.level} onChange={(level) => setAnswers({ level })} />}
+        {step === 'level' && (
+          <LevelStep value={answers.level} onChange={(level) => updateAnswers({ level })} />
+        )}
         {step === 'translations' && answers.nativeLang !== 'en' && (
           <TranslationStep
             language={answers.nativeLang}
             isEnabled={!answers.englishOnly}
-            onChange={(isEnabled) => setAnswers({ englishOnly: !isEnabled })}
+            onChange={(isEnabled) => updateAnswers({ englishOnly: !isEnabled })}
           />
         )}
       </ScrollBody>

@@ -20,7 +20,7 @@ interface Onboarding {
   steps: readonly Step[];
   step: Step;
   answers: Answers;
-  setAnswers(changes: Partial<Answers>): void;
+  updateAnswers(changes: Partial<Answers>): void;
   goBack(): void;
   /** Opens the next step, or creates the profile after the last. */
   goForward(): void;
@@ -46,7 +46,7 @@ export function useOnboarding(): Onboarding {
     steps,
     step: steps[stepIndex] ?? 'language',
     answers,
-    setAnswers(changes) {
+    updateAnswers(changes) {
       setAnswers({ ...answers, ...changes });
       if (changes.nativeLang) void i18n.changeLanguage(changes.nativeLang);
     },

@@ -13,7 +13,7 @@ import { useStyles } from './styles';
 
 const MAX_COLLOCATION_COUNT = 4;
 
-/** The answer of a word card. The sense's example stands in for a missing source sentence. */
+/** The answer of a word card. The sense's `example` is the fallback for a missing `card.source`. */
 export function WordMeaning({ card, entry }: { card: WordCard; entry: DictEntry }): ReactNode {
   const styles = useStyles();
   const language = useTranslationLanguage();

@@ -24,16 +24,18 @@ export function SignOutRow(): ReactNode {
   async function syncAndConfirm(): Promise<void> {
     await accountStore.syncNow();
     if (!navigation.isFocused()) return;
-    const count = accountStore.countUnsentEdits();
+    const unsentCount = accountStore.countUnsentEdits();
     openSheet(
       <ConfirmSheet
         title={t('account.signOut.question')}
         message={t('account.signOut.message')}
-        confirmLabel={t(count > 0 ? 'account.signOut.anyway' : 'account.signOut.title')}
-        isDestructive={count > 0}
+        confirmLabel={t(unsentCount > 0 ? 'account.signOut.anyway' : 'account.signOut.title')}
+        isDestructive={unsentCount > 0}
         onConfirm={() => startAction(signOut)}
       >
-        {count > 0 && <Notice icon="cloud-off" message={t('account.signOut.unsent', { count })} />}
+        {unsentCount > 0 && (
+          <Notice icon="cloud-off" message={t('account.signOut.unsent', { count: unsentCount })} />
+        )}
       </ConfirmSheet>,
     );
   }

@@ -17,7 +17,7 @@ interface StepIntroProps {
   children: ReactNode;
 }
 
-/** The picture gives its space to the field on a short screen, and as the keyboard opens. */
+/** `illustration` is omitted in a short window, and collapses as the keyboard opens. */
 export function StepIntro({ illustration, title, children }: StepIntroProps): ReactNode {
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();

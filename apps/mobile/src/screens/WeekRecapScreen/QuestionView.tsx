@@ -24,7 +24,7 @@ function FeedbackBar({ recap, question }: QuestionViewProps): ReactNode {
   const { phrase, sentence } = question;
   const { status } = recap.getTurn(phrase);
   const sense = recap.findEntry(phrase)?.senses[0];
-  // The entry's example would give the answer away.
+  // `sense.example` would reveal the answer.
   const meaning = sense && <SenseBody sense={{ ...sense, example: null }} />;
 
   if (status === 'open') {

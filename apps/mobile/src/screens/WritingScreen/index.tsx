@@ -18,7 +18,7 @@ function LessonWriting({ lesson, onContinue }: { lesson: Lesson; onContinue(): v
   const { t } = useTranslation();
   const answer = useAnswer(lesson.id, 'write');
 
-  /** A sentence with mistakes comes back, so that the learner corrects it themselves. */
+  /** Restores `input` to the draft for correction, unless `feedback.isCorrect` is true. */
   function startNextAttempt({ input, feedback }: Attempt): void {
     if (!feedback?.isCorrect) answer.updateDraft({ text: input });
     answer.closeResult();

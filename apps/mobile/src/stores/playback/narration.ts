@@ -9,7 +9,7 @@ import { isPlaybackActive, NO_READING, type PlaybackStateStore, type SkipReason 
 /** Android reports nothing when it is told to play at the very end of a source. */
 const SEEK_END_MARGIN_MS = 250;
 
-/** Plays the current reading on the narration channel, and keeps the state in step with it. */
+/** Plays the current reading on the narration channel, and keeps the state in sync with it. */
 export interface Narration {
   /** Makes `reading` current, paused at the start of a sentence. */
   selectReading(reading: Reading, sentenceIndex: number): void;

@@ -65,23 +65,23 @@ export function readYamlFile(file: string, problems: ContentProblem[]): YamlFile
     prettyErrors: false,
     lineCounter,
   });
-  const reportAt = (offset: number, message: string): void => {
+  const reportProblemAt = (offset: number, message: string): void => {
     problems.push({ file, line: lineCounter.linePos(offset).line, message });
   };
 
   const initialProblemCount = problems.length;
-  // One tab causes further errors on the lines after it, which would bury the cause.
+  // One tab causes cascading errors on later lines, so tab errors are reported alone.
   const tabErrors = document.errors.filter(({ code }) => code === 'TAB_AS_INDENT');
   for (const { pos, message } of tabErrors.length > 0 ? tabErrors : document.errors) {
     const [excerpt] = source.slice(pos[0], pos[0] + MAX_EXCERPT_LENGTH).split('\n');
-    reportAt(pos[0], `Invalid YAML at "${excerpt}": ${message}`);
+    reportProblemAt(pos[0], `Invalid YAML at "${excerpt}": ${message}`);
   }
-  if (text.trim() === '') reportAt(0, 'The file is empty');
+  if (text.trim() === '') reportProblemAt(0, 'The file is empty');
   visit(document, {
-    Alias: (_key, { range }) => reportAt(range?.[0] ?? 0, 'Quote a value that starts with "*"'),
+    Alias: (_key, { range }) => reportProblemAt(range?.[0] ?? 0, 'Quote a value that starts with "*"'),
     Scalar(_key, scalar, ancestors) {
       if (isCutByComment(scalar, ancestors))
-        reportAt(scalar.range?.[0] ?? 0, 'Quote a value that contains " #"');
+        reportProblemAt(scalar.range?.[0] ?? 0, 'Quote a value that contains " #"');
     },
   });
   if (problems.length > initialProblemCount) return null;
@@ -90,7 +90,7 @@ export function readYamlFile(file: string, problems: ContentProblem[]): YamlFile
     path: file,
     // A field left blank counts as absent.
     data: document.toJS({ reviver: (_key, value) => (value === '' ? undefined : value) }),
-    reportProblem: (fieldPath, message) => reportAt(findOffset(document, fieldPath), message),
+    reportProblem: (fieldPath, message) => reportProblemAt(findOffset(document, fieldPath), message),
   };
 }
 

@@ -32,7 +32,7 @@ function appendValue<T>(valuesByKey: Map<string, T[]>, key: string, value: T): v
   else valuesByKey.set(key, [value]);
 }
 
-/** Yields after every `WORDS_PER_STEP` words, so that the caller can give way to other work. */
+/** Yields after every `WORDS_PER_STEP` words, so that the caller need not block the event loop. */
 function* buildIndex(): Generator<undefined, SpellingIndex> {
   const words: string[] = [];
   const bigramCounts = new Uint8Array(LEXICON.size);

@@ -19,14 +19,16 @@ const MAX_BASE_ERROR_COST = 7;
 
 /** Returns the real forms of a word with a wrongly regular ending: "teached", "childs", "partys". */
 function listIntendedInflections(misspelling: string): string[] {
-  const inflect = (ending: string, getForm: (lemma: string) => string): string[] => {
+  const inflectStem = (ending: string, getForm: (lemma: string) => string): string[] => {
     const lemma = misspelling.slice(0, -ending.length);
     return misspelling.endsWith(ending) && LEXICON.has(lemma) ? [getForm(lemma)] : [];
   };
   const getPast = (lemma: string): string => inflectVerb(lemma, 'past');
-  return [...inflect('s', pluralizeNoun), ...inflect('ed', getPast), ...inflect('d', getPast)].filter(
-    (form) => LEXICON.has(form) && !isOffensiveTerm(form),
-  );
+  return [
+    ...inflectStem('s', pluralizeNoun),
+    ...inflectStem('ed', getPast),
+    ...inflectStem('d', getPast),
+  ].filter((form) => LEXICON.has(form) && !isOffensiveTerm(form));
 }
 
 function computeErrorCosts(misspelling: string): Map<string, number> {

@@ -93,7 +93,7 @@ function findVerifiedContext(analysis: Analysis, span: Span): Span {
   return phrase ? joinSpans(phrase.first, phrase.last) : span;
 }
 
-/** Rules on each correction of one sentence, and on the sentence that the confirmed ones make. */
+/** Verifies each of `corrections`, and the text of `segment` with the confirmed ones applied. */
 export function verifySegment(segment: Segment, corrections: Correction[]): SegmentVerification {
   const { text, analyze } = segment;
   const confirmedCorrections = corrections.filter(

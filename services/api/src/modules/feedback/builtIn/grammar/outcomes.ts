@@ -39,7 +39,7 @@ export function addDoubt(doubt = 1, cost = doubt * COST_PER_DOUBT): Outcome {
   return { cost, doubt };
 }
 
-/** Accepts a construction that is right but less usual than its rivals. */
+/** Accepts a construction that is right but less usual than the alternative parses. */
 export function addCost(cost: number): Outcome {
   return { cost };
 }

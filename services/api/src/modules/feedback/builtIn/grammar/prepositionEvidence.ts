@@ -59,7 +59,7 @@ function isPlace(word: Word): boolean {
   return isUnlistedName(word) || hasTrait(word, 'place', 'definitePlace', 'artifact', 'group');
 }
 
-function isBeing(word: Word): boolean {
+function isAnimate(word: Word): boolean {
   return word.wordClass === 'Pronoun' || isUnlistedName(word) || hasTrait(word, 'person', 'animal', 'group');
 }
 
@@ -97,14 +97,14 @@ function isAdverbial(preposition: Word, object: Word): boolean {
       );
     case 'for':
       return (
-        isBeing(object) ||
+        isAnimate(object) ||
         hasTrait(object, 'duration', 'period', 'event', 'unit', 'weekday') ||
         object.text === 'fun'
       );
     case 'from':
-      return isBeing(object) || isPlace(object) || isPointInTime(object) || hasTrait(object, 'event');
+      return isAnimate(object) || isPlace(object) || isPointInTime(object) || hasTrait(object, 'event');
     case 'with':
-      return isBeing(object) || hasTrait(object, 'artifact', 'food', 'body', 'substance');
+      return isAnimate(object) || hasTrait(object, 'artifact', 'food', 'body', 'substance');
     case 'by':
       return (
         isPointInTime(object) ||
@@ -116,7 +116,7 @@ function isAdverbial(preposition: Word, object: Word): boolean {
     case 'during':
       return !(hasTrait(object, 'duration') && object.form === 'plural');
     case 'like':
-      return isBeing(object) || matchesText(preposition.last.next, /^an?$/);
+      return isAnimate(object) || matchesText(preposition.last.next, /^an?$/);
     case 'than':
       return followsComparative(preposition);
     case 'to':
@@ -133,7 +133,7 @@ function fitsHost(host: Word, preposition: Word, object: Word): boolean {
   if (preposition.text !== 'to') return /^(?:into|off|up|down|over)$/.test(preposition.text);
   const isDestination =
     isPlace(object) || hasTrait(object, 'event') || listPrepositionsBefore(object).includes('at');
-  return isDestination || isBeing(object) || isBareNounPhrase(preposition, object);
+  return isDestination || isAnimate(object) || isBareNounPhrase(preposition, object);
 }
 
 /** Weighs the lexical evidence that the prepositional phrase can modify `host`. */

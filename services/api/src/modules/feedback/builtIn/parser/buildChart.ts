@@ -75,17 +75,19 @@ function hasSameFeatures(first: Phrase, second: Phrase): boolean {
   );
 }
 
-function isOutsideBeam(phrase: Phrase, rivals: Phrase[]): boolean {
-  return rivals.some((rival) => rival.hasGap === phrase.hasGap && rival.cost + BEAM_WIDTH < phrase.cost);
+function isOutsideBeam(phrase: Phrase, candidates: Phrase[]): boolean {
+  return candidates.some(
+    (candidate) => candidate.hasGap === phrase.hasGap && candidate.cost + BEAM_WIDTH < phrase.cost,
+  );
 }
 
 /** Adds `phrase` and the phrases that consist of it alone, unless `cell` has an equivalent that costs no more. */
 function addPhrase(cell: Cell | undefined, phrase: Phrase | null): void {
   if (!cell || !phrase) return;
-  const rivals = getOrInsert(cell, phrase.category, () => []);
-  const index = rivals.findIndex((rival) => hasSameFeatures(rival, phrase));
-  if ((rivals[index]?.cost ?? Infinity) <= phrase.cost || isOutsideBeam(phrase, rivals)) return;
-  rivals[index === -1 ? rivals.length : index] = phrase;
+  const candidates = getOrInsert(cell, phrase.category, () => []);
+  const index = candidates.findIndex((candidate) => hasSameFeatures(candidate, phrase));
+  if ((candidates[index]?.cost ?? Infinity) <= phrase.cost || isOutsideBeam(phrase, candidates)) return;
+  candidates[index === -1 ? candidates.length : index] = phrase;
   for (const production of TRIE.nodesByCategory.get(phrase.category)?.completedProductions ?? []) {
     addPhrase(cell, applyProduction(production, [phrase]));
   }
@@ -118,8 +120,8 @@ export function buildChart(tokens: Token[]): Phrase[][] {
 
     // Shortest span first: a cell is final before its phrases extend the matches that start earlier.
     for (const cell of cellsByStart.toReversed()) {
-      for (const [category, rivals] of cell) {
-        for (const phrase of rivals.filter((rival) => !isOutsideBeam(rival, rivals))) {
+      for (const [category, candidates] of cell) {
+        for (const phrase of candidates.filter((candidate) => !isOutsideBeam(candidate, candidates))) {
           phrases.push(phrase);
           const nextNode = TRIE.nodesByCategory.get(category);
           for (const [awaited, node] of nextNode?.nodesByCategory ?? []) {

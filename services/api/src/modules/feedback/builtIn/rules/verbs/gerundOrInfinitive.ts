@@ -22,8 +22,8 @@ export const gerundOrInfinitive = defineViolationRule(
     if (governor.previous?.lemma === 'be' && governor.text.endsWith('ed')) return null;
     const cue = joinSpans(governor, lastGoverningWord);
     if (object && hasTrait(governor, 'objectBase')) {
-      const isBeing = hasTrait(object, 'objectOnly', 'person') || object.text === 'you';
-      return isBeing ? { kind: 'baseForm', span, replacement: verb.lemma, cue } : null;
+      const isAnimate = hasTrait(object, 'objectOnly', 'person') || object.text === 'you';
+      return isAnimate ? { kind: 'baseForm', span, replacement: verb.lemma, cue } : null;
     }
     if (object || hasTrait(governor, 'infinitive', 'tough') || governor.text === 'going') {
       return governor.lemma === 'dare' ||

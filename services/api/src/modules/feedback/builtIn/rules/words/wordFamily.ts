@@ -20,7 +20,7 @@ const WORD_FAMILIES = parseWordList(`active/activity advice/advise agree/agreeme
 
 const FAMILIES_BY_WORD = new Map(WORD_FAMILIES.flatMap((family) => family.map((word) => [word, family])));
 
-function listRelatives(text: string): string[] {
+function listDerivedForms(text: string): string[] {
   if (!text.endsWith('ly')) return FAMILIES_BY_WORD.get(text)?.filter((word) => word !== text) ?? [];
   const stems = [text.slice(0, -2), text.replace(/ily$/, 'y'), text.replace(/ly$/, 'le')];
   return /^(?:only|especially|hardly|nearly|lately|mostly)$/.test(text)
@@ -29,4 +29,4 @@ function listRelatives(text: string): string[] {
 }
 
 /** "The true is", "his idea was successfully": the right word in the wrong part of speech. */
-export const wordFamily = defineSubstitutionRule('wordForm', listRelatives);
+export const wordFamily = defineSubstitutionRule('wordForm', listDerivedForms);
